@@ -1,0 +1,1 @@
+"""Development tooling. Production runs without this package."""
