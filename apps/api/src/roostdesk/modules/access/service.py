@@ -1,0 +1,91 @@
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy.orm import Session
+
+from roostdesk.core.errors import NotFoundError, UnauthorizedError
+from roostdesk.models import Membership, MembershipStatus, Property, RevokedToken, User
+from roostdesk.models.base import PropertyRecord, Record
+from roostdesk.modules.access.actor import Actor
+from roostdesk.modules.access.permissions import Permission, get_permissions
+
+RecordT = TypeVar("RecordT", bound=Record)
+PropertyRecordT = TypeVar("PropertyRecordT", bound=PropertyRecord)
+
+# Built once because every request runs it. It yields one row per active membership.
+ACTOR_STATEMENT = (
+    select(
+        User.email,
+        User.name,
+        User.created_at,
+        Membership.role,
+        Property.id.label("property_id"),
+        Property.manager_can_complete_exit,
+    )
+    .select_from(User)
+    .outerjoin(
+        Membership,
+        and_(Membership.user_id == User.id, Membership.status == MembershipStatus.ACTIVE),
+    )
+    .outerjoin(
+        Property, and_(Property.id == Membership.property_id, Property.archived_at.is_(None))
+    )
+    .where(
+        User.id == bindparam("user_id"),
+        ~exists().where(RevokedToken.token_id == bindparam("token_id")),
+    )
+)
+
+
+def load_actor(session: Session, *, user_id: UUID, token_id: UUID | None = None) -> Actor:
+    """Raises UnauthorizedError if `user_id` is unknown or `token_id` is revoked."""
+    rows = session.execute(ACTOR_STATEMENT, {"user_id": user_id, "token_id": token_id}).all()
+    if not rows:
+        raise UnauthorizedError
+    membership_rows = [row for row in rows if row.property_id is not None]
+    return Actor(
+        user_id=user_id,
+        email=rows[0].email,
+        name=rows[0].name,
+        created_at=rows[0].created_at,
+        role_by_property_id={row.property_id: row.role for row in membership_rows},
+        permissions_by_property_id={
+            row.property_id: get_permissions(
+                row.role, manager_can_complete_exit=row.manager_can_complete_exit
+            )
+            for row in membership_rows
+        },
+    )
+
+
+def get_record(
+    session: Session, model: type[RecordT], record_id: UUID, *, for_update: bool = False
+) -> RecordT:
+    """Load a record with no permission check. An unknown or archived one is a NotFoundError.
+
+    `for_update` locks the row until the transaction ends and reloads its attributes.
+    """
+    statement = select(model).where(model.id == record_id)
+    if for_update:
+        # FOR NO KEY UPDATE does not block inserts of rows that refer to this one.
+        statement = statement.with_for_update(key_share=True)
+    record = session.scalar(statement, execution_options={"populate_existing": for_update})
+    if record is None or getattr(record, "archived_at", None) is not None:
+        raise NotFoundError
+    return record
+
+
+def get_authorized_record(
+    session: Session,
+    model: type[PropertyRecordT],
+    record_id: UUID,
+    actor: Actor,
+    permission: Permission,
+    *,
+    for_update: bool = False,
+) -> PropertyRecordT:
+    """Load a record as get_record does, and require `permission` in its property."""
+    record = get_record(session, model, record_id, for_update=for_update)
+    actor.require_permission(permission, record.property_id)
+    return record

@@ -1,0 +1,84 @@
+"""Rules for dues. The caller locks each `booking` that it passes."""
+
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
+
+from roostdesk.core.clock import format_period
+from roostdesk.core.money import format_rupees
+from roostdesk.models import Booking, BookingStatus, Due, DueKind
+from roostdesk.modules.access.actor import Actor
+from roostdesk.modules.audit.service import record_audit_event
+from roostdesk.modules.billing import errors
+from roostdesk.modules.billing.schemas import ChargeCreate
+
+
+def lock_dues(session: Session, *conditions: ColumnElement[bool]) -> list[Due]:
+    """Load and lock the dues that match `conditions`, in order of id."""
+    statement = select(Due).where(*conditions).order_by(Due.id).with_for_update(key_share=True)
+    return list(session.scalars(statement, execution_options={"populate_existing": True}))
+
+
+def create_check_in_dues(session: Session, *, booking: Booking, first_rent_amount: Decimal) -> None:
+    """Create the advance due and the first rent due, both dated at check-in."""
+    shared_values = {
+        "property_id": booking.property_id,
+        "booking_id": booking.id,
+        "due_date": booking.check_in_date,
+    }
+    period = booking.first_billing_period
+    session.add(Due(kind=DueKind.ADVANCE, amount=booking.advance, **shared_values))
+    session.add(Due(kind=DueKind.RENT, period=period, amount=first_rent_amount, **shared_values))
+
+
+def update_check_in_dues(
+    session: Session, *, booking: Booking, first_rent_amount: Decimal | None
+) -> None:
+    """Align both check-in dues and first_billing_period with an edited, reserved `booking`.
+
+    A `first_rent_amount` of None keeps the amount of the first rent due.
+    """
+    dues = lock_dues(session, Due.booking_id == booking.id)
+    due_by_key = {(due.kind, due.period): due for due in dues}
+    advance_due = due_by_key[DueKind.ADVANCE, None]
+    rent_due = due_by_key[DueKind.RENT, booking.first_billing_period]
+
+    _set_due_amount(advance_due, booking.advance, field_name="advance")
+    _set_due_amount(rent_due, first_rent_amount or rent_due.amount, field_name="rent")
+    advance_due.due_date = rent_due.due_date = booking.check_in_date
+    booking.first_billing_period = rent_due.period = format_period(booking.check_in_date)
+
+
+def create_charge(
+    session: Session, *, actor: Actor, booking: Booking, payload: ChargeCreate
+) -> Due:
+    if booking.status is BookingStatus.CANCELLED:
+        raise errors.BookingCancelledError
+    due = Due(
+        property_id=booking.property_id,
+        booking_id=booking.id,
+        kind=DueKind.OTHER,
+        description=payload.description,
+        amount=payload.amount,
+        due_date=payload.due_date,
+    )
+    session.add(due)
+    session.flush()
+    record_audit_event(
+        session,
+        actor=actor,
+        action="charge_added",
+        subject=due,
+        details={"due_id": due.id, "amount": due.amount, "description": due.description},
+    )
+    return due
+
+
+def _set_due_amount(due: Due, amount: Decimal, *, field_name: str) -> None:
+    settled_amount = due.paid_amount + due.waived_amount
+    if amount < settled_amount:
+        raise errors.AmountBelowPaidError(
+            field_name=field_name, amount=format_rupees(settled_amount)
+        )
+    due.amount = amount

@@ -1,0 +1,92 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Date, and_, bindparam, func, select
+from sqlalchemy.orm import Session
+
+from roostdesk.core.clock import get_today
+from roostdesk.core.database import fetch_rows
+from roostdesk.core.pagination import PageParams, fetch_page
+from roostdesk.models import Due, Payment, User
+from roostdesk.modules.billing.schemas import DuePage, DueResponse, PaymentPage, PaymentResponse
+
+# callable_ reads the clock at each execution.
+IS_OVERDUE = and_(
+    Due.is_unpaid, Due.due_date < bindparam("overdue_before", callable_=get_today, type_=Date)
+)
+
+DUE_SELECT = select(Due.__table__, Due.balance.label("balance"), IS_OVERDUE.label("is_overdue"))
+
+PAYMENT_SELECT = (
+    select(
+        Payment.__table__,
+        Due.period.label("due_period"),
+        Due.description.label("due_description"),
+        func.coalesce(User.name, User.email).label("recorded_by_name"),
+    )
+    .select_from(Payment)
+    .join(Due, Due.id == Payment.due_id)
+    .outerjoin(User, User.id == Payment.recorded_by)
+)
+
+
+def list_dues(
+    session: Session,
+    *,
+    property_ids: Sequence[UUID],
+    booking_id: UUID | None,
+    is_unpaid: bool | None,
+    page_params: PageParams,
+) -> DuePage:
+    statement = DUE_SELECT.where(Due.property_id.in_(property_ids))
+    if booking_id is not None:
+        statement = statement.where(Due.booking_id == booking_id)
+    if is_unpaid is not None:
+        statement = statement.where(Due.is_unpaid == is_unpaid)
+    page = fetch_page(
+        session,
+        statement,
+        page_params=page_params,
+        sort_keys=[Due.due_date, Due.id],
+        is_descending=True,
+    )
+    return DuePage.model_validate(page)
+
+
+def get_due(session: Session, *, due_id: UUID) -> DueResponse:
+    row = session.execute(DUE_SELECT.where(Due.id == due_id)).one()
+    return DueResponse.model_validate(row._asdict())
+
+
+def list_payments(
+    session: Session,
+    *,
+    property_ids: Sequence[UUID],
+    booking_id: UUID | None,
+    due_id: UUID | None,
+    page_params: PageParams,
+) -> PaymentPage:
+    statement = PAYMENT_SELECT.where(Payment.property_id.in_(property_ids))
+    if booking_id is not None:
+        statement = statement.where(Payment.booking_id == booking_id)
+    if due_id is not None:
+        statement = statement.where(Payment.due_id == due_id)
+    page = fetch_page(
+        session,
+        statement,
+        page_params=page_params,
+        sort_keys=[Payment.paid_on, Payment.created_at, Payment.id],
+        is_descending=True,
+    )
+    return PaymentPage.model_validate(page)
+
+
+def get_payments(session: Session, *, payment_ids: Sequence[UUID]) -> list[PaymentResponse]:
+    """Return the payments in the order of `payment_ids`."""
+    rows = fetch_rows(session, PAYMENT_SELECT.where(Payment.id.in_(payment_ids)))
+    row_by_id = {row["id"]: row for row in rows}
+    return [PaymentResponse.model_validate(row_by_id[payment_id]) for payment_id in payment_ids]
+
+
+def get_payment(session: Session, *, payment_id: UUID) -> PaymentResponse:
+    return get_payments(session, payment_ids=[payment_id])[0]

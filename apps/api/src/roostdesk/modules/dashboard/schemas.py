@@ -1,0 +1,8 @@
+from roostdesk.core.fields import Amount
+from roostdesk.modules.inventory.schemas import BedCounts
+
+
+class DashboardResponse(BedCounts):
+    overdue_amount: Amount
+    month_billed_amount: Amount
+    month_paid_amount: Amount

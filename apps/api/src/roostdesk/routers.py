@@ -1,0 +1,21 @@
+from roostdesk.modules.audit.router import router as audit_router
+from roostdesk.modules.auth.router import router as auth_router
+from roostdesk.modules.billing.router import router as billing_router
+from roostdesk.modules.bookings.router import router as bookings_router
+from roostdesk.modules.dashboard.router import router as dashboard_router
+from roostdesk.modules.health.router import router as health_router
+from roostdesk.modules.inventory.router import router as inventory_router
+from roostdesk.modules.marketplace.router import router as marketplace_router
+from roostdesk.modules.properties.router import router as properties_router
+
+ROUTERS = [
+    audit_router,
+    auth_router,
+    billing_router,
+    bookings_router,
+    dashboard_router,
+    health_router,
+    inventory_router,
+    marketplace_router,
+    properties_router,
+]
