@@ -8,6 +8,13 @@ revision = "0001"
 down_revision = None
 
 
+def build_record_columns() -> list[sa.Column]:
+    return [
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+    ]
+
+
 def upgrade() -> None:
     op.create_table(
         "revoked_tokens",
@@ -27,41 +34,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
-        op.f("ix_sign_in_codes_client_ip_created_at"),
-        "sign_in_codes",
-        ["client_ip", "created_at"],
-        unique=False,
+        "ix_sign_in_codes_client_ip_created_at", "sign_in_codes", ["client_ip", "created_at"]
     )
-    op.create_index(
-        op.f("ix_sign_in_codes_email_id"), "sign_in_codes", ["email", "id"], unique=False
-    )
+    op.create_index("ix_sign_in_codes_email_id", "sign_in_codes", ["email", "id"])
     op.create_table(
         "users",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("email"),
     )
     op.create_table(
         "idempotency_keys",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), sa.ForeignKey("users.id"), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("request_hash", sa.Text(), nullable=False),
         sa.Column("response_status_code", sa.Integer(), nullable=True),
         sa.Column("response_body", sa.LargeBinary(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
         sa.PrimaryKeyConstraint("user_id", "key"),
     )
-    op.create_index(
-        op.f("ix_idempotency_keys_created_at"), "idempotency_keys", ["created_at"], unique=False
-    )
+    op.create_index("ix_idempotency_keys_created_at", "idempotency_keys", ["created_at"])
     op.create_table(
         "properties",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
+        sa.Column("owner_id", sa.Uuid(), sa.ForeignKey("users.id"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("type", sa.String(32), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
@@ -76,7 +73,6 @@ def upgrade() -> None:
         ),
         sa.Column("upi_id", sa.Text(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "gender_policy IN ('male', 'female', 'any')", name=op.f("ck_properties_gender_policy")
         ),
@@ -85,18 +81,15 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "rent_due_day BETWEEN 1 AND 28", name=op.f("ck_properties_rent_due_day")
         ),
-        sa.ForeignKeyConstraint(["owner_id"], ["users.id"]),
-        sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
         "memberships",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("property_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=True),
+        *build_record_columns(),
+        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True),
         sa.Column("role", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("invite_email", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "role IN ('owner', 'head', 'manager', 'staff')", name=op.f("ck_memberships_role")
         ),
@@ -106,14 +99,9 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "status IN ('invited', 'active', 'removed')", name=op.f("ck_memberships_status")
         ),
-        sa.ForeignKeyConstraint(["property_id"], ["properties.id"]),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
-        sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(
-        op.f("ix_memberships_invite_email"), "memberships", ["invite_email"], unique=False
-    )
-    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_index("ix_memberships_invite_email", "memberships", ["invite_email"])
+    op.create_index("ix_memberships_user_id", "memberships", ["user_id"])
     op.create_index(
         "uq_memberships_current_email",
         "memberships",
@@ -130,14 +118,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "rooms",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("property_id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
+        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
         sa.Column("floor", sa.Integer(), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["property_id"], ["properties.id"]),
-        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
         "uq_rooms_current_number",
@@ -148,9 +133,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "beds",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("property_id", sa.Uuid(), nullable=False),
-        sa.Column("room_id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
+        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        sa.Column("room_id", sa.Uuid(), sa.ForeignKey("rooms.id"), nullable=False),
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("block_reason", sa.Text(), nullable=True),
@@ -162,7 +147,6 @@ def upgrade() -> None:
         sa.Column("sync_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sync_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "archived_at IS NULL OR status = 'blocked'", name=op.f("ck_beds_archived_is_blocked")
         ),
@@ -173,18 +157,14 @@ def upgrade() -> None:
             "sync_state IN ('pending', 'synced', 'failed')", name=op.f("ck_beds_sync_state")
         ),
         sa.CheckConstraint("monthly_rent > 0", name=op.f("ck_beds_monthly_rent")),
-        sa.ForeignKeyConstraint(["property_id"], ["properties.id"]),
-        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"]),
-        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
-        op.f("ix_beds_next_attempt_at"),
+        "ix_beds_next_attempt_at",
         "beds",
         ["next_attempt_at"],
-        unique=False,
         postgresql_where="next_attempt_at IS NOT NULL",
     )
-    op.create_index(op.f("ix_beds_property_id"), "beds", ["property_id"], unique=False)
+    op.create_index("ix_beds_property_id", "beds", ["property_id"])
     op.create_index(
         "uq_beds_current_label",
         "beds",
@@ -194,9 +174,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "bookings",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("property_id", sa.Uuid(), nullable=False),
-        sa.Column("bed_id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
+        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        sa.Column("bed_id", sa.Uuid(), sa.ForeignKey("beds.id"), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
         sa.Column("source", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
@@ -220,7 +200,6 @@ def upgrade() -> None:
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
         sa.Column("cancellation_refund", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("source IN ('online', 'offline')", name=op.f("ck_bookings_source")),
         sa.CheckConstraint(
             "status IN ('reserved', 'active', 'on_notice', 'exited', 'cancelled')",
@@ -233,26 +212,17 @@ def upgrade() -> None:
             "cancellation_refund >= 0", name=op.f("ck_bookings_cancellation_refund")
         ),
         sa.CheckConstraint("rent > 0", name=op.f("ck_bookings_rent")),
-        sa.ForeignKeyConstraint(["bed_id"], ["beds.id"]),
-        sa.ForeignKeyConstraint(["property_id"], ["properties.id"]),
-        sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("external_id"),
     )
-    op.create_index(
-        op.f("ix_bookings_created_at_id"), "bookings", ["created_at", "id"], unique=False
-    )
+    op.create_index("ix_bookings_created_at_id", "bookings", ["created_at", "id"])
     op.create_index(
         "ix_bookings_current",
         "bookings",
         ["property_id", "created_at", "id"],
-        unique=False,
         postgresql_where="is_current",
     )
     op.create_index(
-        op.f("ix_bookings_property_id_created_at_id"),
-        "bookings",
-        ["property_id", "created_at", "id"],
-        unique=False,
+        "ix_bookings_property_id_created_at_id", "bookings", ["property_id", "created_at", "id"]
     )
     op.create_index(
         "uq_bookings_current_bed",
@@ -263,30 +233,24 @@ def upgrade() -> None:
     )
     op.create_table(
         "audit_events",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("property_id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
+        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("booking_id", sa.Uuid(), nullable=True),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), sa.ForeignKey("bookings.id"), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True),
         sa.Column("action", sa.Text(), nullable=False),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["actor_id"], ["users.id"]),
-        sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"]),
-        sa.ForeignKeyConstraint(["property_id"], ["properties.id"]),
-        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
-        op.f("ix_audit_events_booking_id_sequence_number"),
+        "ix_audit_events_booking_id_sequence_number",
         "audit_events",
         ["booking_id", "sequence_number"],
-        unique=False,
     )
     op.create_table(
         "dues",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("property_id", sa.Uuid(), nullable=False),
-        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
+        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), sa.ForeignKey("bookings.id"), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
         sa.Column("period", sa.Text(), nullable=True),
         sa.Column("description", sa.Text(), nullable=True),
@@ -315,7 +279,6 @@ def upgrade() -> None:
             sa.Computed("paid_amount + waived_amount < amount", persisted=True),
             nullable=False,
         ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "kind <> 'rent' OR period IS NOT NULL", name=op.f("ck_dues_rent_has_period")
         ),
@@ -324,27 +287,17 @@ def upgrade() -> None:
             "paid_amount >= 0 AND waived_amount >= 0 AND paid_amount + waived_amount <= amount",
             name=op.f("ck_dues_amounts"),
         ),
-        sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"]),
-        sa.ForeignKeyConstraint(["property_id"], ["properties.id"]),
-        sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index("ix_dues_booking_id_due_date", "dues", ["booking_id", "due_date"])
+    op.create_index("ix_dues_due_date", "dues", ["due_date"])
     op.create_index(
-        op.f("ix_dues_booking_id_due_date"), "dues", ["booking_id", "due_date"], unique=False
-    )
-    op.create_index(op.f("ix_dues_due_date"), "dues", ["due_date"], unique=False)
-    op.create_index(
-        op.f("ix_dues_property_id_due_date_id"),
+        "ix_dues_property_id_due_date_id",
         "dues",
         ["property_id", "due_date", "id"],
-        unique=False,
         postgresql_include=["kind", "amount", "paid_amount", "waived_amount"],
     )
     op.create_index(
-        "ix_dues_unpaid",
-        "dues",
-        ["property_id", "due_date", "id"],
-        unique=False,
-        postgresql_where="is_unpaid",
+        "ix_dues_unpaid", "dues", ["property_id", "due_date", "id"], postgresql_where="is_unpaid"
     )
     op.create_index(
         "uq_dues_advance", "dues", ["booking_id"], unique=True, postgresql_where="kind = 'advance'"
@@ -358,21 +311,20 @@ def upgrade() -> None:
     )
     op.create_table(
         "payments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("property_id", sa.Uuid(), nullable=False),
-        sa.Column("due_id", sa.Uuid(), nullable=False),
-        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        *build_record_columns(),
+        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        sa.Column("due_id", sa.Uuid(), sa.ForeignKey("dues.id"), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), sa.ForeignKey("bookings.id"), nullable=False),
         sa.Column("due_kind", sa.String(32), nullable=False),
         sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("mode", sa.String(32), nullable=False),
         sa.Column("paid_on", sa.Date(), nullable=False),
         sa.Column("reference", sa.Text(), nullable=True),
         sa.Column("receipt_number", sa.Integer(), nullable=True),
-        sa.Column("recorded_by", sa.Uuid(), nullable=True),
+        sa.Column("recorded_by", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True),
         sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("voided_by", sa.Uuid(), nullable=True),
+        sa.Column("voided_by", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True),
         sa.Column("void_reason", sa.Text(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(receipt_number IS NULL) = (mode IN ('opening_balance', 'advance_adjustment'))",
             name=op.f("ck_payments_receipt_number"),
@@ -385,22 +337,15 @@ def upgrade() -> None:
             name=op.f("ck_payments_mode"),
         ),
         sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount")),
-        sa.ForeignKeyConstraint(["booking_id"], ["bookings.id"]),
-        sa.ForeignKeyConstraint(["due_id"], ["dues.id"]),
-        sa.ForeignKeyConstraint(["property_id"], ["properties.id"]),
-        sa.ForeignKeyConstraint(["recorded_by"], ["users.id"]),
-        sa.ForeignKeyConstraint(["voided_by"], ["users.id"]),
-        sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("property_id", "receipt_number"),
     )
-    op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
-    op.create_index(op.f("ix_payments_due_id"), "payments", ["due_id"], unique=False)
-    op.create_index(op.f("ix_payments_paid_on"), "payments", ["paid_on"], unique=False)
+    op.create_index("ix_payments_booking_id", "payments", ["booking_id"])
+    op.create_index("ix_payments_due_id", "payments", ["due_id"])
+    op.create_index("ix_payments_paid_on", "payments", ["paid_on"])
     op.create_index(
-        op.f("ix_payments_property_id_paid_on"),
+        "ix_payments_property_id_paid_on",
         "payments",
         ["property_id", "paid_on"],
-        unique=False,
         postgresql_include=["due_kind", "mode", "amount", "voided_at"],
     )
 

@@ -31,7 +31,6 @@ def build_api() -> FastAPI:
         title="Roostdesk API",
         version=version("roostdesk"),
         lifespan=close_resources_on_shutdown,
-        max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
         responses={
@@ -43,7 +42,7 @@ def build_api() -> FastAPI:
     )
     register_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
     return app
 
 

@@ -11,6 +11,7 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from roostdesk.core import errors
 from roostdesk.core.schemas import ErrorResponse
@@ -57,7 +58,29 @@ def convert_validation_error(detail: Mapping[str, Any]) -> errors.ApiError:
             return errors.InvalidValueError()
 
 
+class RequestTooLargeMiddleware:
+    """Replaces the plain-text 413 of Starlette's body limit, which bypasses exception handlers."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_message(message: Message) -> None:
+            nonlocal is_replaced
+            if message["type"] == "http.response.start" and message["status"] == 413:
+                is_replaced = True
+                await build_error_response(errors.RequestTooLargeError())(scope, receive, send)
+            elif not is_replaced:
+                await send(message)
+
+        await self._app(scope, receive, send_message)
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    app.add_middleware(RequestTooLargeMiddleware)
+
     @app.exception_handler(errors.ApiError)
     async def handle_api_error(_: Request, error: errors.ApiError) -> JSONResponse:
         return build_error_response(error)

@@ -10,7 +10,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, SQLColumnExpression, literal, tuple_
+from sqlalchemy import Label, SQLColumnExpression, literal, tuple_
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import INDIA_TIMEZONE
@@ -76,7 +76,7 @@ def fetch_page(
     is_descending: bool = False,
 ) -> RowPage:
     """Fetch one page of `statement`. `sort_keys` must be non-null and unique together."""
-    keys = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
+    keys: list[Label[Any]] = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
     if page_params.cursor:
         row_key = tuple_(*sort_keys)
         cursor_key = tuple_(*map(literal, _decode_cursor(page_params.cursor, keys)))
@@ -96,7 +96,7 @@ def _encode_cursor(values: list[object]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
-def _decode_cursor(cursor: str, keys: Sequence[ColumnElement[Any]]) -> list[object]:
+def _decode_cursor(cursor: str, keys: Sequence[Label[Any]]) -> list[object]:
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
         return [
