@@ -15,23 +15,26 @@ def build_record_columns() -> list[sa.Column]:
     ]
 
 
+def build_property_record_columns() -> list[sa.Column]:
+    column = sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False)
+    return [*build_record_columns(), column]
+
+
 def upgrade() -> None:
     op.create_table(
         "revoked_tokens",
-        sa.Column("token_id", sa.Uuid(), nullable=False),
+        sa.Column("token_id", sa.Uuid(), primary_key=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("token_id"),
     )
     op.create_table(
         "sign_in_codes",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), primary_key=True),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("client_ip", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
         "ix_sign_in_codes_client_ip_created_at", "sign_in_codes", ["client_ip", "created_at"]
@@ -73,32 +76,21 @@ def upgrade() -> None:
         ),
         sa.Column("upi_id", sa.Text(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "gender_policy IN ('male', 'female', 'any')", name=op.f("ck_properties_gender_policy")
-        ),
-        sa.CheckConstraint("type IN ('pg', 'hostel', 'coliving')", name=op.f("ck_properties_type")),
-        sa.CheckConstraint("notice_days >= 0", name=op.f("ck_properties_notice_days")),
-        sa.CheckConstraint(
-            "rent_due_day BETWEEN 1 AND 28", name=op.f("ck_properties_rent_due_day")
-        ),
+        sa.CheckConstraint("gender_policy IN ('male', 'female', 'any')", name="gender_policy"),
+        sa.CheckConstraint("type IN ('pg', 'hostel', 'coliving')", name="type"),
+        sa.CheckConstraint("notice_days >= 0", name="notice_days"),
+        sa.CheckConstraint("rent_due_day BETWEEN 1 AND 28", name="rent_due_day"),
     )
     op.create_table(
         "memberships",
-        *build_record_columns(),
-        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        *build_property_record_columns(),
         sa.Column("user_id", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True),
         sa.Column("role", sa.String(32), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("invite_email", sa.Text(), nullable=False),
-        sa.CheckConstraint(
-            "role IN ('owner', 'head', 'manager', 'staff')", name=op.f("ck_memberships_role")
-        ),
-        sa.CheckConstraint(
-            "status <> 'active' OR user_id IS NOT NULL", name=op.f("ck_memberships_active_has_user")
-        ),
-        sa.CheckConstraint(
-            "status IN ('invited', 'active', 'removed')", name=op.f("ck_memberships_status")
-        ),
+        sa.CheckConstraint("role IN ('owner', 'head', 'manager', 'staff')", name="role"),
+        sa.CheckConstraint("status <> 'active' OR user_id IS NOT NULL", name="active_has_user"),
+        sa.CheckConstraint("status IN ('invited', 'active', 'removed')", name="status"),
     )
     op.create_index("ix_memberships_invite_email", "memberships", ["invite_email"])
     op.create_index("ix_memberships_user_id", "memberships", ["user_id"])
@@ -118,8 +110,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "rooms",
-        *build_record_columns(),
-        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        *build_property_record_columns(),
         sa.Column("number", sa.Text(), nullable=False),
         sa.Column("floor", sa.Integer(), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
@@ -133,8 +124,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "beds",
-        *build_record_columns(),
-        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        *build_property_record_columns(),
         sa.Column("room_id", sa.Uuid(), sa.ForeignKey("rooms.id"), nullable=False),
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
@@ -147,16 +137,12 @@ def upgrade() -> None:
         sa.Column("sync_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sync_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("archived_at IS NULL OR status = 'blocked'", name="archived_is_blocked"),
         sa.CheckConstraint(
-            "archived_at IS NULL OR status = 'blocked'", name=op.f("ck_beds_archived_is_blocked")
+            "status IN ('vacant', 'reserved', 'occupied', 'blocked')", name="status"
         ),
-        sa.CheckConstraint(
-            "status IN ('vacant', 'reserved', 'occupied', 'blocked')", name=op.f("ck_beds_status")
-        ),
-        sa.CheckConstraint(
-            "sync_state IN ('pending', 'synced', 'failed')", name=op.f("ck_beds_sync_state")
-        ),
-        sa.CheckConstraint("monthly_rent > 0", name=op.f("ck_beds_monthly_rent")),
+        sa.CheckConstraint("sync_state IN ('pending', 'synced', 'failed')", name="sync_state"),
+        sa.CheckConstraint("monthly_rent > 0", name="monthly_rent"),
     )
     op.create_index(
         "ix_beds_next_attempt_at",
@@ -174,8 +160,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "bookings",
-        *build_record_columns(),
-        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        *build_property_record_columns(),
         sa.Column("bed_id", sa.Uuid(), sa.ForeignKey("beds.id"), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
         sa.Column("source", sa.String(32), nullable=False),
@@ -200,18 +185,13 @@ def upgrade() -> None:
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
         sa.Column("cancellation_refund", sa.Numeric(precision=12, scale=2), nullable=True),
-        sa.CheckConstraint("source IN ('online', 'offline')", name=op.f("ck_bookings_source")),
+        sa.CheckConstraint("source IN ('online', 'offline')", name="source"),
         sa.CheckConstraint(
-            "status IN ('reserved', 'active', 'on_notice', 'exited', 'cancelled')",
-            name=op.f("ck_bookings_status"),
+            "status IN ('reserved', 'active', 'on_notice', 'exited', 'cancelled')", name="status"
         ),
-        sa.CheckConstraint(
-            "advance > 0 OR (advance = 0 AND is_existing_tenant)", name=op.f("ck_bookings_advance")
-        ),
-        sa.CheckConstraint(
-            "cancellation_refund >= 0", name=op.f("ck_bookings_cancellation_refund")
-        ),
-        sa.CheckConstraint("rent > 0", name=op.f("ck_bookings_rent")),
+        sa.CheckConstraint("advance > 0 OR (advance = 0 AND is_existing_tenant)", name="advance"),
+        sa.CheckConstraint("cancellation_refund >= 0", name="cancellation_refund"),
+        sa.CheckConstraint("rent > 0", name="rent"),
         sa.UniqueConstraint("external_id"),
     )
     op.create_index("ix_bookings_created_at_id", "bookings", ["created_at", "id"])
@@ -233,8 +213,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "audit_events",
-        *build_record_columns(),
-        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        *build_property_record_columns(),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("booking_id", sa.Uuid(), sa.ForeignKey("bookings.id"), nullable=True),
         sa.Column("actor_id", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True),
@@ -248,8 +227,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "dues",
-        *build_record_columns(),
-        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        *build_property_record_columns(),
         sa.Column("booking_id", sa.Uuid(), sa.ForeignKey("bookings.id"), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
         sa.Column("period", sa.Text(), nullable=True),
@@ -279,13 +257,11 @@ def upgrade() -> None:
             sa.Computed("paid_amount + waived_amount < amount", persisted=True),
             nullable=False,
         ),
-        sa.CheckConstraint(
-            "kind <> 'rent' OR period IS NOT NULL", name=op.f("ck_dues_rent_has_period")
-        ),
-        sa.CheckConstraint("kind IN ('advance', 'rent', 'other')", name=op.f("ck_dues_kind")),
+        sa.CheckConstraint("kind <> 'rent' OR period IS NOT NULL", name="rent_has_period"),
+        sa.CheckConstraint("kind IN ('advance', 'rent', 'other')", name="kind"),
         sa.CheckConstraint(
             "paid_amount >= 0 AND waived_amount >= 0 AND paid_amount + waived_amount <= amount",
-            name=op.f("ck_dues_amounts"),
+            name="amounts",
         ),
     )
     op.create_index("ix_dues_booking_id_due_date", "dues", ["booking_id", "due_date"])
@@ -311,8 +287,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "payments",
-        *build_record_columns(),
-        sa.Column("property_id", sa.Uuid(), sa.ForeignKey("properties.id"), nullable=False),
+        *build_property_record_columns(),
         sa.Column("due_id", sa.Uuid(), sa.ForeignKey("dues.id"), nullable=False),
         sa.Column("booking_id", sa.Uuid(), sa.ForeignKey("bookings.id"), nullable=False),
         sa.Column("due_kind", sa.String(32), nullable=False),
@@ -327,16 +302,14 @@ def upgrade() -> None:
         sa.Column("void_reason", sa.Text(), nullable=True),
         sa.CheckConstraint(
             "(receipt_number IS NULL) = (mode IN ('opening_balance', 'advance_adjustment'))",
-            name=op.f("ck_payments_receipt_number"),
+            name="receipt_number",
         ),
-        sa.CheckConstraint(
-            "due_kind IN ('advance', 'rent', 'other')", name=op.f("ck_payments_due_kind")
-        ),
+        sa.CheckConstraint("due_kind IN ('advance', 'rent', 'other')", name="due_kind"),
         sa.CheckConstraint(
             "mode IN ('cash', 'bank', 'upi', 'card', 'opening_balance', 'advance_adjustment')",
-            name=op.f("ck_payments_mode"),
+            name="mode",
         ),
-        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount")),
+        sa.CheckConstraint("amount > 0", name="amount"),
         sa.UniqueConstraint("property_id", "receipt_number"),
     )
     op.create_index("ix_payments_booking_id", "payments", ["booking_id"])
@@ -351,15 +324,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.drop_table("payments")
-    op.drop_table("dues")
-    op.drop_table("audit_events")
-    op.drop_table("bookings")
-    op.drop_table("beds")
-    op.drop_table("rooms")
-    op.drop_table("memberships")
-    op.drop_table("properties")
-    op.drop_table("idempotency_keys")
-    op.drop_table("users")
-    op.drop_table("sign_in_codes")
-    op.drop_table("revoked_tokens")
+    op.execute(
+        "DROP TABLE payments, dues, audit_events, bookings, beds, rooms, memberships, properties,"
+        " idempotency_keys, users, sign_in_codes, revoked_tokens"
+    )

@@ -1,0 +1,72 @@
+from datetime import timedelta
+
+import pytest
+
+from roostdesk.models import IdempotencyKey
+from roostdesk.modules.idempotency.jobs import delete_expired_idempotency_keys
+from tests.support.billing import build_payment_payload, get_due
+from tests.support.database import count_records
+from tests.support.http import assert_error, call_concurrently
+
+HEADERS = {"Idempotency-Key": "key-1"}
+
+
+def post_keyed_payment(client, due, amount="1000.00"):
+    return client.post("/payments", json=build_payment_payload(due, amount=amount), headers=HEADERS)
+
+
+def test_repeat_returns_the_first_response(owner_client, rent_due):
+    first_response = post_keyed_payment(owner_client, rent_due)
+
+    response = post_keyed_payment(owner_client, rent_due)
+
+    assert (response.status_code, response.json()) == (201, first_response.json())
+
+
+def test_simultaneous_repeats_write_once(owner_client, rent_due):
+    responses = call_concurrently([lambda: post_keyed_payment(owner_client, rent_due)] * 10)
+
+    assert {(response.status_code, response.text) for response in responses} == {
+        (201, responses[0].text)
+    }
+    assert get_due(owner_client, rent_due)["paidAmount"] == "1000.00"
+
+
+def test_key_with_another_body_is_rejected(owner_client, rent_due):
+    post_keyed_payment(owner_client, rent_due)
+
+    assert_error(post_keyed_payment(owner_client, rent_due, "2000.00"), "idempotency_key_reused")
+
+
+def test_key_with_another_path_is_rejected(owner_client, bed, second_bed):
+    options = {"json": {"reason": "Painting"}, "headers": HEADERS}
+    owner_client.post(f"/beds/{bed['id']}/block", **options)
+
+    response = owner_client.post(f"/beds/{second_bed['id']}/block", **options)
+
+    assert_error(response, "idempotency_key_reused")
+
+
+def test_keys_are_scoped_to_the_user(owner_client, manager_client, rent_due):
+    post_keyed_payment(owner_client, rent_due)
+    post_keyed_payment(manager_client, rent_due)
+
+    assert get_due(owner_client, rent_due)["paidAmount"] == "2000.00"
+
+
+def test_rejected_request_releases_its_key(owner_client, rent_due):
+    post_keyed_payment(owner_client, rent_due, "9001.00")
+
+    assert post_keyed_payment(owner_client, rent_due).status_code == 201
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (91, 0)])
+def test_key_is_kept_for_ninety_days(
+    owner_client, rent_due, resources, clock, age_days, expected_count
+):
+    post_keyed_payment(owner_client, rent_due)
+    clock.shift(timedelta(days=age_days))
+
+    delete_expired_idempotency_keys(resources)
+
+    assert count_records(resources, IdempotencyKey) == expected_count
