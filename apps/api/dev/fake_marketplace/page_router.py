@@ -1,8 +1,10 @@
 """The HTML page through which a developer inspects and drives the marketplace."""
 
+from collections.abc import Callable, Mapping
 from datetime import datetime, timedelta
 from pathlib import Path
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Form, status
 from fastapi.responses import HTMLResponse, RedirectResponse
@@ -36,12 +38,16 @@ def redirect_to_page() -> RedirectResponse:
 
 
 def create_page_router(
-    state: MarketplaceState, sender: WebhookSender, mail_server: FakeMailServer | None
+    state: MarketplaceState,
+    sender: WebhookSender,
+    mail_server: FakeMailServer | None,
+    load_labels: Callable[[], Mapping[UUID, str]],
 ) -> APIRouter:
     router = APIRouter(include_in_schema=False)
 
     @router.get("/")
-    async def render_page() -> HTMLResponse:
+    def render_page() -> HTMLResponse:
+        labels = load_labels()
         html = TEMPLATES.get_template("page.html.jinja").render(
             modes=list(MarketplaceMode),
             current_mode=state.get_mode(),
@@ -51,6 +57,7 @@ def create_page_router(
             last_result=sender.results[-1] if sender.results else None,
             tomorrow=datetime.now(MARKETPLACE_TIME_ZONE).date() + timedelta(days=1),
             format_time=format_time,
+            get_label=lambda record_id: labels.get(record_id, record_id),
         )
         return HTMLResponse(html)
 

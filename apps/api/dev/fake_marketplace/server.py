@@ -1,3 +1,6 @@
+from collections.abc import Callable, Mapping
+from uuid import UUID
+
 from fastapi import FastAPI
 
 from dev.fake_mail import FakeMailServer
@@ -11,7 +14,10 @@ from dev.http_server import BackgroundHttpServer
 
 
 class FakeMarketplaceServer(BackgroundHttpServer):
-    """The marketplace's side of the protocol: `state` receives and `sender` sends."""
+    """The marketplace's side of the protocol: `state` receives and `sender` sends.
+
+    The protocol carries only ids, so `load_labels` supplies the names that the page shows.
+    """
 
     def __init__(
         self,
@@ -20,6 +26,7 @@ class FakeMarketplaceServer(BackgroundHttpServer):
         port: int = 0,
         api_base_url: str | None = None,
         mail_server: FakeMailServer | None = None,
+        load_labels: Callable[[], Mapping[UUID, str]] = dict,
         slow_delay_seconds: float = 8,
     ) -> None:
         self.secret = secret
@@ -29,7 +36,7 @@ class FakeMarketplaceServer(BackgroundHttpServer):
         app = FastAPI(title="Fake marketplace")
         app.include_router(create_protocol_router(self.state, secret=secret))
         app.include_router(create_control_router(self.state, self.sender))
-        app.include_router(create_page_router(self.state, self.sender, mail_server))
+        app.include_router(create_page_router(self.state, self.sender, mail_server, load_labels))
         super().__init__(app, port=port)
 
     def __exit__(self, *exception_info: object) -> None:

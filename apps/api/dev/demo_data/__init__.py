@@ -1,0 +1,36 @@
+"""A deterministic portfolio, dated relative to today. Each module loads one area."""
+
+from collections.abc import Callable
+
+from sqlalchemy import exists, select
+
+from dev.demo_data.billing import load_billing
+from dev.demo_data.bookings import load_bookings
+from dev.demo_data.context import DemoContext
+from dev.demo_data.inventory import load_rooms, mark_beds_synced
+from dev.demo_data.properties import load_properties
+from dev.demo_data.team import load_memberships, load_users
+from roostdesk.models import User
+from roostdesk.resources import Resources
+
+LOADERS: list[Callable[[DemoContext], None]] = [
+    load_users,
+    load_properties,
+    load_memberships,
+    load_rooms,
+    load_bookings,
+    load_billing,
+    # Stays last, since any loader can change a bed.
+    mark_beds_synced,
+]
+
+
+def load_demo_data_once(resources: Resources) -> None:
+    """Run LOADERS in one transaction, unless the database already has a user."""
+    with resources.session_factory.begin() as session:
+        if session.scalar(select(exists(User))):
+            return
+        context = DemoContext(session, resources)
+        for load in LOADERS:
+            load(context)
+            session.flush()

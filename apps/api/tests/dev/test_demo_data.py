@@ -1,0 +1,54 @@
+from contextlib import closing
+from datetime import datetime
+
+import pytest
+import time_machine
+from sqlalchemy import text
+
+from dev.config import DevSecrets, DevSettings
+from dev.databases import create_temporary_database, migrate_database
+from dev.demo_data import load_demo_data_once
+from roostdesk.core.clock import get_now, get_today
+from roostdesk.core.settings import Settings
+from roostdesk.models import User
+from roostdesk.resources import Resources
+
+
+@pytest.fixture
+def empty_resources(tmp_path):
+    with create_temporary_database(DevSettings().database_url, purpose="test") as database_url:
+        migrate_database(database_url)
+        settings = Settings(
+            database_url=database_url,
+            smtp_host="mail.invalid",
+            mail_from="roostdesk@example.com",
+            marketplace_url="http://marketplace.invalid",
+            photo_directory=tmp_path,
+            **DevSecrets().model_dump(),
+        )
+        with closing(Resources(settings)) as resources:
+            yield resources
+
+
+def count_rows(resources, from_clause):
+    with resources.engine.connect() as connection:
+        parameters = {"now": get_now(), "today": get_today()}
+        return connection.scalar(text(f"SELECT count(*) FROM {from_clause}"), parameters)
+
+
+@pytest.mark.parametrize("now", ["2028-03-01T00:05:00+05:30", "2028-08-31T23:30:00+05:30"])
+def test_demo_data_is_dated_relative_to_today_at_month_boundaries(empty_resources, now):
+    with time_machine.travel(datetime.fromisoformat(now).timestamp()):
+        load_demo_data_once(empty_resources)
+
+        assert count_rows(empty_resources, "dues WHERE is_unpaid AND due_date < :today") > 0
+        assert count_rows(empty_resources, "audit_events WHERE created_at > :now") == 0
+
+
+def test_demo_data_is_not_loaded_into_database_with_users(empty_resources):
+    with empty_resources.session_factory.begin() as session:
+        session.add(User(email="asha@example.com"))
+
+    load_demo_data_once(empty_resources)
+
+    assert count_rows(empty_resources, "properties") == 0
