@@ -1,0 +1,1 @@
+export { signInDemoAccounts as default } from './demoAccounts';

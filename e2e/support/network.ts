@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+import { API_BASE_URL } from './environment';
+
+/** An exact API path such as '/rooms', or a pattern for paths. The query string is ignored. */
+export type ApiPath = string | RegExp;
+
+function createUrlMatcher(apiPath: ApiPath): (url: URL) => boolean {
+  return ({ origin, pathname }) =>
+    origin === API_BASE_URL &&
+    (typeof apiPath === 'string' ? pathname === apiPath : apiPath.test(pathname));
+}
+
+/** Leaves the requests to `apiPath` unanswered, which keeps a screen in its loading state. */
+export async function stallApiRequests(page: Page, apiPath: ApiPath): Promise<void> {
+  await page.route(createUrlMatcher(apiPath), () => undefined);
+}
+
+/** Answers the requests to `apiPath` as the server does when its database is unavailable. */
+export async function failApiRequests(page: Page, apiPath: ApiPath): Promise<void> {
+  await page.route(createUrlMatcher(apiPath), (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: {
+        code: 'database_unavailable',
+        reason: 'Roostdesk is not available right now. Try again in a moment.',
+        params: {},
+      },
+    }),
+  );
+}
