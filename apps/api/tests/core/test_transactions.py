@@ -1,3 +1,4 @@
+import resource
 from collections import Counter
 
 import httpx
@@ -33,6 +34,9 @@ def failing_room_commit(resources):
 @pytest.fixture
 def uvicorn_client(settings, owner_client):
     """The owner's client for a second application that uvicorn serves over TCP."""
+    # Both ends of 500 connections exceed the usual default of 256 or 1,024 open files.
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, 2048), hard_limit))
     limits = httpx.Limits(max_connections=None, max_keepalive_connections=0)
     with (
         BackgroundHttpServer(create_app(settings), port=0) as server,

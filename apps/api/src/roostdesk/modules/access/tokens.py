@@ -28,14 +28,14 @@ def create_access_token(*, user_id: UUID, role: Role | None, secret: SecretStr) 
         "exp": get_now() + TOKEN_LIFETIME,
         "role": role,
     }
-    return jwt.encode(claims, secret.get_secret_value(), algorithm=SIGNING_ALGORITHM)
+    return jwt.encode(claims, _load_key(secret))
 
 
 def decode_access_token(token: str, *, secret: SecretStr) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
-            secret.get_secret_value(),
+            _load_key(secret),
             algorithms=[SIGNING_ALGORITHM],
             options={"require": ["sub", "jti", "exp"]},
         )
@@ -46,3 +46,7 @@ def decode_access_token(token: str, *, secret: SecretStr) -> TokenClaims:
         token_id=UUID(claims["jti"]),
         expires_at=datetime.fromtimestamp(claims["exp"], UTC),
     )
+
+
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), SIGNING_ALGORITHM)
