@@ -4,6 +4,9 @@ import { DEV_SERVER_COMMAND, getPort, REPOSITORY_DIRECTORY } from '../dev/script
 import { CHROMIUM_ARGUMENTS, findChromiumExecutable } from './support/chromium';
 import { API_BASE_URL, OUTPUT_DIRECTORY, PORT_BASE, PREVIEW_URL } from './support/environment';
 
+// A copy is served, so that a rebuild during the run deletes no served file.
+const previewDirectory = JSON.stringify(`${OUTPUT_DIRECTORY}/preview`);
+
 export default defineConfig({
   outputDir: OUTPUT_DIRECTORY,
   globalSetup: './support/globalSetup.ts',
@@ -43,7 +46,11 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: `npx sirv dev/preview/dist --single --quiet --host 127.0.0.1 --port ${getPort(PORT_BASE, 'preview')}`,
+      command: [
+        `mkdir -p ${previewDirectory}`,
+        `cp -R dev/preview/dist/. ${previewDirectory}`,
+        `npx sirv ${previewDirectory} --single --quiet --host 127.0.0.1 --port ${getPort(PORT_BASE, 'preview')}`,
+      ].join(' && '),
       cwd: REPOSITORY_DIRECTORY,
       url: PREVIEW_URL,
       timeout: 120_000,

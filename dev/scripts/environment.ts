@@ -4,7 +4,8 @@ import path from 'node:path';
 import portLayout from '../../apps/api/dev/ports.json';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
-export const DEV_SERVER_COMMAND = 'poetry -C apps/api run python -m dev';
+// exec replaces the shell, so that the caller signals and waits for the server itself.
+export const DEV_SERVER_COMMAND = 'exec poetry -C apps/api run python -m dev';
 export const DEFAULT_PORT_BASE = portLayout.defaultBase;
 
 export type ServiceName = keyof typeof portLayout.offsets;

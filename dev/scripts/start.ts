@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { concurrently } from 'concurrently';
@@ -33,9 +33,11 @@ Starting Roostdesk. Ctrl-C stops everything.
 
 `);
 
-const { result } = concurrently(
+// concurrently signals a whole process tree at once, but the server stops its own in order.
+const server = spawn(DEV_SERVER_COMMAND, { shell: true, stdio: ['ignore', 'inherit', 'inherit'] });
+
+const expo = concurrently(
   [
-    { name: 'server', command: DEV_SERVER_COMMAND, raw: true },
     {
       name: 'phone',
       command: `npx expo start --go --port ${getPort(portBase, 'metro')}`,
@@ -54,6 +56,9 @@ const { result } = concurrently(
   { killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 
-result.catch(() => {
-  process.exitCode = 1;
-});
+server.on('exit', () => expo.commands.forEach((command) => command.kill()));
+expo.result
+  .finally(() => server.kill())
+  .catch(() => {
+    process.exitCode = 1;
+  });

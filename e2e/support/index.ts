@@ -8,3 +8,4 @@ export * from './inbox';
 export * from './marketplace';
 export * from './network';
 export * from './records';
+export * from './userActions';

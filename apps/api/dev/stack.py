@@ -59,7 +59,7 @@ def start_worker(
     with Connection(broker_url) as broker:
         broker.SimpleQueue("celery").clear()
 
-    arguments = ["celery", "--app=roostdesk.worker", "--quiet", "worker", "--concurrency=1"]
+    arguments = ["celery", "--app=roostdesk.worker", "--quiet", "worker", "--pool=solo"]
     # Beat notices a shutdown only between sleeps, which max_loop_interval limits.
     beat_options = ["--beat", f"--schedule={schedule_path}", "--", "beat.max_loop_interval=1"]
     with start_module(
