@@ -1,0 +1,49 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#2563EB';
+const APPLICATION_ID = 'com.roostdesk.app';
+
+const apiBaseUrl = process.env.API_BASE_URL;
+if (!apiBaseUrl) {
+  throw new Error(
+    'API_BASE_URL is not set. Set it to the server URL, e.g. https://api.example.com',
+  );
+}
+
+const config: ExpoConfig = {
+  name: 'Roostdesk',
+  slug: 'roostdesk',
+  scheme: 'roostdesk',
+  version: '1.0.0',
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy cached tenant data off the phone and restore an outdated outbox.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-sqlite',
+    'expo-font',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 96,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0B1220' },
+      },
+    ],
+  ],
+  extra: { apiBaseUrl },
+};
+
+export default config;

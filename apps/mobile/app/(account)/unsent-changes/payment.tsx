@@ -1,0 +1,1 @@
+export { EditQueuedPaymentScreen as default } from '@/features/payments/screens/EditQueuedPaymentScreen';

@@ -1,0 +1,22 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isRefusal, normalizeError } from './errors';
+
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 1;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // An evicted query would also leave the persisted cache, which offline reads depend on.
+        gcTime: Infinity,
+        retry: (retryCount, error) =>
+          retryCount < MAX_RETRY_COUNT && !isRefusal(normalizeError(error)),
+      },
+      // Offline, a form must fail visibly and keep its input. Only the outbox queues writes.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

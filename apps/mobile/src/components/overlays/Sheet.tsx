@@ -1,0 +1,136 @@
+import { makeStyles } from '@rneui/themed';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/design-system';
+
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../display/Text';
+import { Column, Row } from '../layout/Flex';
+import { Portal } from './Portal';
+
+const ENTER_DURATION_MS = 180;
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** An icon button beside the close button. */
+  headerAction?: ReactNode;
+  footer?: ReactNode;
+  onClose(): void;
+}
+
+/** A bottom sheet, open while it is mounted. Unmount it before navigating to another screen. */
+export function Sheet(props: SheetProps) {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}
+
+function useAndroidBack(onBack: () => void): void {
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      return BackHandler.addEventListener('hardwareBackPress', () => handleBack()).remove;
+    }
+  }, []);
+}
+
+function SheetPanel({ title, subtitle, headerAction, footer, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+  useAndroidBack(onClose);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+    >
+      <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={StyleSheet.absoluteFill}>
+        <Pressable accessible={false} onPress={onClose} style={styles.backdrop} />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        entering={FadeInDown.duration(ENTER_DURATION_MS)}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        <GestureDetector gesture={swipeDown}>
+          <View style={styles.header} collapsable={false}>
+            <View style={styles.handle} />
+            <Row gap="sm">
+              <Column gap="none" fill>
+                <Text variant="title" role="heading">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="small" color="secondaryText">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Column>
+              {headerAction}
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+          </View>
+        </GestureDetector>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ palette }) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: palette.backdrop },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: palette.surface,
+  },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: palette.controlBorder,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,45 @@
+import { makeStyles } from '@rneui/themed';
+import { Image } from 'expo-image';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/display/Text';
+import { Column } from '@/components/layout/Flex';
+import { spacing } from '@/design-system';
+
+/** Keeps the button below the focused field above the keyboard. */
+const BUTTON_CLEARANCE = 120;
+
+export function AuthLayout({
+  title,
+  message,
+  children,
+}: PropsWithChildren<{ title: string; message: ReactNode }>) {
+  const styles = useStyles();
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAwareScrollView
+        bottomOffset={BUTTON_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Image source={require('../../../../assets/logo.png')} style={styles.logo} />
+        <Column>
+          <Text variant="display" role="heading">
+            {title}
+          </Text>
+          <Text color="secondaryText">{message}</Text>
+        </Column>
+        <Column gap="lg">{children}</Column>
+      </KeyboardAwareScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(({ palette }) => ({
+  screen: { flex: 1, backgroundColor: palette.surface },
+  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: 56 },
+  logo: { width: 64, height: 64 },
+}));

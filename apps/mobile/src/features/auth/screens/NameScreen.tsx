@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormFooter } from '@/components/forms/FormFooter';
+
+import { AuthLayout } from '../components/AuthLayout';
+import { NameField } from '../components/NameField';
+import { useNameForm } from '../hooks/useNameForm';
+
+export function NameScreen() {
+  const { t } = useTranslation();
+  const form = useNameForm();
+
+  return (
+    <AuthLayout title={t('auth.nameTitle')} message={t('auth.nameMessage')}>
+      <NameField form={form} />
+      <FormFooter form={form} submitLabel={t('common.continue')} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,31 @@
+import type { BookingResponse, BookingSource, BookingStatus } from '@roostdesk/contracts';
+
+/** The statuses in which a booking holds its bed. */
+export const CURRENT_STATUSES: BookingStatus[] = ['active', 'reserved', 'on_notice'];
+export const ENDED_STATUSES: BookingStatus[] = ['exited', 'cancelled'];
+
+export interface BookingFilters {
+  status: BookingStatus | 'current';
+  source: BookingSource | 'any';
+}
+
+export const DEFAULT_FILTERS: BookingFilters = { status: 'current', source: 'any' };
+
+export function isCurrentBooking({ status }: BookingResponse): boolean {
+  return CURRENT_STATUSES.includes(status);
+}
+
+export function getFilterStatuses({ status }: BookingFilters): BookingStatus[] {
+  return status === 'current' ? CURRENT_STATUSES : [status];
+}
+
+export function filterBookings(
+  bookings: BookingResponse[],
+  filters: BookingFilters,
+): BookingResponse[] {
+  const statuses = getFilterStatuses(filters);
+  return bookings.filter(
+    ({ status, source }) =>
+      statuses.includes(status) && (filters.source === 'any' || source === filters.source),
+  );
+}

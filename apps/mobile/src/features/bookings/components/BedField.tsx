@@ -1,0 +1,40 @@
+import type { BedResponse, RoomResponse } from '@roostdesk/contracts';
+import { useMemo } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { SelectField } from '@/components/forms/SelectField';
+import type { FieldProps } from '@/components/forms/useField';
+import { BED_STATUSES, formatBedName } from '@/features/rooms/bedDisplay';
+import { BedStatusBadge } from '@/features/rooms/components/BedStatusBadge';
+
+interface BedFieldProps<TInput extends FieldValues> extends FieldProps<TInput> {
+  rooms: RoomResponse[];
+  onSelect?(bed: BedResponse): void;
+}
+
+/** Lists vacant beds first, then the others with their status. */
+export function BedField<TInput extends FieldValues>({
+  rooms,
+  onSelect,
+  ...fieldProps
+}: BedFieldProps<TInput>) {
+  const options = useMemo(() => {
+    const bedOptions = rooms.flatMap((room) =>
+      room.beds.map((bed) => ({
+        bed,
+        value: bed.id,
+        label: formatBedName({ roomNumber: room.number, bedLabel: bed.label }),
+      })),
+    );
+    return BED_STATUSES.flatMap((status) => bedOptions.filter(({ bed }) => bed.status === status));
+  }, [rooms]);
+
+  return (
+    <SelectField
+      {...fieldProps}
+      options={options}
+      renderTrailing={({ bed }) => <BedStatusBadge status={bed.status} />}
+      onSelect={({ bed }) => onSelect?.(bed)}
+    />
+  );
+}

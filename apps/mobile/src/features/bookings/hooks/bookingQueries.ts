@@ -1,0 +1,89 @@
+import {
+  checkInBooking,
+  createBooking,
+  getBookingOptions,
+  listBookingHistory,
+  listBookingHistoryQueryKey,
+  listBookings,
+  listBookingsQueryKey,
+  updateBooking,
+  type BookingCreate,
+  type BookingUpdate,
+} from '@roostdesk/contracts';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { createListOptions } from '@/api/listOptions';
+import { withListFallback } from '@/api/queryState';
+import { useApiMutation } from '@/api/useApiMutation';
+import { useScope } from '@/session/scope';
+
+import {
+  CURRENT_STATUSES,
+  DEFAULT_FILTERS,
+  getFilterStatuses,
+  type BookingFilters,
+} from '../bookingFilters';
+
+/** A property's current bookings are one query, which the caller narrows with `filterBookings`. */
+export function getBookingsOptions(propertyId: string | undefined, filters = DEFAULT_FILTERS) {
+  const isLoadedWhole =
+    propertyId !== undefined &&
+    getFilterStatuses(filters).every((status) => CURRENT_STATUSES.includes(status));
+  const serverFilters = isLoadedWhole ? DEFAULT_FILTERS : filters;
+  const query = {
+    propertyId,
+    status: getFilterStatuses(serverFilters),
+    source: serverFilters.source === 'any' ? undefined : [serverFilters.source],
+  };
+  return createListOptions({
+    queryKey: listBookingsQueryKey({ query }),
+    fetchPage: (page) => listBookings({ query: { ...query, ...page } }),
+    topics: ['tenancy', 'ledger'],
+    isLoadedWhole,
+  });
+}
+
+export function useBookingsQuery(propertyId: string | undefined, filters?: BookingFilters) {
+  return useInfiniteQuery(getBookingsOptions(propertyId, filters));
+}
+
+export function useBookingQuery(id: string) {
+  const { propertyId } = useScope();
+  const bookingQuery = useQuery({
+    ...getBookingOptions({ path: { id } }),
+    meta: { topics: ['tenancy', 'ledger'] },
+  });
+  const listQuery = useInfiniteQuery({ ...getBookingsOptions(propertyId), enabled: false });
+  return withListFallback(bookingQuery, listQuery, (bookings) =>
+    bookings.find((booking) => booking.id === id),
+  );
+}
+
+export function useBookingHistoryQuery(id: string) {
+  return useInfiniteQuery(
+    createListOptions({
+      queryKey: listBookingHistoryQueryKey({ path: { id } }),
+      fetchPage: (query) => listBookingHistory({ path: { id }, query }),
+      topics: ['tenancy', 'ledger'],
+      isLoadedWhole: false,
+    }),
+  );
+}
+
+export function useCreateBookingMutation() {
+  return useApiMutation(['tenancy', 'ledger'], (options, body: BookingCreate) =>
+    createBooking({ ...options, body }),
+  );
+}
+
+export function useUpdateBookingMutation(id: string) {
+  return useApiMutation(['tenancy', 'ledger'], (_options, body: BookingUpdate) =>
+    updateBooking({ path: { id }, body }),
+  );
+}
+
+export function useCheckInMutation(id: string) {
+  return useApiMutation(['tenancy', 'ledger'], (options) =>
+    checkInBooking({ ...options, path: { id } }),
+  );
+}

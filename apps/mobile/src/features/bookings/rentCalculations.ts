@@ -1,0 +1,21 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+import { shiftPeriod, toPeriod } from '@/utils/dates';
+import { PAISE_PER_RUPEE } from '@/utils/money';
+
+/** Counts the days from `date` to the end of its month, both included. */
+export function countRemainingDays(date: string): number {
+  const day = parseISO(date);
+  return getDaysInMonth(day) - day.getDate() + 1;
+}
+
+/** Returns the rent for `dayCount` days of the month of `date`, in paise, rounded to the rupee. */
+export function prorateRent(rentPaise: number, dayCount: number, date: string): number {
+  const rupees = (rentPaise * dayCount) / (getDaysInMonth(parseISO(date)) * PAISE_PER_RUPEE);
+  return Math.round(rupees) * PAISE_PER_RUPEE;
+}
+
+export function getSecondRentDate(checkInDate: string, rentDueDay: number): string {
+  return `${shiftPeriod(toPeriod(checkInDate), 1)}-${String(rentDueDay).padStart(2, '0')}`;
+}

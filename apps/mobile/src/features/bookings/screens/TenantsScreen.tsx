@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryList } from '@/components/lists/QueryList';
+import { NoMatchState, StateMessage } from '@/components/states/StateMessage';
+import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
+import { useScope } from '@/session/scope';
+
+import { DEFAULT_FILTERS, filterBookings } from '../bookingFilters';
+import { BookingFilterBar } from '../components/BookingFilterBar';
+import { BookingRow } from '../components/BookingRow';
+import { useBookingsQuery } from '../hooks/bookingQueries';
+
+export function TenantsScreen() {
+  const { t } = useTranslation();
+  const { propertyId } = useScope();
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const currentQuery = useBookingsQuery(propertyId);
+  const bookingsQuery = useBookingsQuery(propertyId, filters);
+
+  const bookings = filterBookings(bookingsQuery.data ?? [], filters);
+  const isFiltered =
+    filters.status !== DEFAULT_FILTERS.status || filters.source !== DEFAULT_FILTERS.source;
+  const addAction = {
+    label: t('bookings.newBooking'),
+    onPress: () => router.navigate('/bookings/new'),
+  };
+
+  return (
+    <TabScreenLayout
+      title={t('shell.tabs.tenants')}
+      createAction={isFiltered || bookings.length > 0 ? addAction : undefined}
+    >
+      <QueryList
+        query={bookingsQuery}
+        items={bookings}
+        getKey={(booking) => booking.id}
+        renderItem={(booking) => <BookingRow booking={booking} />}
+        header={
+          <BookingFilterBar
+            filters={filters}
+            currentBookings={currentQuery.hasNextPage ? undefined : currentQuery.data}
+            onChange={setFilters}
+          />
+        }
+        errorTitle={t('bookings.loadFailed')}
+        emptyState={
+          isFiltered ? (
+            <NoMatchState onClear={() => setFilters(DEFAULT_FILTERS)} />
+          ) : (
+            <StateMessage
+              isCompact
+              icon="people-outline"
+              title={t('bookings.emptyTitle')}
+              message={t('bookings.emptyMessage')}
+              action={{ ...addAction, icon: 'add' }}
+            />
+          )
+        }
+      />
+    </TabScreenLayout>
+  );
+}

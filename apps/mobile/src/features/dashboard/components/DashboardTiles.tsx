@@ -1,0 +1,23 @@
+import type { DashboardResponse } from '@roostdesk/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { EqualColumns } from '@/components/layout/EqualColumns';
+import { formatAmount } from '@/utils/money';
+
+import { DashboardTile } from './DashboardTile';
+
+export function DashboardTiles({ dashboard }: { dashboard: DashboardResponse }) {
+  const { t } = useTranslation();
+
+  return (
+    <EqualColumns minWidth={136}>
+      <DashboardTile
+        label={t('dashboard.overdueDues')}
+        value={formatAmount(dashboard.overdueAmount)}
+        icon="alert-circle-outline"
+        tone="danger"
+        href="/payments?filter=overdue"
+      />
+    </EqualColumns>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
+import { useScope } from '@/session/scope';
+import { useSession } from '@/session/stores';
+import { getCurrentHour } from '@/utils/dates';
+import { getFirstName } from '@/utils/text';
+
+import { ManagerDashboard } from '../components/ManagerDashboard';
+import { StaffDashboard } from '../components/StaffDashboard';
+
+function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 12) {
+    return 'morning';
+  }
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const { hasPermission } = useScope();
+  const name = getFirstName(useSession().user.name ?? '');
+
+  return (
+    <TabScreenLayout title={t(`dashboard.greeting.${getDayPeriod(getCurrentHour())}`, { name })}>
+      {hasPermission('manage_bookings') ? <ManagerDashboard /> : <StaffDashboard />}
+    </TabScreenLayout>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { getFailureMessage } from '@/api/errors';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/display/Banner';
+import { IconTile } from '@/components/display/IconTile';
+import { RowGroup } from '@/components/layout/Card';
+import { EqualColumns } from '@/components/layout/EqualColumns';
+import { ListRow } from '@/components/lists/ListRow';
+import { confirmAction } from '@/components/overlays/confirmAction';
+import { OutboxBadge } from '@/components/states/OutboxBadge';
+import type { OutboxItem } from '@/offline/outboxTypes';
+import { useOutboxActions } from '@/offline/useOutbox';
+import { joinDetails } from '@/utils/text';
+
+import { getOutboxEntity } from '../outboxEntities';
+
+export function SetAsideItemCard({ item }: { item: OutboxItem }) {
+  const { t } = useTranslation();
+  const { removeItem, retryItem } = useOutboxActions();
+  const entity = getOutboxEntity(item);
+  const { icon, title, subtitle } = entity.describePayload(item.payload);
+
+  async function discardItem() {
+    const isConfirmed = await confirmAction({
+      title: t('outbox.discardTitle'),
+      message: t('outbox.discardMessage', { change: joinDetails(title, subtitle) }),
+      confirmLabel: t('common.discard'),
+    });
+    if (isConfirmed) {
+      removeItem(item.id);
+    }
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        leading={<IconTile icon={icon} tone="danger" />}
+        trailing={<OutboxBadge items={[item]} />}
+      >
+        {item.lastError && <Banner tone="danger" message={getFailureMessage(item.lastError)} />}
+        <EqualColumns>
+          <Button label={t('common.discard')} variant="outline" onPress={discardItem} />
+          {item.status === 'rejected' ? (
+            <Button
+              label={t('outbox.editAndResend')}
+              onPress={() => router.navigate(entity.getEditHref(item))}
+            />
+          ) : (
+            <Button label={t('common.retry')} onPress={() => retryItem(item.id)} />
+          )}
+        </EqualColumns>
+      </ListRow>
+    </RowGroup>
+  );
+}

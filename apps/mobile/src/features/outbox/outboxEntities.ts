@@ -1,0 +1,12 @@
+import { paymentEntity } from '@/features/payments/paymentEntity';
+import type { OutboxEntity, OutboxItem } from '@/offline/outboxTypes';
+
+const OUTBOX_ENTITIES: OutboxEntity[] = [paymentEntity];
+
+export function getOutboxEntity(item: OutboxItem): OutboxEntity {
+  const entity = OUTBOX_ENTITIES.find(({ name }) => name === item.entity);
+  if (!entity) {
+    throw new Error(`OUTBOX_ENTITIES has no entity named "${item.entity}"`);
+  }
+  return entity;
+}

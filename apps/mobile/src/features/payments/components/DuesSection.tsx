@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/layout/Card';
+import { Section } from '@/components/layout/Section';
+import { ListRow } from '@/components/lists/ListRow';
+import { OutboxBadge } from '@/components/states/OutboxBadge';
+import { QueryContent } from '@/components/states/QueryView';
+import { toPaise } from '@/utils/money';
+
+import { formatDueList } from '../dueDisplay';
+import { useBookingDuesQuery } from '../hooks/dueQueries';
+import { useQueuedPayments } from '../hooks/useQueuedPayments';
+import { paymentEntity } from '../paymentEntity';
+import { DueRow } from './DueRow';
+
+const RECENT_DUE_COUNT = 2;
+
+/** A booking's queued payments, unpaid dues and latest dues. "See all" adds the older ones. */
+export function DuesSection({ bookingId, propertyId }: { bookingId: string; propertyId: string }) {
+  const { t } = useTranslation();
+  const duesQuery = useBookingDuesQuery(bookingId, propertyId);
+  const queuedItems = useQueuedPayments(bookingId);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const dues = duesQuery.data ?? [];
+  const visibleDues = dues.filter(
+    (due, index) => isExpanded || index < RECENT_DUE_COUNT || toPaise(due.balance) > 0,
+  );
+  const expandAction = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
+
+  return (
+    <Section
+      title={t('payments.dues')}
+      action={visibleDues.length < dues.length ? expandAction : undefined}
+    >
+      <QueryContent query={duesQuery} errorTitle={t('payments.loadFailed')} isInline>
+        {() => (
+          <RowGroup>
+            {queuedItems.map((item) => (
+              <ListRow
+                key={item.id}
+                title={paymentEntity.describePayload(item.payload).title}
+                subtitle={formatDueList(item.payload.dueNames)}
+                trailing={<OutboxBadge items={[item]} />}
+                onPress={() => router.navigate('/unsent-changes')}
+              />
+            ))}
+            {visibleDues.map((due) => (
+              <DueRow key={due.id} due={due} />
+            ))}
+            {dues.length === 0 && <ListRow title={t('payments.nothingDue')} />}
+          </RowGroup>
+        )}
+      </QueryContent>
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import type { DueSummaryResponse } from '@roostdesk/contracts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MonthStepper } from '@/components/controls/MonthStepper';
+import { FactRow } from '@/components/display/FactRow';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { QueryContent } from '@/components/states/QueryView';
+import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { useScope } from '@/session/scope';
+import { formatMonth } from '@/utils/dateFormat';
+import { getCurrentPeriod } from '@/utils/dates';
+import { formatAmount, toPaise } from '@/utils/money';
+
+import { useDueSummaryQuery } from '../hooks/dueQueries';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={8} />
+    <SkeletonBlock height={40} />
+    <SkeletonBlock height={40} />
+  </Skeleton>
+);
+
+export function MonthSummaryCard() {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState(getCurrentPeriod);
+  const summaryQuery = useDueSummaryQuery(useScope().propertyId, period);
+
+  return (
+    <Card>
+      <MonthStepper period={period} onChange={setPeriod} />
+      <QueryContent
+        query={summaryQuery}
+        errorTitle={t('payments.totalsLoadFailed')}
+        skeleton={SKELETON}
+        isInline
+      >
+        {(summary) => <MonthTotals summary={summary} />}
+      </QueryContent>
+    </Card>
+  );
+}
+
+function MonthTotals({ summary }: { summary: DueSummaryResponse }) {
+  const { t } = useTranslation();
+  const outstandingPaise = toPaise(summary.outstandingAmount);
+  const hasAdvance = toPaise(summary.advanceReceivedAmount) > 0;
+
+  return (
+    <>
+      <ProgressBar
+        segments={[
+          { value: toPaise(summary.paidAmount), color: 'successSolid' },
+          { value: outstandingPaise, color: 'dangerSolid' },
+        ]}
+      />
+      <FactRow
+        valueVariant="heading"
+        facts={[
+          { label: t('payments.billed'), value: formatAmount(summary.billedAmount) },
+          {
+            label: t('payments.statuses.paid'),
+            value: formatAmount(summary.paidAmount),
+            color: 'success',
+          },
+          {
+            label: t('payments.outstanding'),
+            value: formatAmount(summary.outstandingAmount),
+            color: outstandingPaise > 0 ? 'danger' : 'text',
+          },
+        ]}
+      />
+      <Card variant="inset">
+        <Text variant="caption" color="secondaryText">
+          {t(hasAdvance ? 'payments.receivedWithAdvance' : 'payments.received', {
+            month: formatMonth(summary.month),
+            amount: formatAmount(summary.receivedAmount),
+            advance: formatAmount(summary.advanceReceivedAmount),
+          })}
+        </Text>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { makeStyles } from '@rneui/themed';
+import type { PropertyResponse } from '@roostdesk/contracts';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/display/Icon';
+import { Text } from '@/components/display/Text';
+import { Card } from '@/components/layout/Card';
+import { Column, Row } from '@/components/layout/Flex';
+import { radius } from '@/design-system';
+
+export function PortfolioCard({
+  properties,
+  onPress,
+}: {
+  properties: PropertyResponse[];
+  onPress(): void;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const vacantBedCount = properties.reduce((total, property) => total + property.vacantBedCount, 0);
+
+  return (
+    <Card variant="summary" onPress={onPress}>
+      <Row>
+        <View style={styles.iconTile}>
+          <Icon name="albums-outline" color="onPrimary" />
+        </View>
+        <Column gap="none" fill>
+          <Text variant="heading" color="onPrimary">
+            {t('common.allProperties')}
+          </Text>
+          <Text variant="small" color="summaryText">
+            {t('properties.freeBeds', { count: vacantBedCount })}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" color="onPrimary" />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ palette }) => ({
+  iconTile: { padding: 10, borderRadius: radius.md, backgroundColor: palette.summaryInset },
+}));

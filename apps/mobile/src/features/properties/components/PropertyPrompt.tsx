@@ -1,0 +1,52 @@
+import type { Permission, PropertyResponse } from '@roostdesk/contracts';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/layout/Card';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Section } from '@/components/layout/Section';
+import { useScope } from '@/session/scope';
+
+import { PropertyRow } from './PropertyRow';
+
+interface PropertyPromptProps {
+  title: string;
+  permission: Permission;
+  children(property: PropertyResponse): ReactNode;
+}
+
+/**
+ * Wraps a screen that needs one property. Under "All properties" it first asks which, unless the
+ * route has a `propertyId` parameter.
+ */
+export function PropertyPrompt({ title, permission, children }: PropertyPromptProps) {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ propertyId?: string }>();
+  const [propertyId, setPropertyId] = useState(params.propertyId);
+  const candidates = useScope().getPermittedProperties(permission);
+  const property =
+    candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === propertyId);
+
+  if (property) {
+    return children(property);
+  }
+  return (
+    <ScreenLayout title={title}>
+      <ScrollContent>
+        <Section title={t('properties.whichProperty')}>
+          <RowGroup>
+            {candidates.map((candidate) => (
+              <PropertyRow
+                key={candidate.id}
+                property={candidate}
+                onPress={() => setPropertyId(candidate.id)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,54 @@
+import type { PropertyResponse } from '@roostdesk/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useAppForm } from '@/components/forms/useAppForm';
+import { showSuccessToast } from '@/components/overlays/toastStore';
+import { openTab } from '@/utils/navigation';
+
+import { PropertyFields } from '../components/PropertyFields';
+import { PropertyPrompt } from '../components/PropertyPrompt';
+import { useUpdatePropertyMutation } from '../hooks/propertyQueries';
+import { propertySchema } from '../propertySchema';
+
+export function EditPropertyScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <PropertyPrompt title={t('properties.editTitle')} permission="edit_property">
+      {(property) => <EditPropertyForm property={property} />}
+    </PropertyPrompt>
+  );
+}
+
+function EditPropertyForm({ property }: { property: PropertyResponse }) {
+  const { t } = useTranslation();
+  const updateMutation = useUpdatePropertyMutation(property.id);
+  const form = useAppForm({
+    schema: propertySchema,
+    defaultValues: {
+      name: property.name,
+      type: property.type,
+      city: property.city,
+      genderPolicy: property.genderPolicy,
+      noticeDays: String(property.noticeDays),
+      rentDueDay: String(property.rentDueDay),
+    },
+    saveValues: updateMutation.mutateAsync,
+    onSaved: () => {
+      showSuccessToast(t('properties.saved'));
+      openTab('/');
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('properties.editTitle')}
+      subtitle={property.name}
+      submitLabel={t('common.saveChanges')}
+    >
+      <PropertyFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/layout/Card';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Section } from '@/components/layout/Section';
+import { NavigationRow } from '@/components/lists/NavigationRow';
+import { ProfileCard } from '@/features/auth/components/ProfileCard';
+import { SignOutRow } from '@/features/auth/components/SignOutRow';
+import { UnsentChangesRow } from '@/features/outbox/components/UnsentChangesRow';
+import { useScope } from '@/session/scope';
+
+import { TabScreenLayout } from '../components/TabScreenLayout';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const { properties, hasPermission } = useScope();
+
+  return (
+    <TabScreenLayout title={t('shell.tabs.more')}>
+      <ScrollContent>
+        <ProfileCard />
+        <Section title={t('shell.businessSection')}>
+          <RowGroup>
+            <NavigationRow
+              icon="business-outline"
+              title={t('shell.properties')}
+              subtitle={t('properties.propertyCount', { count: properties.length })}
+              href="/properties"
+            />
+            {hasPermission('edit_property') && (
+              <NavigationRow
+                icon="create-outline"
+                title={t('properties.editTitle')}
+                subtitle={t('properties.editHint')}
+                href="/properties/edit"
+              />
+            )}
+          </RowGroup>
+        </Section>
+        <Section title={t('shell.deviceSection')}>
+          <RowGroup>
+            <UnsentChangesRow />
+            <SignOutRow />
+          </RowGroup>
+        </Section>
+      </ScrollContent>
+    </TabScreenLayout>
+  );
+}

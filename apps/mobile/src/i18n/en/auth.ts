@@ -1,0 +1,28 @@
+export const auth = {
+  welcomeTitle: 'Welcome to Roostdesk',
+  welcomeMessage: 'Beds, rent and daily work for your PG, hostel or co-living, all in one place.',
+  email: 'E-mail',
+  emailHint: 'We will send you a code. No password needed.',
+  sendCode: 'Send code',
+  sessionExpired: 'Your session has ended. Sign in again. Your unsent changes are safe.',
+  codeTitle: 'Check your e-mail',
+  codeMessage: 'Enter the 6-digit code we sent to',
+  code: '6-digit code',
+  codeIncomplete: 'Enter all 6 digits',
+  signIn: 'Sign in',
+  changeEmail: 'Change e-mail',
+  resendIn: 'Resend in 0:{{seconds}}',
+  resendCode: 'Resend code',
+  nameTitle: 'What should we call you?',
+  nameMessage: 'Your team sees this name on payments, tasks and comments.',
+  name: 'Your name',
+  nameSaved: 'Name saved',
+  profile: 'Profile',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You will need a new e-mail code to sign in again.',
+  signOutUnsent_one:
+    '{{count}} change has not been sent. It stays on this phone until you sign in again.',
+  signOutUnsent_other:
+    '{{count}} changes have not been sent. They stay on this phone until you sign in again.',
+};

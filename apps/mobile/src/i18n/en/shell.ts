@@ -1,0 +1,13 @@
+export const shell = {
+  tabs: {
+    home: 'Home',
+    tenants: 'Tenants',
+    payments: 'Payments',
+    operations: 'Operations',
+    more: 'More',
+  },
+  switchProperty: '{{title}}, {{scopeName}}. Switch property',
+  businessSection: 'Business',
+  deviceSection: 'This phone',
+  properties: 'Properties',
+};

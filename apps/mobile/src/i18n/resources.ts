@@ -1,0 +1,3 @@
+import * as en from './en';
+
+export const resources = { en: { translation: { ...en } } };

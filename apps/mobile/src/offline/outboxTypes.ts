@@ -1,0 +1,39 @@
+import type { Href } from 'expo-router';
+
+import type { ApiFailure } from '@/api/errors';
+import type { IdempotentRequestOptions } from '@/api/httpClient';
+import type { Topic } from '@/api/topics';
+import type { IconName } from '@/components/display/Icon';
+import type { Services } from '@/services/types';
+
+export interface OutboxItem<TPayload = unknown> {
+  id: string;
+  /** The `name` of the item's `OutboxEntity`. */
+  entity: string;
+  payload: TPayload;
+  recordIds: string[];
+  idempotencyKey: string;
+  /** `rejected`: the server refused it. `failed`: it kept causing internal errors. */
+  status: 'pending' | 'rejected' | 'failed';
+  attempts: number;
+  internalErrorCount: number;
+  lastError: ApiFailure | null;
+  createdAt: string;
+}
+
+/** One kind of queued write. Features define these, and `outboxEntities.ts` lists them. */
+export interface OutboxEntity<TPayload = unknown> {
+  /** Stored on disk with `TPayload`. Changing either needs a migration in `outboxStorage.ts`. */
+  name: string;
+  changedTopics: Topic[];
+  /** An item waits while an earlier item that shares one of these ids is set aside. */
+  getRecordIds(payload: TPayload): string[];
+  sendPayload(
+    payload: TPayload,
+    options: IdempotentRequestOptions,
+    services: Services,
+  ): Promise<unknown>;
+  describePayload(payload: TPayload): { icon: IconName; title: string; subtitle: string };
+  /** The route that reopens a rejected item's draft. */
+  getEditHref(item: OutboxItem<TPayload>): Href;
+}

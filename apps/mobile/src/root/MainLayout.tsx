@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import { useMemo } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NewPropertyScreen } from '@/features/properties/screens/NewPropertyScreen';
+import { PropertyPickerScreen } from '@/features/properties/screens/PropertyPickerScreen';
+import { TabBar } from '@/features/shell/components/TabBar';
+import { useScope } from '@/session/scope';
+
+/** The tabs and the module lists. The tab bar is outside the stack, so it stays on all of them. */
+export function MainLayout() {
+  const { properties, hasSelection } = useScope();
+  const insets = useSafeAreaInsets();
+  const insetsAboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+
+  if (properties.length === 0) {
+    return <NewPropertyScreen />;
+  }
+  if (!hasSelection) {
+    return <PropertyPickerScreen isInitial />;
+  }
+  return (
+    <>
+      <SafeAreaInsetsContext value={insetsAboveTabBar}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SafeAreaInsetsContext>
+      <TabBar />
+    </>
+  );
+}

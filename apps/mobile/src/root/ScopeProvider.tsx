@@ -1,0 +1,22 @@
+import { useMemo, type PropsWithChildren } from 'react';
+
+import { usePropertiesQuery } from '@/features/properties/hooks/propertyQueries';
+import { StartupScreen } from '@/features/shell/screens/StartupScreen';
+import { createScope, ScopeContext } from '@/session/scope';
+import { usePreferencesStore, useSession } from '@/session/stores';
+
+export function ScopeProvider({ children }: PropsWithChildren) {
+  const { user } = useSession();
+  const selection = usePreferencesStore((state) => state.selectedPropertyIds[user.id]);
+  const propertiesQuery = usePropertiesQuery();
+  const properties = propertiesQuery.data;
+  const scope = useMemo(
+    () => properties && createScope(properties, selection),
+    [properties, selection],
+  );
+
+  if (!scope) {
+    return <StartupScreen query={propertiesQuery} />;
+  }
+  return <ScopeContext value={scope}>{children}</ScopeContext>;
+}

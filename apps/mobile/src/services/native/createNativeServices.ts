@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+
+import type { Services } from '../types';
+import { configureConnectivity, subscribeToConnectivity } from './connectivity';
+import { NativeDatePicker } from './NativeDatePicker';
+import { cacheStorage, keyValueStorage, secureStorage } from './storage';
+
+export function createNativeServices(): Services {
+  const apiBaseUrl: string = Constants.expoConfig?.extra?.apiBaseUrl;
+  configureConnectivity(apiBaseUrl);
+  return {
+    apiBaseUrl,
+    secureStorage,
+    keyValueStorage,
+    cacheStorage,
+    subscribeToConnectivity,
+    DatePicker: NativeDatePicker,
+  };
+}

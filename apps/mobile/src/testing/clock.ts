@@ -1,0 +1,8 @@
+/** Sets the date for the tests of the calling file. Time still advances, and timers stay real. */
+export function setTestClock(timestamp: string): void {
+  beforeEach(() => {
+    const offsetMs = Date.parse(timestamp) - new Date().getTime();
+    jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
+  });
+  afterEach(() => jest.mocked(Date.now).mockRestore());
+}

@@ -1,0 +1,28 @@
+import { TextInput } from 'react-native';
+
+import type { DatePickerProps, KeyValueStorage, Services } from '@/services/types';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => void values.set(key, value),
+    removeItem: (key) => void values.delete(key),
+  };
+}
+
+function FakeDatePicker({ onConfirm }: DatePickerProps) {
+  return <TextInput testID="date-picker-input" onChangeText={onConfirm} />;
+}
+
+export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiBaseUrl: 'http://api.test',
+    secureStorage: createMemoryStorage(),
+    keyValueStorage: createMemoryStorage(),
+    cacheStorage: createMemoryStorage(),
+    subscribeToConnectivity: () => () => undefined,
+    DatePicker: FakeDatePicker,
+    ...overrides,
+  };
+}

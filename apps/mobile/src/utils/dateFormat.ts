@@ -1,0 +1,72 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { hi } from 'date-fns/locale/hi';
+import { parseISO } from 'date-fns/parseISO';
+import i18next, { t } from 'i18next';
+
+import { countDaysBetween, getToday, toIndiaDate, toWallTime } from './dates';
+
+/** Formats a date, period or wall time with a date-fns `pattern`, in the app's language. */
+export function formatWithPattern(value: string, pattern: string): string {
+  return format(parseISO(value), pattern, { locale: i18next.language === 'hi' ? hi : enUS });
+}
+
+/** Within half a year of today, a day and month identify a date without its year. */
+function isNearToday(value: string): boolean {
+  return Math.abs(countDaysBetween(getToday(), value)) <= 180;
+}
+
+/** "20 Jan 2027" */
+export function formatDate(date: string): string {
+  return formatWithPattern(date, 'd MMM yyyy');
+}
+
+/** "20 Jan", with the year when it is far from today. */
+export function formatShortDate(date: string): string {
+  return isNearToday(date) ? formatWithPattern(date, 'd MMM') : formatDate(date);
+}
+
+/** "Today", "Tomorrow", "Yesterday", or else the result of `formatOtherDate`. */
+export function formatRelativeDate(date: string, formatOtherDate = formatShortDate): string {
+  switch (countDaysBetween(getToday(), date)) {
+    case -1:
+      return t('common.yesterday');
+    case 0:
+      return t('common.today');
+    case 1:
+      return t('common.tomorrow');
+    default:
+      return formatOtherDate(date);
+  }
+}
+
+/** "January 2027" */
+export function formatPeriod(period: string): string {
+  return formatWithPattern(period, 'MMMM yyyy');
+}
+
+/** "January", with the year when it is far from today. */
+export function formatMonth(period: string): string {
+  return isNearToday(period) ? formatWithPattern(period, 'MMMM') : formatPeriod(period);
+}
+
+/** "Jan" */
+export function formatShortMonth(period: string): string {
+  return formatWithPattern(period, 'MMM');
+}
+
+/** "4:30 pm" */
+export function formatTime(timestamp: string | number): string {
+  // A fixed date keeps the time out of a daylight saving gap in the phone's own zone.
+  return formatWithPattern(`2000-01-01T${toWallTime(timestamp).slice(11)}`, 'h:mm aaa');
+}
+
+/** "Today, 4:30 pm" */
+export function formatDateTime(timestamp: string | number): string {
+  return `${formatRelativeDate(toIndiaDate(timestamp))}, ${formatTime(timestamp)}`;
+}
+
+/** "4:30 pm" for today, otherwise "6 Jan, 4:30 pm". */
+export function formatRecentTime(timestamp: string | number): string {
+  return toIndiaDate(timestamp) === getToday() ? formatTime(timestamp) : formatDateTime(timestamp);
+}

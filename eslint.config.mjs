@@ -1,0 +1,77 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/src/testing/**'];
+
+const DEV_IMPORTS = {
+  group: ['**/dev/**', '@roostdesk/preview', '@/testing/*'],
+  message: 'Product code must not import dev/ or test utilities.',
+};
+const FEATURE_IMPORTS = {
+  group: ['**/features/**', '**/root/**'],
+  message: 'Shared code must not import a feature or the app root.',
+};
+// Metro does not tree-shake, so these entry points would bundle every function, icon set or weight.
+const BARREL_IMPORTS = [
+  'date-fns',
+  'date-fns/locale',
+  '@expo/vector-icons',
+  '@expo-google-fonts/inter',
+].map((name) => ({ name, message: 'Import the subpath to keep the bundle small.' }));
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/test-results/',
+    '**/playwright-report/',
+    'apps/api/',
+    'packages/contracts/src/generated/',
+  ]),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...typescriptEslint.configs.strict.at(-1).rules,
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // tsc reports these without parsing every dependency a second time.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['apps/mobile/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns: [DEV_IMPORTS] }],
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['.*[lL]abel', '.*[tT]itle', 'message', 'placeholder', 'hint'],
+          },
+          callees: { exclude: ['.*'] },
+          'object-properties': { include: ['label', 'title', 'subtitle', 'message'] },
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'apps/mobile/src/{features,root}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: BARREL_IMPORTS, patterns: [DEV_IMPORTS, FEATURE_IMPORTS] },
+      ],
+    },
+  },
+);
