@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
   DEVANAGARI_LINE_HEIGHT_RATIO,
@@ -34,12 +34,12 @@ export function Text({
 
   return (
     <NativeText
-      style={[
+      style={StyleSheet.flatten([
         font,
         { lineHeight, color: palette[color], textAlign: align },
         fill && { flex: 1 },
         style,
-      ]}
+      ])}
       {...props}
     />
   );

@@ -11,6 +11,9 @@ import { Row } from '../layout/Flex';
 import { FieldFrame, useInputBoxStyle } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
+// The input has no line height, so a prefix with one would sit on another baseline.
+const PREFIX_STYLE = { lineHeight: undefined };
+
 type InputOptions = Pick<
   TextInputProps,
   | 'autoCapitalize'
@@ -54,7 +57,12 @@ export function TextField<TInput extends FieldValues>(props: TextFieldProps<TInp
     <FieldFrame label={label} hint={hint} error={error}>
       <Row gap="xs" style={boxStyle}>
         {prefix ? (
-          <Text variant={variant} color={isLarge ? 'text' : 'secondaryText'} aria-hidden>
+          <Text
+            variant={variant}
+            color={isLarge ? 'text' : 'secondaryText'}
+            style={PREFIX_STYLE}
+            aria-hidden
+          >
             {prefix}
           </Text>
         ) : null}

@@ -1,4 +1,5 @@
 import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { isSetAside } from '@/offline/outboxPolicy';
 import { useAllOutboxItems } from '@/offline/useOutbox';
 
 import { Banner } from '../display/Banner';
+import { hideToast } from '../overlays/toastStore';
 
 const UNSENT_CHANGES_PATH = '/unsent-changes';
 
@@ -15,6 +17,13 @@ export function RejectionBanner() {
   const { t } = useTranslation();
   const pathname = usePathname();
   const count = useAllOutboxItems().filter(isSetAside).length;
+
+  // The toast that confirmed the change must not outlive its rejection.
+  useEffect(() => {
+    if (count > 0) {
+      hideToast();
+    }
+  }, [count]);
 
   if (count === 0 || pathname.startsWith(UNSENT_CHANGES_PATH)) {
     return null;

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
 import { createPage, failWithStatus, type RouteStubs } from '@/testing/fakeApi';
-import { buildBalance, buildDue } from '@/testing/fixtures/ledger';
+import { buildBalance, buildDue, buildDueSummary } from '@/testing/fixtures/ledger';
 import { renderApp, setOnline } from '@/testing/renderApp';
 import { fillField, pressButton, pressOption } from '@/testing/userActions';
 
@@ -16,6 +16,7 @@ async function openPaymentSheet(routes: RouteStubs = {}) {
     routes: {
       'GET /balances': createPage([buildBalance()]),
       'GET /dues': createPage([buildDue()]),
+      'GET /dues/summary': buildDueSummary(),
       ...routes,
     },
   });
@@ -116,5 +117,5 @@ it('discards a rejected payment after confirmation', async () => {
   await pressButton('Discard');
   await pressButton('Discard');
 
-  await waitFor(() => expect(screen.getByText('Everything is saved')).toBeOnTheScreen());
+  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export function BedSheet(props: BedSheetProps) {
   );
 }
 
-function useBedActions({ bed, bedName, onSwitchSheet }: BedSheetProps): SheetAction[] {
+function useBedActions({ room, bed, bedName, onSwitchSheet }: BedSheetProps): SheetAction[] {
   const { t } = useTranslation();
   const unblockMutation = useUnblockBedMutation(bed.id);
   const deleteMutation = useDeleteBedMutation(bed.id);
@@ -87,7 +87,7 @@ function useBedActions({ bed, bedName, onSwitchSheet }: BedSheetProps): SheetAct
       label: t('rooms.removeBed'),
       icon: 'trash-outline',
       isDestructive: true,
-      isHidden: hasBooking,
+      isHidden: hasBooking || room.sharing === 1,
       onPress: removeBed,
     },
   ];
