@@ -1,6 +1,7 @@
 import type { KeyValueStorage, Services } from '@/services/types';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserSharing } from './browserSharing';
 
 declare global {
   /** Set by the end-to-end tests, so that one build serves any API port. */
@@ -19,6 +20,7 @@ export function createPreviewServices(): Services {
     cacheStorage: createBrowserStorage('cache'),
     subscribeToConnectivity,
     DatePicker: BrowserDatePicker,
+    sharing: browserSharing,
   };
 }
 

@@ -19,6 +19,16 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
+/** Hands content to other apps. A user who dismisses the system dialog causes no rejection. */
+export interface SharingService {
+  shareFile(file: { fileName: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
+  sharePdf(document: { fileName: string; html: string }): Promise<void>;
+  printHtml(html: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  /** Without WhatsApp, shares `text` through the share sheet, or rejects if there is no `text`. */
+  openWhatsApp(message: { phoneNumber: string; text?: string }): Promise<void>;
+}
+
 /** Device capabilities, which the entry point passes to `AppRoot`. */
 export interface Services {
   apiBaseUrl: string;
@@ -29,4 +39,5 @@ export interface Services {
   /** Reports the current state and each change. Returns the unsubscribe function. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   DatePicker: ComponentType<DatePickerProps>;
+  sharing: SharingService;
 }

@@ -23,6 +23,13 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     cacheStorage: createMemoryStorage(),
     subscribeToConnectivity: () => () => undefined,
     DatePicker: FakeDatePicker,
+    sharing: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      sharePdf: jest.fn().mockResolvedValue(undefined),
+      printHtml: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+      openWhatsApp: jest.fn().mockResolvedValue(undefined),
+    },
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { Services } from '../types';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
 import { NativeDatePicker } from './NativeDatePicker';
+import { sharing } from './sharing';
 import { cacheStorage, keyValueStorage, secureStorage } from './storage';
 
 export function createNativeServices(): Services {
@@ -15,5 +16,6 @@ export function createNativeServices(): Services {
     cacheStorage,
     subscribeToConnectivity,
     DatePicker: NativeDatePicker,
+    sharing,
   };
 }
