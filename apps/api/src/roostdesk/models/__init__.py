@@ -15,6 +15,8 @@ from roostdesk.models.inventory import Bed as Bed
 from roostdesk.models.inventory import BedStatus as BedStatus
 from roostdesk.models.inventory import Room as Room
 from roostdesk.models.inventory import SyncState as SyncState
+from roostdesk.models.notification import Notification as Notification
+from roostdesk.models.notification import NotificationKind as NotificationKind
 from roostdesk.models.property import GenderPolicy as GenderPolicy
 from roostdesk.models.property import Membership as Membership
 from roostdesk.models.property import MembershipStatus as MembershipStatus

@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index
+from sqlalchemy import BigInteger, Identity, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roostdesk.core.clock import get_now
@@ -13,6 +14,9 @@ class User(Record):
 
     email: Mapped[str] = mapped_column(unique=True)
     name: Mapped[str | None]
+    disabled_notification_switches: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), default=list, server_default="{}"
+    )
 
 
 class SignInCode(Base):
