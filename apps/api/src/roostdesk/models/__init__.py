@@ -1,5 +1,9 @@
 """Every model is imported here, so that Base.metadata is complete for Alembic."""
 
+from roostdesk.models.asset import Asset as Asset
+from roostdesk.models.asset import AssetCategory as AssetCategory
+from roostdesk.models.asset import AssetCondition as AssetCondition
+from roostdesk.models.asset import AssetConditionChange as AssetConditionChange
 from roostdesk.models.audit import AuditEvent as AuditEvent
 from roostdesk.models.base import Base as Base
 from roostdesk.models.billing import Due as Due
@@ -10,19 +14,26 @@ from roostdesk.models.billing import PaymentMode as PaymentMode
 from roostdesk.models.booking import Booking as Booking
 from roostdesk.models.booking import BookingSource as BookingSource
 from roostdesk.models.booking import BookingStatus as BookingStatus
+from roostdesk.models.delivery import SyncState as SyncState
 from roostdesk.models.idempotency import IdempotencyKey as IdempotencyKey
 from roostdesk.models.inventory import Bed as Bed
 from roostdesk.models.inventory import BedStatus as BedStatus
 from roostdesk.models.inventory import Room as Room
-from roostdesk.models.inventory import SyncState as SyncState
 from roostdesk.models.notification import Notification as Notification
 from roostdesk.models.notification import NotificationKind as NotificationKind
+from roostdesk.models.photo import Photo as Photo
 from roostdesk.models.property import GenderPolicy as GenderPolicy
 from roostdesk.models.property import Membership as Membership
 from roostdesk.models.property import MembershipStatus as MembershipStatus
 from roostdesk.models.property import Property as Property
 from roostdesk.models.property import PropertyType as PropertyType
 from roostdesk.models.property import Role as Role
+from roostdesk.models.ticket import Comment as Comment
+from roostdesk.models.ticket import CommentKind as CommentKind
+from roostdesk.models.ticket import Ticket as Ticket
+from roostdesk.models.ticket import TicketKind as TicketKind
+from roostdesk.models.ticket import TicketPriority as TicketPriority
+from roostdesk.models.ticket import TicketStatus as TicketStatus
 from roostdesk.models.user import RevokedToken as RevokedToken
 from roostdesk.models.user import SignInCode as SignInCode
 from roostdesk.models.user import User as User

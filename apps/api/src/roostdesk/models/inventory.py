@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from roostdesk.core.clock import get_now
 from roostdesk.models.base import PropertyRecord, build_enum_check
+from roostdesk.models.delivery import DeliveryMixin, SyncState
 
 MAX_BEDS_PER_ROOM = 8
 
@@ -17,12 +18,6 @@ class BedStatus(StrEnum):
     RESERVED = auto()
     OCCUPIED = auto()
     BLOCKED = auto()
-
-
-class SyncState(StrEnum):
-    PENDING = auto()
-    SYNCED = auto()
-    FAILED = auto()
 
 
 class Room(PropertyRecord):
@@ -44,7 +39,7 @@ class Room(PropertyRecord):
     archived_at: Mapped[datetime | None]
 
 
-class Bed(PropertyRecord):
+class Bed(DeliveryMixin, PropertyRecord):
     __tablename__ = "beds"
     __table_args__ = (
         build_enum_check("status", BedStatus),
@@ -72,9 +67,3 @@ class Bed(PropertyRecord):
     # Version of the state that the marketplace receives. It strictly increases.
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
     sync_state: Mapped[SyncState] = mapped_column(default=SyncState.PENDING)
-    synced_at: Mapped[datetime | None]
-    sync_attempt_count: Mapped[int] = mapped_column(server_default="0")
-    # Null once the latest state is delivered.
-    next_attempt_at: Mapped[datetime | None]
-    # Set while a delivery is in flight. It expires if the sending process dies.
-    sync_lease_expires_at: Mapped[datetime | None]
