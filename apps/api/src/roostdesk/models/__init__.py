@@ -14,6 +14,7 @@ from roostdesk.models.billing import PaymentMode as PaymentMode
 from roostdesk.models.booking import Booking as Booking
 from roostdesk.models.booking import BookingSource as BookingSource
 from roostdesk.models.booking import BookingStatus as BookingStatus
+from roostdesk.models.booking_conflict import BookingConflict as BookingConflict
 from roostdesk.models.delivery import SyncState as SyncState
 from roostdesk.models.idempotency import IdempotencyKey as IdempotencyKey
 from roostdesk.models.inventory import Bed as Bed
@@ -37,3 +38,7 @@ from roostdesk.models.ticket import TicketStatus as TicketStatus
 from roostdesk.models.user import RevokedToken as RevokedToken
 from roostdesk.models.user import SignInCode as SignInCode
 from roostdesk.models.user import User as User
+from roostdesk.models.visit import Visit as Visit
+from roostdesk.models.visit import VisitOutcome as VisitOutcome
+from roostdesk.models.visit import VisitSource as VisitSource
+from roostdesk.models.visit import VisitStatus as VisitStatus
