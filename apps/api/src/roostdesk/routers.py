@@ -3,10 +3,13 @@ from roostdesk.modules.auth.router import router as auth_router
 from roostdesk.modules.billing.router import router as billing_router
 from roostdesk.modules.bookings.router import router as bookings_router
 from roostdesk.modules.dashboard.router import router as dashboard_router
+from roostdesk.modules.electricity.router import router as electricity_router
+from roostdesk.modules.expenses.router import router as expenses_router
 from roostdesk.modules.health.router import router as health_router
 from roostdesk.modules.inventory.router import router as inventory_router
 from roostdesk.modules.marketplace.router import router as marketplace_router
 from roostdesk.modules.properties.router import router as properties_router
+from roostdesk.modules.reminders.router import router as reminders_router
 
 ROUTERS = [
     audit_router,
@@ -14,8 +17,11 @@ ROUTERS = [
     billing_router,
     bookings_router,
     dashboard_router,
+    electricity_router,
+    expenses_router,
     health_router,
     inventory_router,
     marketplace_router,
     properties_router,
+    reminders_router,
 ]

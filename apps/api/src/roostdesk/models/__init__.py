@@ -16,6 +16,9 @@ from roostdesk.models.booking import BookingSource as BookingSource
 from roostdesk.models.booking import BookingStatus as BookingStatus
 from roostdesk.models.booking_conflict import BookingConflict as BookingConflict
 from roostdesk.models.delivery import SyncState as SyncState
+from roostdesk.models.electricity import MeterReading as MeterReading
+from roostdesk.models.expense import Expense as Expense
+from roostdesk.models.expense import ExpenseCategory as ExpenseCategory
 from roostdesk.models.idempotency import IdempotencyKey as IdempotencyKey
 from roostdesk.models.inventory import Bed as Bed
 from roostdesk.models.inventory import BedStatus as BedStatus

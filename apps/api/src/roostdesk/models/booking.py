@@ -54,6 +54,8 @@ class Booking(PropertyRecord):
     # YYYY-MM of the first month that has a rent due.
     first_billing_period: Mapped[str]
     is_existing_tenant: Mapped[bool] = mapped_column(server_default=false())
+    # When a user last opened a payment reminder for the tenant in a messaging app.
+    reminder_opened_at: Mapped[datetime | None]
 
     # Exit date of the approved notice.
     expected_exit_date: Mapped[date | None]
