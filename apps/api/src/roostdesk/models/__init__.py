@@ -32,6 +32,11 @@ from roostdesk.models.property import MembershipStatus as MembershipStatus
 from roostdesk.models.property import Property as Property
 from roostdesk.models.property import PropertyType as PropertyType
 from roostdesk.models.property import Role as Role
+from roostdesk.models.task import Recurrence as Recurrence
+from roostdesk.models.task import Task as Task
+from roostdesk.models.task import TaskModule as TaskModule
+from roostdesk.models.task import TaskSeries as TaskSeries
+from roostdesk.models.task import TaskStatus as TaskStatus
 from roostdesk.models.ticket import Comment as Comment
 from roostdesk.models.ticket import CommentKind as CommentKind
 from roostdesk.models.ticket import Ticket as Ticket
