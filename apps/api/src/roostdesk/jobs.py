@@ -9,6 +9,7 @@ from roostdesk.core.settings import Settings
 from roostdesk.modules.auth.jobs import delete_expired_credentials
 from roostdesk.modules.idempotency.jobs import delete_expired_idempotency_keys
 from roostdesk.modules.marketplace.jobs import retry_bed_syncs
+from roostdesk.modules.memberships.jobs import retry_invite_mails
 from roostdesk.resources import Job, Resources
 
 # Celery can lose or repeat a task, so each job is idempotent and finds its work in PostgreSQL.
@@ -16,6 +17,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_idempotency_keys: timedelta(hours=1),
     retry_bed_syncs: timedelta(seconds=10),
+    retry_invite_mails: timedelta(minutes=1),
 }
 
 

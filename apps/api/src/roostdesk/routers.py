@@ -8,6 +8,7 @@ from roostdesk.modules.expenses.router import router as expenses_router
 from roostdesk.modules.health.router import router as health_router
 from roostdesk.modules.inventory.router import router as inventory_router
 from roostdesk.modules.marketplace.router import router as marketplace_router
+from roostdesk.modules.memberships.router import router as memberships_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
 
@@ -22,6 +23,7 @@ ROUTERS = [
     health_router,
     inventory_router,
     marketplace_router,
+    memberships_router,
     properties_router,
     reminders_router,
 ]

@@ -1,21 +1,21 @@
 from pydantic import SecretStr
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from roostdesk.models import Membership, MembershipStatus, RevokedToken, Role, User
+from roostdesk.models import RevokedToken, Role, User
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.service import load_actor
 from roostdesk.modules.access.tokens import TokenClaims, create_access_token
-from roostdesk.modules.audit.service import record_audit_event
 from roostdesk.modules.auth.schemas import SignInResponse, UserResponse, UserUpdate
+from roostdesk.modules.memberships.invites import activate_invites
 
 
 def sign_in_user(session: Session, *, email: str, secret: SecretStr) -> SignInResponse:
     """Issue a token for the verified `email`, and create its account on the first sign-in."""
     session.execute(insert(User).values(email=email).on_conflict_do_nothing())
     user = session.scalars(select(User).where(User.email == email)).one()
-    _activate_invites(session, actor=load_actor(session, user_id=user.id))
+    activate_invites(session, actor=load_actor(session, user_id=user.id))
 
     roles = load_actor(session, user_id=user.id).role_by_property_id.values()
     highest_role = next((role for role in Role if role in roles), None)
@@ -38,22 +38,3 @@ def update_user(session: Session, *, actor: Actor, payload: UserUpdate) -> User:
     for name, value in payload.model_dump(exclude_none=True).items():
         setattr(user, name, value)
     return user
-
-
-def _activate_invites(session: Session, *, actor: Actor) -> None:
-    memberships = session.scalars(
-        update(Membership)
-        .where(
-            Membership.invite_email == actor.email, Membership.status == MembershipStatus.INVITED
-        )
-        .values(user_id=actor.user_id, status=MembershipStatus.ACTIVE)
-        .returning(Membership)
-    ).all()
-    for membership in memberships:
-        record_audit_event(
-            session,
-            actor=actor,
-            action="membership_activated",
-            subject=membership,
-            details={"membership_id": membership.id, "role": membership.role},
-        )

@@ -52,6 +52,10 @@ class PropertyUpdate(Schema):
     upi_id: UpiId | None = None
 
 
+class OwnershipTransfer(Schema):
+    user_id: UUID
+
+
 class PropertyResponse(BedCounts):
     """A property, with the caller's role and permissions in it."""
 

@@ -1,8 +1,12 @@
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from roostdesk.models import Membership, MembershipStatus, Property, Role
+from roostdesk.core.clock import get_now
+from roostdesk.models import Bed, Membership, MembershipStatus, Property, Role, Room
 from roostdesk.modules.access.actor import Actor
-from roostdesk.modules.audit.service import record_audit_event
+from roostdesk.modules.inventory.beds import archive_bed, is_bed_in_use
+from roostdesk.modules.memberships.service import record_membership_event
+from roostdesk.modules.properties.errors import PropertyInUseError
 from roostdesk.modules.properties.schemas import PropertyCreate, PropertyUpdate
 
 
@@ -20,12 +24,8 @@ def create_property(session: Session, *, actor: Actor, payload: PropertyCreate) 
     )
     session.add(membership)
     session.flush()
-    record_audit_event(
-        session,
-        actor=actor,
-        action="membership_created",
-        subject=membership,
-        details={"membership_id": membership.id, "role": membership.role},
+    record_membership_event(
+        session, actor=actor, action="membership_created", membership=membership
     )
     return property_
 
@@ -34,3 +34,31 @@ def update_property(property_: Property, *, payload: PropertyUpdate) -> None:
     for name, value in payload.model_dump(exclude_unset=True).items():
         if value is not None or name == "upi_id":
             setattr(property_, name, value)
+
+
+def archive_property(session: Session, *, property_: Property) -> None:
+    """Hide the locked `property_` and block its beds. Its money records stay in the database."""
+    # The room locks exclude new beds, and the bed locks exclude new bookings.
+    session.execute(
+        select(Room.id)
+        .where(Room.property_id == property_.id)
+        .order_by(Room.id)
+        .with_for_update(key_share=True)
+    )
+    beds = session.scalars(
+        select(Bed)
+        .where(Bed.property_id == property_.id, Bed.archived_at.is_(None))
+        .order_by(Bed.id)
+        .with_for_update(key_share=True)
+    ).all()
+    if any(is_bed_in_use(bed) for bed in beds):
+        raise PropertyInUseError
+
+    for bed in beds:
+        archive_bed(session, bed=bed)
+    property_.archived_at = get_now()
+    session.execute(
+        update(Room)
+        .where(Room.property_id == property_.id, Room.archived_at.is_(None))
+        .values(archived_at=property_.archived_at)
+    )
