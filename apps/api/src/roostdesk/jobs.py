@@ -7,6 +7,8 @@ from celery import Celery
 
 from roostdesk.core.settings import Settings
 from roostdesk.modules.auth.jobs import delete_expired_credentials
+from roostdesk.modules.billing.jobs import bill_monthly_rent
+from roostdesk.modules.bookings.jobs import check_in_due_bookings
 from roostdesk.modules.idempotency.jobs import delete_expired_idempotency_keys
 from roostdesk.modules.marketplace.jobs import retry_bed_syncs
 from roostdesk.modules.memberships.jobs import retry_invite_mails
@@ -14,6 +16,8 @@ from roostdesk.resources import Job, Resources
 
 # Celery can lose or repeat a task, so each job is idempotent and finds its work in PostgreSQL.
 JOB_INTERVALS: dict[Job, timedelta] = {
+    bill_monthly_rent: timedelta(minutes=5),
+    check_in_due_bookings: timedelta(minutes=1),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_idempotency_keys: timedelta(hours=1),
     retry_bed_syncs: timedelta(seconds=10),

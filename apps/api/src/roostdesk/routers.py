@@ -9,6 +9,7 @@ from roostdesk.modules.health.router import router as health_router
 from roostdesk.modules.inventory.router import router as inventory_router
 from roostdesk.modules.marketplace.router import router as marketplace_router
 from roostdesk.modules.memberships.router import router as memberships_router
+from roostdesk.modules.notices.router import router as notices_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
 
@@ -23,6 +24,7 @@ ROUTERS = [
     health_router,
     inventory_router,
     marketplace_router,
+    notices_router,
     memberships_router,
     properties_router,
     reminders_router,

@@ -89,5 +89,5 @@ def test_database_allows_one_current_booking_per_bed(
 ):
     other_booking = create_booking(manager_client, second_bed)
 
-    with pytest.raises(IntegrityError, match="uq_bookings_current_bed"):
+    with pytest.raises(IntegrityError, match="ex_bookings_current_bed"):
         update_record(resources, Booking, other_booking["id"], bed_id=booking["bedId"])

@@ -24,6 +24,8 @@ from roostdesk.models.inventory import Bed as Bed
 from roostdesk.models.inventory import BedStatus as BedStatus
 from roostdesk.models.inventory import Room as Room
 from roostdesk.models.invite_mail import InviteMail as InviteMail
+from roostdesk.models.notice import Notice as Notice
+from roostdesk.models.notice import NoticeStatus as NoticeStatus
 from roostdesk.models.notification import Notification as Notification
 from roostdesk.models.notification import NotificationKind as NotificationKind
 from roostdesk.models.photo import Photo as Photo

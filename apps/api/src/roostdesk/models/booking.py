@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, false
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roostdesk.models.base import PropertyRecord, build_enum_check
@@ -30,7 +31,16 @@ class Booking(PropertyRecord):
         CheckConstraint("rent > 0", name="rent"),
         CheckConstraint("advance > 0 OR (advance = 0 AND is_existing_tenant)", name="advance"),
         CheckConstraint("cancellation_refund >= 0", name="cancellation_refund"),
-        Index("uq_bookings_current_bed", "bed_id", unique=True, postgresql_where="is_current"),
+        # One current booking per bed. A unique index is checked per row, which would block a swap.
+        ExcludeConstraint(
+            ("bed_id", "="),
+            name="ex_bookings_current_bed",
+            using="btree",
+            where="is_current",
+            deferrable=True,
+        ),
+        Index("ix_bookings_reserved", "check_in_date", postgresql_where="status = 'reserved'"),
+        Index(None, "property_id", "cancelled_on", postgresql_where="cancelled_on IS NOT NULL"),
         Index(
             "ix_bookings_current", "property_id", "created_at", "id", postgresql_where="is_current"
         ),
@@ -62,6 +72,11 @@ class Booking(PropertyRecord):
     exited_on: Mapped[date | None]
 
     cancelled_at: Mapped[datetime | None]
+    # The date of cancelled_at in India.
+    cancelled_on: Mapped[date | None]
     cancellation_reason: Mapped[str | None]
     # The part of the money received that was returned.
     cancellation_refund: Mapped[Decimal | None]
+    # The cancellation changes the income of cancelled_on by the difference of these two.
+    cancellation_advance_kept: Mapped[Decimal | None]
+    cancellation_rent_returned: Mapped[Decimal | None]

@@ -1,5 +1,6 @@
 """Rules for dues. The caller locks each `booking` that it passes."""
 
+from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import ColumnElement, select
@@ -18,6 +19,15 @@ def lock_dues(session: Session, *conditions: ColumnElement[bool]) -> list[Due]:
     """Load and lock the dues that match `conditions`, in order of id."""
     statement = select(Due).where(*conditions).order_by(Due.id).with_for_update(key_share=True)
     return list(session.scalars(statement, execution_options={"populate_existing": True}))
+
+
+def describe_due(due: Due) -> dict[str, object]:
+    """Return the audit event details that identify `due`."""
+    return {"due_kind": due.kind, "due_period": due.period, "due_description": due.description}
+
+
+def is_rent_due_after(due: Due, day: date) -> bool:
+    return due.kind is DueKind.RENT and due.due_date > day
 
 
 def create_check_in_dues(session: Session, *, booking: Booking, first_rent_amount: Decimal) -> None:

@@ -17,6 +17,7 @@ from roostdesk.models.billing import SYSTEM_PAYMENT_MODES
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.audit.service import record_audit_event
 from roostdesk.modules.billing import errors
+from roostdesk.modules.billing.dues import describe_due
 from roostdesk.modules.billing.schemas import PaymentCreate
 
 
@@ -97,9 +98,7 @@ def apply_payment(
             "amount": amount,
             "mode": mode,
             "paid_on": paid_on,
-            "due_kind": due.kind,
-            "due_period": due.period,
-            "due_description": due.description,
+            **describe_due(due),
         },
     )
     return payment

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Date, and_, bindparam, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from roostdesk.core.clock import get_today
 from roostdesk.core.database import fetch_rows
@@ -17,16 +17,20 @@ IS_OVERDUE = and_(
 
 DUE_SELECT = select(Due.__table__, Due.balance.label("balance"), IS_OVERDUE.label("is_overdue"))
 
+VoidingUser = aliased(User)
+
 PAYMENT_SELECT = (
     select(
         Payment.__table__,
         Due.period.label("due_period"),
         Due.description.label("due_description"),
         func.coalesce(User.name, User.email).label("recorded_by_name"),
+        func.coalesce(VoidingUser.name, VoidingUser.email).label("voided_by_name"),
     )
     .select_from(Payment)
     .join(Due, Due.id == Payment.due_id)
     .outerjoin(User, User.id == Payment.recorded_by)
+    .outerjoin(VoidingUser, VoidingUser.id == Payment.voided_by)
 )
 
 

@@ -10,8 +10,16 @@ from roostdesk.dependencies import IdPath, PropertyIdQuery, SessionDep
 from roostdesk.models import Booking, Due, Payment
 from roostdesk.modules.access.dependencies import ActorDep
 from roostdesk.modules.access.permissions import Permission
-from roostdesk.modules.access.service import get_authorized_record
-from roostdesk.modules.billing import balances, dues, payments, queries, totals
+from roostdesk.modules.access.service import get_authorized_record, get_record
+from roostdesk.modules.billing import (
+    balances,
+    corrections,
+    dues,
+    early_rent,
+    payments,
+    queries,
+    totals,
+)
 from roostdesk.modules.billing.schemas import (
     BalanceFilter,
     BalancePage,
@@ -19,11 +27,14 @@ from roostdesk.modules.billing.schemas import (
     DuePage,
     DueResponse,
     DueSummaryResponse,
+    DueWaive,
     PaymentBatchCreate,
     PaymentBatchResponse,
     PaymentCreate,
     PaymentPage,
     PaymentResponse,
+    PaymentVoid,
+    RentDueCreate,
 )
 from roostdesk.modules.idempotency.route import IdempotentRoute
 
@@ -99,6 +110,34 @@ def get_due(actor: ActorDep, session: SessionDep, due_id: IdPath) -> DueResponse
     return queries.get_due(session, due_id=due_id)
 
 
+@router.post("/dues/{id}/waive")
+def waive_due(
+    actor: ActorDep, session: SessionDep, due_id: IdPath, payload: DueWaive
+) -> DueResponse:
+    """Waive an amount of at most the due's balance."""
+    due = get_authorized_record(
+        session, Due, due_id, actor, Permission.CORRECT_LEDGER, for_update=True
+    )
+    corrections.waive_due(
+        session, actor=actor, due=due, amount=payload.amount, reason=payload.reason
+    )
+    return queries.get_due(session, due_id=due_id)
+
+
+@router.post("/bookings/{id}/rent-dues", status_code=201)
+def create_next_rent_due(
+    actor: ActorDep, session: SessionDep, booking_id: IdPath, payload: RentDueCreate | None = None
+) -> DueResponse:
+    """Create the booking's next rent due ahead of its due day."""
+    booking = get_authorized_record(
+        session, Booking, booking_id, actor, PERMISSION, for_update=True
+    )
+    due = early_rent.create_next_rent_due(
+        session, actor=actor, booking=booking, expected_period=payload.period if payload else None
+    )
+    return queries.get_due(session, due_id=due.id)
+
+
 @router.get("/payments")
 def list_payments(
     actor: ActorDep,
@@ -148,4 +187,17 @@ def record_payment_batch(
 @router.get("/payments/{id}")
 def get_payment(actor: ActorDep, session: SessionDep, payment_id: IdPath) -> PaymentResponse:
     get_authorized_record(session, Payment, payment_id, actor, PERMISSION)
+    return queries.get_payment(session, payment_id=payment_id)
+
+
+@router.post("/payments/{id}/void")
+def void_payment(
+    actor: ActorDep, session: SessionDep, payment_id: IdPath, payload: PaymentVoid
+) -> PaymentResponse:
+    """Mark a payment as void and restore the balance of its due. The record is kept."""
+    payment = get_authorized_record(session, Payment, payment_id, actor, Permission.CORRECT_LEDGER)
+    booking = get_record(session, Booking, payment.booking_id, for_update=True)
+    corrections.void_payment(
+        session, actor=actor, booking=booking, payment_id=payment_id, reason=payload.reason
+    )
     return queries.get_payment(session, payment_id=payment_id)

@@ -5,7 +5,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from roostdesk.core.fields import Amount, BoundedDate, PositiveAmount, RequiredText, Text
+from roostdesk.core.fields import (
+    Amount,
+    BoundedDate,
+    Period,
+    PositiveAmount,
+    Reason,
+    RequiredText,
+    Text,
+)
 from roostdesk.core.pagination import Page
 from roostdesk.core.schemas import Schema
 from roostdesk.models import BookingStatus, DueKind, DueStatus, PaymentMode
@@ -32,6 +40,17 @@ class ChargeCreate(Schema):
     description: Annotated[RequiredText, Field(max_length=200)]
     amount: PositiveAmount
     due_date: BoundedDate
+
+
+class RentDueCreate(Schema):
+    """period is the month that the caller expects, so that a repeat bills no further month."""
+
+    period: Period | None = None
+
+
+class DueWaive(Schema):
+    amount: PositiveAmount
+    reason: Reason
 
 
 class DueResponse(Schema):
@@ -86,6 +105,10 @@ class PaymentBatchCreate(Schema):
     payments: Annotated[list[PaymentCreate], Field(min_length=1, max_length=100)]
 
 
+class PaymentVoid(Schema):
+    reason: Reason
+
+
 class PaymentResponse(Schema):
     id: UUID
     property_id: UUID
@@ -102,6 +125,7 @@ class PaymentResponse(Schema):
     recorded_by: UUID | None
     recorded_by_name: str | None
     voided_at: datetime | None
+    voided_by_name: str | None
     void_reason: str | None
     created_at: datetime
 

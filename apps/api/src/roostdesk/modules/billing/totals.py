@@ -40,16 +40,17 @@ def select_billed_totals(property_ids: Sequence[UUID], period: str) -> RowSelect
     )
 
 
+RECEIVED_TOTALS_SELECT = select(
+    sum_amounts(Payment.amount, Payment.due_kind != DueKind.ADVANCE).label("received_amount"),
+    sum_amounts(Payment.amount, Payment.due_kind == DueKind.ADVANCE).label(
+        "advance_received_amount"
+    ),
+).where(Payment.mode.not_in(SYSTEM_PAYMENT_MODES), Payment.voided_at.is_(None))
+
+
 def select_received_totals(property_ids: Sequence[UUID], period: str) -> RowSelect:
-    is_advance = Payment.due_kind == DueKind.ADVANCE
-    return select(
-        sum_amounts(Payment.amount, ~is_advance).label("received_amount"),
-        sum_amounts(Payment.amount, is_advance).label("advance_received_amount"),
-    ).where(
-        Payment.property_id.in_(property_ids),
-        Payment.paid_on.between(*get_period_bounds(period)),
-        Payment.mode.not_in(SYSTEM_PAYMENT_MODES),
-        Payment.voided_at.is_(None),
+    return RECEIVED_TOTALS_SELECT.where(
+        Payment.property_id.in_(property_ids), Payment.paid_on.between(*get_period_bounds(period))
     )
 
 

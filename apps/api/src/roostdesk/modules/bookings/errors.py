@@ -32,3 +32,14 @@ class ReadOnlyAfterCheckInError(ApiError):
 class BookingEndedError(ApiError):
     code = "booking_ended"
     reason = "This booking has ended, so this cannot be changed"
+
+
+class BedInOtherPropertyError(ApiError):
+    code = "bed_in_other_property"
+    reason = "A tenant can move only to a bed in the same property"
+    field_name = "bedId"
+
+
+class SwapWithSameBookingError(ApiError):
+    code = "swap_with_same_booking"
+    reason = "Choose another tenant to swap with"

@@ -8,8 +8,11 @@ from roostdesk.models import Bed, Booking, BookingSource, BookingStatus
 from roostdesk.modules.access.dependencies import ActorDep
 from roostdesk.modules.access.permissions import Permission
 from roostdesk.modules.access.service import get_authorized_record
-from roostdesk.modules.bookings import queries, service
+from roostdesk.modules.bookings import cancellation, queries, service, transfers
 from roostdesk.modules.bookings.schemas import (
+    BedSwap,
+    BedTransfer,
+    BookingCancel,
     BookingCreate,
     BookingPage,
     BookingResponse,
@@ -73,4 +76,46 @@ def check_in_booking(actor: ActorDep, session: SessionDep, booking_id: IdPath) -
         session, Booking, booking_id, actor, PERMISSION, for_update=True
     )
     service.check_in_booking(session, actor=actor, booking=booking)
+    return queries.get_booking(session, booking_id=booking_id)
+
+
+@router.post("/bookings/{id}/transfer-bed")
+def transfer_bed(
+    actor: ActorDep, session: SessionDep, booking_id: IdPath, payload: BedTransfer
+) -> BookingResponse:
+    """Move the tenant to a vacant bed of the same property. Rent and dues do not change."""
+    booking = get_authorized_record(
+        session, Booking, booking_id, actor, PERMISSION, for_update=True
+    )
+    transfers.transfer_bed(session, actor=actor, booking=booking, bed_id=payload.bed_id)
+    return queries.get_booking(session, booking_id=booking_id)
+
+
+@router.post("/bookings/{id}/swap-beds")
+def swap_beds(
+    actor: ActorDep, session: SessionDep, booking_id: IdPath, payload: BedSwap
+) -> BookingResponse:
+    """Exchange the beds of two current bookings of one property."""
+    booking_by_id = {
+        id_: get_authorized_record(session, Booking, id_, actor, PERMISSION, for_update=True)
+        for id_ in sorted([booking_id, payload.other_booking_id])
+    }
+    transfers.swap_beds(
+        session,
+        actor=actor,
+        booking=booking_by_id[booking_id],
+        other_booking=booking_by_id[payload.other_booking_id],
+    )
+    return queries.get_booking(session, booking_id=booking_id)
+
+
+@router.post("/bookings/{id}/cancel")
+def cancel_booking(
+    actor: ActorDep, session: SessionDep, booking_id: IdPath, payload: BookingCancel
+) -> BookingResponse:
+    """Free the bed, waive unpaid balances, withdraw any notice and record the refund."""
+    booking = get_authorized_record(
+        session, Booking, booking_id, actor, PERMISSION, for_update=True
+    )
+    cancellation.cancel_booking(session, actor=actor, booking=booking, payload=payload)
     return queries.get_booking(session, booking_id=booking_id)

@@ -1,7 +1,15 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from roostdesk.core.fields import Amount, BoundedDate, Name, PhoneNumber, PositiveAmount
+from roostdesk.core.fields import (
+    Amount,
+    BoundedDate,
+    Name,
+    NonNegativeAmount,
+    PhoneNumber,
+    PositiveAmount,
+    Reason,
+)
 from roostdesk.core.pagination import Page
 from roostdesk.core.schemas import Schema
 from roostdesk.models import BookingSource, BookingStatus
@@ -32,6 +40,21 @@ class BookingUpdate(Schema):
     rent: PositiveAmount | None = None
     advance: PositiveAmount | None = None
     first_rent_amount: PositiveAmount | None = None
+
+
+class BedTransfer(Schema):
+    bed_id: UUID
+
+
+class BedSwap(Schema):
+    other_booking_id: UUID
+
+
+class BookingCancel(Schema):
+    """refund is the part of the money received that was returned, and defaults to 0."""
+
+    reason: Reason
+    refund: NonNegativeAmount | None = None
 
 
 class BookingResponse(Schema):

@@ -9,6 +9,7 @@ from roostdesk.models import Bed
 from roostdesk.modules.billing.totals import select_billed_totals, select_overdue_amount
 from roostdesk.modules.dashboard.schemas import DashboardResponse
 from roostdesk.modules.inventory.queries import BED_COUNTS_SELECT
+from roostdesk.modules.notices.queries import select_pending_notice_count
 
 
 def get_dashboard(session: Session, *, property_ids: Sequence[UUID]) -> DashboardResponse:
@@ -17,6 +18,7 @@ def get_dashboard(session: Session, *, property_ids: Sequence[UUID]) -> Dashboar
         session,
         BED_COUNTS_SELECT.where(Bed.property_id.in_(property_ids)),
         select_overdue_amount(property_ids),
+        select_pending_notice_count(property_ids),
         select_billed_totals(property_ids, format_period(get_today())),
     )
     totals["month_billed_amount"] = totals["billed_amount"]
