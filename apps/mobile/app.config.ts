@@ -29,6 +29,14 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Roostdesk uses the camera for photos of tasks, tickets and assets.',
+        photosPermission: 'Roostdesk adds the photos you choose to tasks, tickets and assets.',
+        microphonePermission: false,
+      },
+    ],
     'expo-sqlite',
     'expo-font',
     'expo-localization',

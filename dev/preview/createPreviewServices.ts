@@ -1,6 +1,7 @@
 import type { KeyValueStorage, Services } from '@/services/types';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserPhotos } from './browserPhotos';
 import { browserSharing } from './browserSharing';
 
 declare global {
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
     cacheStorage: createBrowserStorage('cache'),
     subscribeToConnectivity,
     DatePicker: BrowserDatePicker,
+    photos: browserPhotos,
     sharing: browserSharing,
   };
 }

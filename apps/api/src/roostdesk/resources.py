@@ -10,6 +10,7 @@ from roostdesk.core.database import create_database_engine
 from roostdesk.core.settings import Settings
 from roostdesk.integrations.mailer import Mailer
 from roostdesk.integrations.marketplace import MarketplaceClient
+from roostdesk.integrations.photo_storage import PhotoStorage
 
 JOB_THREAD_COUNT = 4
 MAIL_THREAD_COUNT = 10
@@ -21,6 +22,7 @@ class Resources:
         self.settings = settings
         self.mailer = Mailer(settings)
         self.marketplace = MarketplaceClient(settings)
+        self.photo_storage = PhotoStorage(settings.photo_directory)
         # Each admitted request and each job thread has a connection, so none waits on the pool.
         self.engine = create_database_engine(
             settings.database_url, pool_size=settings.database_pool_size + JOB_THREAD_COUNT

@@ -10,8 +10,10 @@ from roostdesk.modules.inventory.router import router as inventory_router
 from roostdesk.modules.marketplace.router import router as marketplace_router
 from roostdesk.modules.memberships.router import router as memberships_router
 from roostdesk.modules.notices.router import router as notices_router
+from roostdesk.modules.photos.router import router as photos_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
+from roostdesk.modules.work.router import router as work_router
 
 ROUTERS = [
     audit_router,
@@ -24,8 +26,10 @@ ROUTERS = [
     health_router,
     inventory_router,
     marketplace_router,
-    notices_router,
     memberships_router,
+    notices_router,
+    photos_router,
     properties_router,
     reminders_router,
+    work_router,
 ]

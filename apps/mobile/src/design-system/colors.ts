@@ -9,6 +9,7 @@ export const lightPalette = {
   border: '#E2E8F0',
   controlBorder: '#CBD5E1',
   backdrop: '#0F172A80',
+  photoBackdrop: '#000000',
   shadow: '#0F172A33',
   text: '#0F172A',
   secondaryText: '#475569',

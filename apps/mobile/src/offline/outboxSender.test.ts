@@ -28,7 +28,12 @@ function startOutbox(payloads: string[], sendItem: jest.Mock<Promise<unknown>, [
   const storage = createOutboxStorage(createMemoryStorage(), 'user-1');
   const store = createOutboxStore(storage);
   payloads.forEach((payload) => store.getState().enqueueItem(entity, payload));
-  stopSender = startOutboxSender({ store, sendItem, refreshData: async () => {} });
+  stopSender = startOutboxSender({
+    store,
+    uploadPhoto: jest.fn(),
+    sendItem,
+    refreshData: async () => {},
+  });
   return {
     readItems: storage.readItems,
     getSentPayloads: () => sendItem.mock.calls.map(([item]) => item.payload),

@@ -4,10 +4,11 @@ import { normalizeError } from '@/api/errors';
 
 import { findNextItem, getRetryDelayMs } from './outboxPolicy';
 import type { OutboxStore } from './outboxStore';
-import type { OutboxItem } from './outboxTypes';
+import type { LocalPhoto, OutboxItem } from './outboxTypes';
 
 interface OutboxSenderOptions {
   store: OutboxStore;
+  uploadPhoto(photo: LocalPhoto): Promise<void>;
   sendItem(item: OutboxItem): Promise<unknown>;
   /** Refetches what `item` changed. Its Pending badge stays until this resolves. */
   refreshData(item: OutboxItem): Promise<void>;
@@ -16,6 +17,7 @@ interface OutboxSenderOptions {
 /** Sends the outbox in order, one item at a time. Returns the function that stops it. */
 export function startOutboxSender({
   store,
+  uploadPhoto,
   sendItem,
   refreshData,
 }: OutboxSenderOptions): () => void {
@@ -37,8 +39,18 @@ export function startOutboxSender({
     }
   }
 
+  async function sendItemWithPhoto(item: OutboxItem): Promise<void> {
+    if (item.photo) {
+      await uploadPhoto(item.photo);
+    }
+    // Another user may have signed in during the upload.
+    if (!isStopped) {
+      await sendItem(item);
+    }
+  }
+
   async function attemptItem(item: OutboxItem): Promise<void> {
-    const failure = await sendItem(item).then(() => null, normalizeError);
+    const failure = await sendItemWithPhoto(item).then(() => null, normalizeError);
     // A stopped sender must not write, because a newer store may own the same storage key. The
     // next sender repeats the item, and its idempotency key makes that harmless.
     if (isStopped) {

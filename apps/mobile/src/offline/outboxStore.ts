@@ -26,6 +26,7 @@ function createDraft<TPayload>(
     entity: entity.name,
     payload,
     recordIds: entity.getRecordIds(payload),
+    photo: entity.getPhoto?.(payload),
     idempotencyKey: randomUUID(),
     status: 'pending',
     attempts: 0,

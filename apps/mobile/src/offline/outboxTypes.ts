@@ -6,12 +6,19 @@ import type { Topic } from '@/api/topics';
 import type { IconName } from '@/components/display/Icon';
 import type { Services } from '@/services/types';
 
+/** A photo file on the phone, and the property that it uploads to. */
+export interface LocalPhoto {
+  id: string;
+  propertyId: string;
+}
+
 export interface OutboxItem<TPayload = unknown> {
   id: string;
   /** The `name` of the item's `OutboxEntity`. */
   entity: string;
   payload: TPayload;
   recordIds: string[];
+  photo?: LocalPhoto;
   idempotencyKey: string;
   /** `rejected`: the server refused it. `failed`: it kept causing internal errors. */
   status: 'pending' | 'rejected' | 'failed';
@@ -28,6 +35,8 @@ export interface OutboxEntity<TPayload = unknown> {
   changedTopics: Topic[];
   /** An item waits while an earlier item that shares one of these ids is set aside. */
   getRecordIds(payload: TPayload): string[];
+  /** The photo that `payload` names. It uploads first, and its file lasts as long as the item. */
+  getPhoto?(payload: TPayload): LocalPhoto | undefined;
   sendPayload(
     payload: TPayload,
     options: IdempotentRequestOptions,

@@ -5,6 +5,7 @@ import { createIdempotentOptions } from '@/api/httpClient';
 import { createQueryClient } from '@/api/queryClient';
 import { invalidateTopics } from '@/api/topics';
 import { createPersistOptions } from '@/offline/cachePersistence';
+import { startPhotoCleanup, uploadLocalPhoto } from '@/offline/localPhotos';
 import { startOutboxSender } from '@/offline/outboxSender';
 import { createOutboxStorage } from '@/offline/outboxStorage';
 import { createOutboxStore } from '@/offline/outboxStore';
@@ -26,9 +27,15 @@ export function AccountProvider({ userId, children }: PropsWithChildren<{ userId
     createOutboxStore(createOutboxStorage(services.keyValueStorage, userId)),
   );
 
+  useEffect(
+    () => startPhotoCleanup(services, userId, outboxStore),
+    [outboxStore, services, userId],
+  );
+
   useEffect(() => {
     const stopSender = startOutboxSender({
       store: outboxStore,
+      uploadPhoto: (photo) => uploadLocalPhoto(services.photos, photo),
       sendItem: async (item) =>
         getOutboxEntity(item).sendPayload(
           item.payload,
@@ -41,6 +48,7 @@ export function AccountProvider({ userId, children }: PropsWithChildren<{ userId
       if (session?.user.id !== userId) {
         stopSender();
         queryClient.clear();
+        void services.photos.clearDownloads();
         void persistOptions.persister.removeClient();
       }
     });

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReturnToInterruptedForm } from '@/features/photos/hooks/useFormSnapshot';
 import { NewPropertyScreen } from '@/features/properties/screens/NewPropertyScreen';
 import { PropertyPickerScreen } from '@/features/properties/screens/PropertyPickerScreen';
 import { TabBar } from '@/features/shell/components/TabBar';
@@ -12,6 +13,7 @@ export function MainLayout() {
   const { properties, hasSelection } = useScope();
   const insets = useSafeAreaInsets();
   const insetsAboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  useReturnToInterruptedForm();
 
   if (properties.length === 0) {
     return <NewPropertyScreen />;

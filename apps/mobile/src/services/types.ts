@@ -29,6 +29,27 @@ export interface SharingService {
   openWhatsApp(message: { phoneNumber: string; text?: string }): Promise<void>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+export type PhotoPickResult =
+  { status: 'picked'; photoId: string } | { status: 'cancelled' | 'denied' };
+
+/** Takes photos and keeps each as a file on the phone, under an id that the server also uses. */
+export interface PhotoService {
+  pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** Returns the id of the photo that was picked while Android had ended the app, if any. */
+  recoverPhoto(): Promise<string | null>;
+  /** True when only the system settings can grant camera access. */
+  isPermissionDenied(): Promise<boolean>;
+  openSettings(): Promise<void>;
+  getPhotoUri(photoId: string): Promise<string>;
+  /** Returns the file as a value for `FormData.append`. */
+  getFormPart(photoId: string): Promise<Blob>;
+  deletePhoto(photoId: string): Promise<void>;
+  /** Removes the photos that were downloaded from the server from the image cache. */
+  clearDownloads(): Promise<void>;
+}
+
 /** Device capabilities, which the entry point passes to `AppRoot`. */
 export interface Services {
   apiBaseUrl: string;
@@ -39,5 +60,6 @@ export interface Services {
   /** Reports the current state and each change. Returns the unsubscribe function. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   DatePicker: ComponentType<DatePickerProps>;
+  photos: PhotoService;
   sharing: SharingService;
 }

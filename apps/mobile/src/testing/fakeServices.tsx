@@ -2,6 +2,8 @@ import { TextInput } from 'react-native';
 
 import type { DatePickerProps, KeyValueStorage, Services } from '@/services/types';
 
+import { createFakePhotos } from './fakePhotos';
+
 export function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
@@ -23,6 +25,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     cacheStorage: createMemoryStorage(),
     subscribeToConnectivity: () => () => undefined,
     DatePicker: FakeDatePicker,
+    photos: createFakePhotos(),
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       sharePdf: jest.fn().mockResolvedValue(undefined),

@@ -58,6 +58,14 @@ def convert_validation_error(detail: Mapping[str, Any]) -> errors.ApiError:
             return errors.InvalidValueError()
 
 
+def is_body_limit_response(message: Message) -> bool:
+    return (
+        message["type"] == "http.response.start"
+        and message["status"] == 413
+        and (b"content-type", b"application/json") not in message["headers"]
+    )
+
+
 class RequestTooLargeMiddleware:
     """Replaces the plain-text 413 of Starlette's body limit, which bypasses exception handlers."""
 
@@ -69,7 +77,7 @@ class RequestTooLargeMiddleware:
 
         async def send_message(message: Message) -> None:
             nonlocal is_replaced
-            if message["type"] == "http.response.start" and message["status"] == 413:
+            if is_body_limit_response(message):
                 is_replaced = True
                 await build_error_response(errors.RequestTooLargeError())(scope, receive, send)
             elif not is_replaced:

@@ -1,21 +1,7 @@
 import { makeStyles } from '@rneui/themed';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -27,6 +13,7 @@ import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Column, Row } from '../layout/Flex';
 import { Portal } from './Portal';
+import { useAndroidBack } from './useAndroidBack';
 
 const ENTER_DURATION_MS = 180;
 
@@ -50,18 +37,6 @@ export function Sheet(props: SheetProps) {
       <SheetPanel {...props} />
     </Portal>
   );
-}
-
-function useAndroidBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(() => {
-    onBack();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () => handleBack()).remove;
-    }
-  }, []);
 }
 
 function SheetPanel({ title, subtitle, headerAction, footer, onClose, children }: SheetProps) {

@@ -1,3 +1,4 @@
+export * from './assets';
 export * from './auth';
 export * from './bookings';
 export * from './common';
@@ -6,6 +7,8 @@ export * from './history';
 export * from './operations';
 export * from './outbox';
 export * from './payments';
+export * from './photos';
 export * from './properties';
 export * from './rooms';
 export * from './shell';
+export * from './tickets';

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { Services } from '../types';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
 import { NativeDatePicker } from './NativeDatePicker';
+import { photos } from './photos';
 import { sharing } from './sharing';
 import { cacheStorage, keyValueStorage, secureStorage } from './storage';
 
@@ -16,6 +17,7 @@ export function createNativeServices(): Services {
     cacheStorage,
     subscribeToConnectivity,
     DatePicker: NativeDatePicker,
+    photos,
     sharing,
   };
 }
