@@ -1,5 +1,5 @@
 from dev.demo_data.context import DemoContext
-from dev.demo_data.portfolio import DEMO_MEMBERS
+from dev.demo_data.portfolio import DEMO_MEMBERS, LAKEVIEW_HOSTEL, MAPLE_HOUSE
 from roostdesk.models import Membership, MembershipStatus, Role, User
 
 
@@ -24,3 +24,14 @@ def load_memberships(context: DemoContext) -> None:
                     status=MembershipStatus.ACTIVE,
                 )
                 context.session.add(membership)
+
+    with context.set_clock(context.get_date(-2)):
+        context.session.add_all(
+            Membership(
+                property_id=context.get_property(property_name).id,
+                invite_email="farah.khan@example.com",
+                role=Role.MANAGER,
+                status=MembershipStatus.INVITED,
+            )
+            for property_name in (MAPLE_HOUSE, LAKEVIEW_HOSTEL)
+        )

@@ -13,6 +13,7 @@ from roostdesk.modules.notices.router import router as notices_router
 from roostdesk.modules.photos.router import router as photos_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
+from roostdesk.modules.search.router import router as search_router
 from roostdesk.modules.work.router import router as work_router
 
 ROUTERS = [
@@ -30,6 +31,7 @@ ROUTERS = [
     notices_router,
     photos_router,
     properties_router,
+    search_router,
     reminders_router,
     work_router,
 ]

@@ -35,6 +35,7 @@ from roostdesk.models.property import MembershipStatus as MembershipStatus
 from roostdesk.models.property import Property as Property
 from roostdesk.models.property import PropertyType as PropertyType
 from roostdesk.models.property import Role as Role
+from roostdesk.models.search import SEARCH_INDEXES as SEARCH_INDEXES
 from roostdesk.models.task import Recurrence as Recurrence
 from roostdesk.models.task import Task as Task
 from roostdesk.models.task import TaskModule as TaskModule

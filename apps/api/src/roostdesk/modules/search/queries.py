@@ -1,0 +1,129 @@
+"""One statement, built once, returns every group of results as a JSON array."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Label,
+    Text,
+    Uuid,
+    all_,
+    any_,
+    bindparam,
+    func,
+    literal,
+    select,
+    true,
+)
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from roostdesk.core.database import RowSelect
+from roostdesk.models import Asset, Bed, Booking, Property, Room, Ticket, Visit
+from roostdesk.models.base import PropertyRecord
+from roostdesk.modules.access.actor import Actor
+from roostdesk.modules.access.permissions import Permission
+from roostdesk.modules.inventory.queries import BED_COUNTS_SELECT
+from roostdesk.modules.search import patterns
+from roostdesk.modules.search.schemas import SearchResponse
+
+MAX_GROUP_SIZE = 10
+
+PERMISSION_BY_GROUP = {
+    "tenants": Permission.MANAGE_BOOKINGS,
+    "rooms": Permission.MANAGE_INVENTORY,
+    "visits": Permission.MANAGE_VISITS,
+    "tickets": Permission.MANAGE_WORK,
+    "assets": Permission.MANAGE_INVENTORY,
+}
+
+
+def _match_words(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
+    # ILIKE ALL cannot use an index, so the longest word is also a condition of its own.
+    return column.ilike(bindparam("longest_word_pattern")) & column.ilike(
+        all_(bindparam("word_patterns", type_=ARRAY(Text)))
+    )
+
+
+def _match_phone(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
+    return column.like(any_(bindparam("phone_patterns", type_=ARRAY(Text))))
+
+
+def _select_group(group: str, model: type[PropertyRecord], matches: RowSelect) -> Label[Any]:
+    """Aggregate the first rows of `matches` in the properties `:<group>_property_ids`."""
+    rows = (
+        matches.add_columns(model.id, model.property_id, Property.name.label("property_name"))
+        .join_from(model, Property, Property.id == model.property_id)
+        .where(model.property_id == any_(bindparam(f"{group}_property_ids", type_=ARRAY(Uuid))))
+        .limit(literal(MAX_GROUP_SIZE + 1, literal_execute=True))
+        .subquery()
+    )
+    return select(func.json_agg(rows.table_valued())).scalar_subquery().label(group)
+
+
+BED_COUNTS = BED_COUNTS_SELECT.where(Bed.room_id == Room.id).lateral("bed_counts")
+TENANT_MATCHES = (
+    select(
+        Booking.tenant_name,
+        Booking.tenant_phone,
+        Booking.status,
+        Room.number.label("room_number"),
+        Bed.label.label("bed_label"),
+    )
+    .join_from(Booking, Bed, Bed.id == Booking.bed_id)
+    .join(Room, Room.id == Bed.room_id)
+    .where(_match_words(Booking.tenant_name) | _match_phone(Booking.tenant_phone))
+    .order_by(Booking.is_current.desc(), Booking.tenant_name, Booking.created_at.desc())
+)
+ROOM_MATCHES = (
+    select(Room.number, Room.floor, BED_COUNTS.c.bed_count, BED_COUNTS.c.vacant_bed_count)
+    .join_from(Room, BED_COUNTS, true())
+    .where(Room.number.ilike(bindparam("room_pattern")), Room.archived_at.is_(None))
+    .order_by(func.char_length(Room.number), Room.number, Property.name)
+)
+VISIT_MATCHES = (
+    select(Visit.visitor_name, Visit.visitor_phone, Visit.scheduled_at, Visit.status)
+    .where(_match_words(Visit.visitor_name) | _match_phone(Visit.visitor_phone))
+    .order_by(Visit.scheduled_at.desc())
+)
+TICKET_MATCHES = (
+    select(Ticket.title, Ticket.status, Ticket.created_at)
+    .where(_match_words(Ticket.title))
+    .order_by(Ticket.created_at.desc())
+)
+ASSET_MATCHES = (
+    select(Asset.name, Asset.location, Asset.condition)
+    .where(_match_words(Asset.name), Asset.archived_at.is_(None))
+    .order_by(Asset.name, Property.name)
+)
+SEARCH_STATEMENT = select(
+    _select_group("tenants", Booking, TENANT_MATCHES),
+    _select_group("rooms", Room, ROOM_MATCHES),
+    _select_group("visits", Visit, VISIT_MATCHES),
+    _select_group("tickets", Ticket, TICKET_MATCHES),
+    _select_group("assets", Asset, ASSET_MATCHES),
+)
+
+
+def search_records(
+    session: Session, *, actor: Actor, property_ids: list[UUID], query: str
+) -> SearchResponse:
+    word_patterns = patterns.build_word_patterns(query)
+    parameters: dict[str, object] = {
+        "longest_word_pattern": word_patterns[0],
+        "word_patterns": word_patterns,
+        "phone_patterns": patterns.build_phone_patterns(query),
+        "room_pattern": patterns.build_room_pattern(query),
+    }
+    for group, permission in PERMISSION_BY_GROUP.items():
+        parameters[f"{group}_property_ids"] = [
+            id_ for id_ in property_ids if actor.has_permission(permission, id_)
+        ]
+
+    row = session.execute(SEARCH_STATEMENT, parameters).one()
+    groups = {group: results or [] for group, results in row._asdict().items()}
+    return SearchResponse(
+        **{group: results[:MAX_GROUP_SIZE] for group, results in groups.items()},
+        has_more=any(len(results) > MAX_GROUP_SIZE for results in groups.values()),
+    )
