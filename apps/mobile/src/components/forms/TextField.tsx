@@ -33,11 +33,24 @@ interface TextFieldProps<TInput extends FieldValues> extends FieldProps<TInput>,
   prefix?: string;
   trailing?: ReactNode;
   isLarge?: boolean;
+  /** Gives a multiline field room for a whole message. */
+  isTall?: boolean;
 }
 
 export function TextField<TInput extends FieldValues>(props: TextFieldProps<TInput>) {
-  const { form, name, label, hint, nextField, onDone, prefix, trailing, isLarge, ...inputOptions } =
-    props;
+  const {
+    form,
+    name,
+    label,
+    hint,
+    nextField,
+    onDone,
+    prefix,
+    trailing,
+    isLarge,
+    isTall,
+    ...inputOptions
+  } = props;
   const styles = useStyles();
   const palette = usePalette();
   const { ref: setInputRef, value, error, onChange } = useField(form, name);
@@ -78,6 +91,7 @@ export function TextField<TInput extends FieldValues>(props: TextFieldProps<TInp
             styles.input,
             { fontFamily, fontSize },
             inputOptions.multiline && styles.multiline,
+            isTall && styles.tall,
           ]}
           {...(inputOptions.multiline ? {} : returnKeyProps)}
           {...inputOptions}
@@ -110,4 +124,5 @@ const useStyles = makeStyles(({ palette }) => ({
     color: palette.text,
   },
   multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  tall: { minHeight: 268 },
 }));

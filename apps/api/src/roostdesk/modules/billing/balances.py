@@ -33,6 +33,7 @@ TENANT_SELECT = (
         Booking.property_id,
         Booking.tenant_name,
         Booking.tenant_phone,
+        Booking.reminder_opened_at,
         Booking.status.label("booking_status"),
         Property.name.label("property_name"),
         Room.number.label("room_number"),

@@ -159,6 +159,7 @@ class BalanceResponse(Schema):
     outstanding_amount: Amount
     overdue_amount: Amount
     oldest_due_date: date | None
+    reminder_opened_at: datetime | None
     unpaid_dues: list[UnpaidDueResponse]
 
 

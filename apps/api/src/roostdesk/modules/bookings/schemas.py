@@ -79,6 +79,7 @@ class BookingResponse(Schema):
     first_rent_amount: Amount | None
     first_billing_period: str
     is_existing_tenant: bool
+    reminder_opened_at: datetime | None
     expected_exit_date: date | None
     exited_on: date | None
     cancelled_at: datetime | None

@@ -5,6 +5,7 @@ import { ActionList } from '@/components/overlays/ActionList';
 import { confirmAction } from '@/components/overlays/confirmAction';
 import { Sheet } from '@/components/overlays/Sheet';
 import { showOutcomeToast } from '@/components/overlays/toastStore';
+import { openMeterReadingForm } from '@/features/electricity/navigation';
 import { joinDetails } from '@/utils/text';
 
 import { formatFloor } from '../bedDisplay';
@@ -38,6 +39,12 @@ export function RoomSheet({ room, onSwitchSheet, onClose }: RoomSheetProps) {
       <ActionList
         onClose={onClose}
         actions={[
+          {
+            label: t('electricity.billRoom'),
+            icon: 'flash-outline',
+            isHidden: room.beds.every((bed) => bed.status !== 'occupied'),
+            onPress: () => openMeterReadingForm({ propertyId: room.propertyId, roomId: room.id }),
+          },
           {
             label: t('rooms.addBed'),
             icon: 'add',

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/layout/Flex';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { QueryList } from '@/components/lists/QueryList';
 import { NoMatchState, StateMessage } from '@/components/states/StateMessage';
+import { ShareVacanciesButton } from '@/features/vacancies/components/ShareVacanciesButton';
 import { useScope, useScopeName } from '@/session/scope';
 import { formatRecentTime } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/text';
@@ -62,6 +63,7 @@ export function RoomsScreen() {
         scopeName,
         lastSyncedAt && t('rooms.lastSynced', { time: formatRecentTime(lastSyncedAt) }),
       )}
+      actions={<ShareVacanciesButton rooms={rooms} />}
       toolbar={
         rooms.length > 0 && (
           <FilterChips options={filterOptions} value={filter} onChange={setFilter} />

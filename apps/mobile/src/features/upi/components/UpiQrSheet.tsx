@@ -1,0 +1,91 @@
+import type { PropertyResponse } from '@roostdesk/contracts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/display/Banner';
+import { Text } from '@/components/display/Text';
+import { Column } from '@/components/layout/Flex';
+import { Sheet } from '@/components/overlays/Sheet';
+import { StateMessage } from '@/components/states/StateMessage';
+import { radius, spacing } from '@/design-system';
+import type { Payer } from '@/features/payments/paymentEntity';
+import { formatBedName } from '@/features/rooms/bedDisplay';
+import { formatPaise } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+
+import { buildUpiLink } from '../upiLink';
+
+const QR_SIZE = 240;
+
+interface UpiQrSheetProps {
+  property: PropertyResponse;
+  payer: Payer;
+  amountPaise: number;
+  onAddUpiId(): void;
+  onClose(): void;
+}
+
+export function UpiQrSheet({ property, payer, amountPaise, onAddUpiId, onClose }: UpiQrSheetProps) {
+  const { t } = useTranslation();
+  const { upiId, name: payeeName, permissions } = property;
+  const subtitle = joinDetails(payer.tenantName, formatBedName(payer));
+
+  if (!upiId) {
+    return (
+      <Sheet title={t('upi.title')} subtitle={subtitle} onClose={onClose}>
+        <StateMessage
+          isCompact
+          icon="qr-code-outline"
+          title={t('upi.missingTitle')}
+          message={t('upi.missingMessage', { property: payeeName })}
+          action={
+            permissions.includes('edit_property')
+              ? { label: t('upi.addUpiId'), onPress: onAddUpiId }
+              : undefined
+          }
+        />
+      </Sheet>
+    );
+  }
+
+  const amount = formatPaise(amountPaise);
+  const note = `${formatBedName(payer)} ${payer.tenantName}`;
+  return (
+    <Sheet
+      title={t('upi.title')}
+      subtitle={subtitle}
+      footer={<Button label={t('common.continue')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <Column gap="xs" align="center">
+        <View
+          accessible
+          role="img"
+          aria-label={t('upi.qrLabel', { amount, upiId })}
+          style={styles.qr}
+        >
+          {/* Black on white in both themes, because many scanners cannot read an inverted code. */}
+          <QRCode
+            value={buildUpiLink({ upiId, payeeName, amountPaise, note })}
+            size={QR_SIZE}
+            quietZone={spacing.xl}
+          />
+        </View>
+        <Text variant="display">{amount}</Text>
+        <Text color="secondaryText" align="center">
+          {payeeName}
+        </Text>
+        <Text variant="bodyStrong" align="center" selectable>
+          {upiId}
+        </Text>
+      </Column>
+      <Banner tone="info" icon="information-circle-outline" message={t('upi.recordAfterwards')} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  qr: { marginBottom: spacing.xs, borderRadius: radius.lg, overflow: 'hidden' },
+});
