@@ -12,6 +12,7 @@ from roostdesk.modules.bookings.jobs import check_in_due_bookings
 from roostdesk.modules.idempotency.jobs import delete_expired_idempotency_keys
 from roostdesk.modules.marketplace.jobs import retry_bed_syncs
 from roostdesk.modules.memberships.jobs import retry_invite_mails
+from roostdesk.modules.notifications.jobs import delete_old_notifications, send_notification_mail
 from roostdesk.modules.photos.jobs import delete_unattached_photos
 from roostdesk.resources import Job, Resources
 
@@ -21,9 +22,11 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     check_in_due_bookings: timedelta(minutes=1),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_idempotency_keys: timedelta(hours=1),
+    delete_old_notifications: timedelta(hours=6),
     delete_unattached_photos: timedelta(hours=1),
     retry_bed_syncs: timedelta(seconds=10),
     retry_invite_mails: timedelta(minutes=1),
+    send_notification_mail: timedelta(seconds=10),
 }
 
 

@@ -4,12 +4,14 @@ from roostdesk.modules.billing.router import router as billing_router
 from roostdesk.modules.bookings.router import router as bookings_router
 from roostdesk.modules.dashboard.router import router as dashboard_router
 from roostdesk.modules.electricity.router import router as electricity_router
+from roostdesk.modules.events.router import router as events_router
 from roostdesk.modules.expenses.router import router as expenses_router
 from roostdesk.modules.health.router import router as health_router
 from roostdesk.modules.inventory.router import router as inventory_router
 from roostdesk.modules.marketplace.router import router as marketplace_router
 from roostdesk.modules.memberships.router import router as memberships_router
 from roostdesk.modules.notices.router import router as notices_router
+from roostdesk.modules.notifications.router import router as notifications_router
 from roostdesk.modules.photos.router import router as photos_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
@@ -23,11 +25,13 @@ ROUTERS = [
     bookings_router,
     dashboard_router,
     electricity_router,
+    events_router,
     expenses_router,
     health_router,
     inventory_router,
     marketplace_router,
     memberships_router,
+    notifications_router,
     notices_router,
     photos_router,
     properties_router,

@@ -16,6 +16,7 @@ class Actor:
     email: str
     name: str | None
     created_at: datetime
+    disabled_notification_switches: list[str]
     role_by_property_id: Mapping[UUID, Role]
     permissions_by_property_id: Mapping[UUID, frozenset[Permission]]
 

@@ -19,6 +19,7 @@ ACTOR_STATEMENT = (
         User.email,
         User.name,
         User.created_at,
+        User.disabled_notification_switches,
         Membership.role,
         Property.id.label("property_id"),
         Property.manager_can_complete_exit,
@@ -49,6 +50,7 @@ def load_actor(session: Session, *, user_id: UUID, token_id: UUID | None = None)
         email=rows[0].email,
         name=rows[0].name,
         created_at=rows[0].created_at,
+        disabled_notification_switches=rows[0].disabled_notification_switches,
         role_by_property_id={row.property_id: row.role for row in membership_rows},
         permissions_by_property_id={
             row.property_id: get_permissions(

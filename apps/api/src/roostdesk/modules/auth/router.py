@@ -4,7 +4,6 @@ from fastapi.concurrency import run_in_threadpool
 
 from roostdesk.core.errors import MailUnavailableError
 from roostdesk.dependencies import ResourcesDep, SessionDep
-from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.dependencies import ActorDep, TokenClaimsDep
 from roostdesk.modules.auth import codes, service
 from roostdesk.modules.auth.errors import InvalidCodeError
@@ -69,20 +68,14 @@ def verify_code(
 def sign_out(actor: ActorDep, session: SessionDep, claims: TokenClaimsDep) -> UserResponse:
     """Revoke the token of this request."""
     service.revoke_token(session, claims=claims)
-    return _build_user_response(actor)
+    return service.build_user_response(actor)
 
 
 @router.get("/me")
 async def get_me(actor: ActorDep) -> UserResponse:
-    return _build_user_response(actor)
+    return service.build_user_response(actor)
 
 
 @router.patch("/me")
 def update_me(actor: ActorDep, session: SessionDep, payload: UserUpdate) -> UserResponse:
-    return UserResponse.model_validate(service.update_user(session, actor=actor, payload=payload))
-
-
-def _build_user_response(actor: Actor) -> UserResponse:
-    return UserResponse(
-        id=actor.user_id, email=actor.email, name=actor.name, created_at=actor.created_at
-    )
+    return service.update_user(session, actor=actor, payload=payload)

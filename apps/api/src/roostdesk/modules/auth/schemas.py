@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 
 from roostdesk.core.fields import Email, Name, RequiredText
 from roostdesk.core.schemas import Schema
+from roostdesk.modules.notifications.kinds import NotificationSwitch
 
 
 def remove_whitespace(text: str) -> str:
@@ -27,13 +28,17 @@ class SignInCodeVerify(Schema):
 
 
 class UserUpdate(Schema):
+    """An omitted field or switch keeps its value."""
+
     name: Name | None = None
+    notification_switches: dict[NotificationSwitch, bool] | None = None
 
 
 class UserResponse(Schema):
     id: UUID
     email: str
     name: str | None
+    notification_switches: dict[NotificationSwitch, bool]
     created_at: datetime
 
 

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from pydantic import SecretStr
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -9,6 +11,7 @@ from roostdesk.modules.access.service import load_actor
 from roostdesk.modules.access.tokens import TokenClaims, create_access_token
 from roostdesk.modules.auth.schemas import SignInResponse, UserResponse, UserUpdate
 from roostdesk.modules.memberships.invites import activate_invites
+from roostdesk.modules.notifications.kinds import NotificationSwitch
 
 
 def sign_in_user(session: Session, *, email: str, secret: SecretStr) -> SignInResponse:
@@ -17,11 +20,12 @@ def sign_in_user(session: Session, *, email: str, secret: SecretStr) -> SignInRe
     user = session.scalars(select(User).where(User.email == email)).one()
     activate_invites(session, actor=load_actor(session, user_id=user.id))
 
-    roles = load_actor(session, user_id=user.id).role_by_property_id.values()
+    actor = load_actor(session, user_id=user.id)
+    roles = actor.role_by_property_id.values()
     highest_role = next((role for role in Role if role in roles), None)
     return SignInResponse(
         access_token=create_access_token(user_id=user.id, role=highest_role, secret=secret),
-        user=UserResponse.model_validate(user),
+        user=build_user_response(actor),
     )
 
 
@@ -33,8 +37,33 @@ def revoke_token(session: Session, *, claims: TokenClaims) -> None:
     )
 
 
-def update_user(session: Session, *, actor: Actor, payload: UserUpdate) -> User:
-    user = session.get_one(User, actor.user_id)
-    for name, value in payload.model_dump(exclude_none=True).items():
-        setattr(user, name, value)
-    return user
+def update_user(session: Session, *, actor: Actor, payload: UserUpdate) -> UserResponse:
+    # The lock keeps concurrent updates of different switches from overwriting each other.
+    user = session.get_one(User, actor.user_id, with_for_update={"key_share": True})
+    user.name = payload.name or user.name
+    switches = _build_switches(user.disabled_notification_switches)
+    switches |= payload.notification_switches or {}
+    user.disabled_notification_switches = [
+        switch.value for switch, is_on in switches.items() if not is_on
+    ]
+    return build_user_response(
+        replace(
+            actor,
+            name=user.name,
+            disabled_notification_switches=user.disabled_notification_switches,
+        )
+    )
+
+
+def build_user_response(actor: Actor) -> UserResponse:
+    return UserResponse(
+        id=actor.user_id,
+        email=actor.email,
+        name=actor.name,
+        notification_switches=_build_switches(actor.disabled_notification_switches),
+        created_at=actor.created_at,
+    )
+
+
+def _build_switches(disabled_switches: list[str]) -> dict[NotificationSwitch, bool]:
+    return {switch: switch not in disabled_switches for switch in NotificationSwitch}
