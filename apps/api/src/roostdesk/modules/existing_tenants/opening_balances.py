@@ -1,0 +1,109 @@
+"""Reads and corrects the advance held and the outstanding amount of an existing tenant."""
+
+from decimal import Decimal
+
+from sqlalchemy import and_, select, update
+from sqlalchemy.orm import Session
+
+from roostdesk.core.clock import get_now
+from roostdesk.core.database import fetch_aggregates
+from roostdesk.core.money import ZERO_AMOUNT, format_rupees
+from roostdesk.models import Booking, Due, DueKind, Payment, PaymentMode, Property
+from roostdesk.modules.access.actor import Actor
+from roostdesk.modules.access.service import get_record
+from roostdesk.modules.audit.service import record_audit_event
+from roostdesk.modules.billing.dues import lock_dues
+from roostdesk.modules.billing.errors import AmountBelowPaidError
+from roostdesk.modules.billing.payments import apply_payment
+from roostdesk.modules.billing.totals import sum_amounts
+from roostdesk.modules.bookings.errors import BookingEndedError
+from roostdesk.modules.existing_tenants.errors import NotExistingTenantError
+from roostdesk.modules.existing_tenants.schemas import (
+    OpeningBalancesResponse,
+    OpeningBalancesUpdate,
+)
+from roostdesk.modules.existing_tenants.service import build_advance_due, build_opening_due
+
+IS_OPENING_PAYMENT = and_(Payment.mode == PaymentMode.OPENING_BALANCE, Payment.voided_at.is_(None))
+IS_OPENING_DUE = and_(Due.kind == DueKind.OTHER, Due.description.is_(None))
+CORRECTION_VOID_REASON = "Advance held was corrected"
+
+
+def get_opening_balances(session: Session, *, booking: Booking) -> OpeningBalancesResponse:
+    if not booking.is_existing_tenant:
+        raise NotExistingTenantError
+    amounts = fetch_aggregates(
+        session,
+        select(sum_amounts(Payment.amount).label("advance_held")).where(
+            Payment.booking_id == booking.id, IS_OPENING_PAYMENT
+        ),
+        select(sum_amounts(Due.amount).label("outstanding_amount")).where(
+            Due.booking_id == booking.id, IS_OPENING_DUE
+        ),
+    )
+    return OpeningBalancesResponse.model_validate(amounts)
+
+
+def correct_opening_balances(
+    session: Session, *, actor: Actor, booking: Booking, payload: OpeningBalancesUpdate
+) -> None:
+    """Apply each amount of `payload` that differs. The caller locks `booking`."""
+    if not booking.is_current:
+        raise BookingEndedError
+    lock_dues(session, Due.booking_id == booking.id)
+    previous = get_opening_balances(session, booking=booking)
+
+    def record_correction(action: str, amount: Decimal, previous_amount: Decimal) -> None:
+        details = {"amount": amount, "previous_amount": previous_amount}
+        record_audit_event(session, actor=actor, action=action, subject=booking, details=details)
+
+    advance_held, outstanding_amount = payload.advance_held, payload.outstanding_amount
+    if advance_held is not None and advance_held != previous.advance_held:
+        _set_advance_held(session, actor=actor, booking=booking, amount=advance_held)
+        record_correction("advance_held_corrected", advance_held, previous.advance_held)
+    if outstanding_amount is not None and outstanding_amount != previous.outstanding_amount:
+        _set_outstanding_amount(session, booking=booking, amount=outstanding_amount)
+        record_correction("opening_due_corrected", outstanding_amount, previous.outstanding_amount)
+
+
+def _set_advance_held(session: Session, *, actor: Actor, booking: Booking, amount: Decimal) -> None:
+    """Void the opening payment and record another, since a payment is never edited."""
+    due = session.scalar(
+        select(Due).where(Due.booking_id == booking.id, Due.kind == DueKind.ADVANCE)
+    )
+    if due is None:
+        due = build_advance_due(booking, amount=ZERO_AMOUNT)
+        session.add(due)
+        session.flush()
+
+    voided_amounts = session.scalars(
+        update(Payment)
+        .where(Payment.due_id == due.id, IS_OPENING_PAYMENT)
+        .values(voided_at=get_now(), voided_by=actor.user_id, void_reason=CORRECTION_VOID_REASON)
+        .returning(Payment.amount)
+    )
+    due.paid_amount -= sum(voided_amounts)
+    booking.advance = due.amount = due.paid_amount + due.waived_amount + amount
+    if amount:
+        apply_payment(
+            session,
+            actor=actor,
+            due=due,
+            amount=amount,
+            mode=PaymentMode.OPENING_BALANCE,
+            paid_on=due.due_date,
+        )
+
+
+def _set_outstanding_amount(session: Session, *, booking: Booking, amount: Decimal) -> None:
+    due = session.scalar(select(Due).where(Due.booking_id == booking.id, IS_OPENING_DUE))
+    if due is None:
+        property_ = get_record(session, Property, booking.property_id)
+        session.add(build_opening_due(booking, property_, amount=amount))
+        return
+    settled_amount = due.paid_amount + due.waived_amount
+    if amount < settled_amount:
+        raise AmountBelowPaidError(
+            field_name="outstandingAmount", amount=format_rupees(settled_amount)
+        )
+    due.amount = amount
