@@ -16,6 +16,8 @@ from roostdesk.modules.photos.router import router as photos_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
 from roostdesk.modules.search.router import router as search_router
+from roostdesk.modules.tasks.calendar_router import router as task_calendar_router
+from roostdesk.modules.tasks.router import router as tasks_router
 from roostdesk.modules.work.router import router as work_router
 
 ROUTERS = [
@@ -37,5 +39,7 @@ ROUTERS = [
     properties_router,
     search_router,
     reminders_router,
+    task_calendar_router,
+    tasks_router,
     work_router,
 ]

@@ -10,6 +10,7 @@ from roostdesk.modules.billing.totals import select_billed_totals, select_overdu
 from roostdesk.modules.dashboard.schemas import DashboardResponse
 from roostdesk.modules.inventory.queries import BED_COUNTS_SELECT
 from roostdesk.modules.notices.queries import select_pending_notice_count
+from roostdesk.modules.tasks.counts import select_task_counts
 
 
 def get_dashboard(session: Session, *, property_ids: Sequence[UUID]) -> DashboardResponse:
@@ -18,6 +19,7 @@ def get_dashboard(session: Session, *, property_ids: Sequence[UUID]) -> Dashboar
         session,
         BED_COUNTS_SELECT.where(Bed.property_id.in_(property_ids)),
         select_overdue_amount(property_ids),
+        select_task_counts(property_ids),
         select_pending_notice_count(property_ids),
         select_billed_totals(property_ids, format_period(get_today())),
     )

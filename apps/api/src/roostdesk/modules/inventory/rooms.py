@@ -12,6 +12,7 @@ from roostdesk.modules.access.service import get_record
 from roostdesk.modules.inventory import errors
 from roostdesk.modules.inventory.beds import archive_bed, insert_beds, is_bed_in_use
 from roostdesk.modules.inventory.schemas import RoomCreate, RoomUpdate
+from roostdesk.modules.tasks.removal import cancel_room_tasks
 
 
 def create_room(session: Session, *, payload: RoomCreate) -> Room:
@@ -50,6 +51,7 @@ def remove_room(session: Session, *, room: Room) -> None:
     for bed in beds:
         archive_bed(session, bed=bed)
     room.archived_at = get_now()
+    cancel_room_tasks(session, property_id=room.property_id, room_id=room.id)
 
 
 def _find_room_id(session: Session, *, property_id: UUID, number: str) -> UUID | None:

@@ -11,6 +11,7 @@ from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.audit.service import record_audit_event
 from roostdesk.modules.memberships import errors
 from roostdesk.modules.memberships.queries import IS_CURRENT
+from roostdesk.modules.work.assignments import unassign_open_work
 
 
 def lock_memberships(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Membership]:
@@ -35,6 +36,8 @@ def remove_member(session: Session, *, actor: Actor, membership: Membership) -> 
     if membership.role is Role.OWNER:
         raise errors.OwnerMembershipError
     membership.status = MembershipStatus.REMOVED
+    if membership.user_id is not None:
+        unassign_open_work(session, property_id=membership.property_id, user_id=membership.user_id)
     record_membership_event(
         session, actor=actor, action="membership_removed", membership=membership
     )

@@ -11,10 +11,11 @@ from roostdesk.models import Bed, Membership, MembershipStatus, Property
 from roostdesk.modules.access.permissions import get_permissions
 from roostdesk.modules.inventory.queries import BED_COUNTS_SELECT
 from roostdesk.modules.properties.schemas import PropertyPage, PropertyResponse
+from roostdesk.modules.tasks.counts import select_open_task_count
 
 BED_COUNTS = BED_COUNTS_SELECT.where(Bed.property_id == Property.id).lateral("bed_counts")
 PROPERTY_SELECT = (
-    select(Property.__table__, Membership.role, BED_COUNTS)
+    select(Property.__table__, Membership.role, BED_COUNTS, select_open_task_count())
     .select_from(Property)
     .join(Membership, Membership.property_id == Property.id)
     .join(BED_COUNTS, true())

@@ -72,6 +72,7 @@ class PropertyResponse(BedCounts):
     created_at: datetime
     role: Role
     permissions: list[Permission]
+    open_task_count: int
 
 
 class PropertyPage(Page[PropertyResponse]):

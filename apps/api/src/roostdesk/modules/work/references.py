@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from roostdesk.models import Asset, Membership, MembershipStatus, Room
@@ -19,23 +19,35 @@ def validate_references(
 ) -> None:
     """Require each id that is not None to be a current room, asset or member of `property_id`.
 
-    This locks the assignee's membership, so call it before locking a task or a ticket.
+    This locks those rows, so call it before locking a task or a ticket.
     """
-    if room_id and not _is_in_property(session, Room, room_id, property_id):
+    if room_id and not _lock_records(session, Room, {room_id}, property_id):
         raise errors.RoomNotInPropertyError
-    if asset_id and not _is_in_property(session, Asset, asset_id, property_id):
+    if asset_id and not _lock_records(session, Asset, {asset_id}, property_id):
         raise errors.AssetNotInPropertyError
     if assignee_id and _lock_membership(session, assignee_id, property_id) is None:
         raise errors.AssigneeNotMemberError
 
 
-def _is_in_property(
-    session: Session, model: type[Room | Asset], record_id: UUID, property_id: UUID
-) -> bool:
-    condition = exists().where(
-        model.id == record_id, model.property_id == property_id, model.archived_at.is_(None)
+def validate_room_ids(session: Session, *, property_id: UUID, room_ids: set[UUID]) -> None:
+    if _lock_records(session, Room, room_ids, property_id) != room_ids:
+        raise errors.RoomNotInPropertyError(field_name="roomIds")
+
+
+def _lock_records(
+    session: Session, model: type[Room | Asset], record_ids: set[UUID], property_id: UUID
+) -> set[UUID]:
+    """Return those of `record_ids` that are current records of `property_id`."""
+    # FOR SHARE makes a concurrent removal wait, so that it also cancels the new tasks.
+    statement = (
+        select(model.id)
+        .where(
+            model.id.in_(record_ids), model.property_id == property_id, model.archived_at.is_(None)
+        )
+        .order_by(model.id)
+        .with_for_update(read=True)
     )
-    return bool(session.scalar(select(condition)))
+    return set(session.scalars(statement))
 
 
 def _lock_membership(session: Session, user_id: UUID, property_id: UUID) -> UUID | None:

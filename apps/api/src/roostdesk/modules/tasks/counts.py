@@ -1,0 +1,49 @@
+"""Selects that other modules embed in their own statements."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Label, func, or_, select
+
+from roostdesk.core.clock import get_today
+from roostdesk.core.database import RowSelect
+from roostdesk.models import Membership, Task, TaskModule
+from roostdesk.modules.access.permissions import PERMISSIONS_BY_ROLE, Permission
+from roostdesk.modules.tasks.filters import build_pending_condition
+
+MANAGING_ROLES = [
+    role
+    for role, permissions in PERMISSIONS_BY_ROLE.items()
+    if Permission.MANAGE_WORK in permissions
+]
+
+
+def select_task_counts(property_ids: Sequence[UUID]) -> RowSelect:
+    """Select the fields of TaskCounts."""
+    columns = []
+    for module in TaskModule:
+        is_in_module = Task.module == module
+        is_overdue = Task.due_date < get_today()
+        columns += [
+            func.count().filter(is_in_module).label(f"{module}_task_count"),
+            func.count().filter(is_in_module, is_overdue).label(f"overdue_{module}_task_count"),
+        ]
+    return select(*columns).where(Task.property_id.in_(property_ids), build_pending_condition())
+
+
+def select_open_task_count() -> Label[int]:
+    """Count the pending tasks that the Membership of the enclosing statement may see."""
+    return (
+        select(func.count())
+        .select_from(Task)
+        .where(
+            Task.property_id == Membership.property_id,
+            build_pending_condition(),
+            or_(
+                Membership.role.in_(MANAGING_ROLES),
+                Membership.user_id.in_([Task.assignee_id, Task.created_by]),
+            ),
+        )
+        .correlate(Membership)
+        .label("open_task_count")
+    )

@@ -1,0 +1,116 @@
+from tests.support.http import assert_error, call_concurrently, list_items
+from tests.support.tasks import (
+    complete_task,
+    create_task,
+    get_latest_task,
+    list_series_tasks,
+    post_completion,
+)
+
+
+def delete_series(client, task, scope):
+    response = client.delete(f"/task-series/{task['seriesId']}", params={"scope": scope})
+    assert response.status_code == 204, response.text
+
+
+def list_series_statuses(client, task):
+    return [item["status"] for item in list_series_tasks(client, task)]
+
+
+def remove_member(owner_client, member_client):
+    memberships = list_items(owner_client, "/memberships")
+    (membership,) = [item for item in memberships if item["userId"] == str(member_client.user.id)]
+    assert owner_client.delete(f"/memberships/{membership['id']}").is_success
+
+
+def test_deleting_future_tasks_keeps_the_finished_ones(owner_client, daily_task):
+    complete_task(owner_client, daily_task)
+
+    delete_series(owner_client, daily_task, "future")
+
+    assert list_series_statuses(owner_client, daily_task) == ["done"]
+
+
+def test_deleting_future_tasks_makes_the_task_of_today_the_last(owner_client, daily_task):
+    delete_series(owner_client, daily_task, "future")
+
+    complete_task(owner_client, daily_task)
+
+    assert list_series_statuses(owner_client, daily_task) == ["done"]
+
+
+def test_deleting_the_whole_series_removes_finished_tasks_too(owner_client, daily_task):
+    complete_task(owner_client, daily_task)
+
+    delete_series(owner_client, daily_task, "all")
+
+    assert list_series_tasks(owner_client, daily_task) == []
+
+
+def test_completion_during_deletion_leaves_no_future_task(owner_client, staff_client, daily_task):
+    call_concurrently(
+        [
+            lambda: post_completion(staff_client, daily_task),
+            lambda: delete_series(owner_client, daily_task, "future"),
+        ]
+    )
+
+    assert list_series_statuses(owner_client, daily_task) == ["done"]
+
+
+def test_single_task_can_be_deleted(owner_client, property_):
+    task = create_task(owner_client, property_)
+
+    owner_client.delete(f"/tasks/{task['id']}")
+
+    assert list_items(owner_client, "/tasks") == []
+
+
+def test_repeating_task_cannot_be_deleted_alone(owner_client, daily_task):
+    assert_error(owner_client.delete(f"/tasks/{daily_task['id']}"), "task_repeats")
+
+
+def test_removing_a_room_cancels_its_open_tasks(owner_client, room, daily_task):
+    complete_task(owner_client, daily_task)
+
+    owner_client.delete(f"/rooms/{room['id']}")
+
+    assert list_series_statuses(owner_client, daily_task) == ["done"]
+
+
+def test_removing_an_asset_cancels_its_open_tasks(owner_client, property_, asset):
+    create_task(owner_client, property_, assetId=asset["id"], recurrence="monthly")
+
+    owner_client.delete(f"/assets/{asset['id']}")
+
+    assert list_items(owner_client, "/tasks") == []
+
+
+def test_removing_a_member_unassigns_only_open_tasks(owner_client, staff_client, daily_task):
+    complete_task(staff_client, daily_task)
+
+    remove_member(owner_client, staff_client)
+
+    names = [task["assigneeName"] for task in list_series_tasks(owner_client, daily_task)]
+    assert names == [None, "Suresh"]
+
+
+def test_repeats_do_not_return_to_a_removed_member(owner_client, staff_client, daily_task):
+    remove_member(owner_client, staff_client)
+
+    complete_task(owner_client, daily_task)
+
+    assert get_latest_task(owner_client, daily_task)["assigneeId"] is None
+
+
+def test_completion_during_member_removal_leaves_the_next_task_unassigned(
+    owner_client, manager_client, staff_client, daily_task
+):
+    call_concurrently(
+        [
+            lambda: complete_task(manager_client, daily_task),
+            lambda: remove_member(owner_client, staff_client),
+        ]
+    )
+
+    assert get_latest_task(owner_client, daily_task)["assigneeId"] is None
