@@ -5,8 +5,11 @@ from roostdesk.modules.bookings.router import router as bookings_router
 from roostdesk.modules.dashboard.router import router as dashboard_router
 from roostdesk.modules.electricity.router import router as electricity_router
 from roostdesk.modules.events.router import router as events_router
+from roostdesk.modules.existing_tenants.router import router as existing_tenants_router
 from roostdesk.modules.expenses.router import router as expenses_router
+from roostdesk.modules.exports.router import router as exports_router
 from roostdesk.modules.health.router import router as health_router
+from roostdesk.modules.imports.router import router as imports_router
 from roostdesk.modules.inventory.router import router as inventory_router
 from roostdesk.modules.marketplace.router import router as marketplace_router
 from roostdesk.modules.memberships.router import router as memberships_router
@@ -29,7 +32,10 @@ ROUTERS = [
     electricity_router,
     events_router,
     expenses_router,
+    existing_tenants_router,
+    exports_router,
     health_router,
+    imports_router,
     inventory_router,
     marketplace_router,
     memberships_router,

@@ -60,8 +60,14 @@ def list_rooms(
 
 
 def get_room(session: Session, *, room_id: UUID) -> RoomResponse:
-    room_rows = fetch_rows(session, ROOM_SELECT.where(Room.id == room_id))
-    return _build_room_responses(session, room_rows)[0]
+    return get_rooms(session, room_ids=[room_id])[0]
+
+
+def get_rooms(session: Session, *, room_ids: Sequence[UUID]) -> list[RoomResponse]:
+    """Return the rooms in the order of `room_ids`."""
+    room_rows = fetch_rows(session, ROOM_SELECT.where(Room.id.in_(room_ids)))
+    row_by_id = {row["id"]: row for row in room_rows}
+    return _build_room_responses(session, [row_by_id[room_id] for room_id in room_ids])
 
 
 def get_bed(session: Session, *, bed_id: UUID) -> BedResponse:

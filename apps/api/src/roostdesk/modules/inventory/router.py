@@ -7,12 +7,14 @@ from roostdesk.modules.access.dependencies import ActorDep
 from roostdesk.modules.access.permissions import Permission
 from roostdesk.modules.access.service import get_authorized_record, get_record
 from roostdesk.modules.idempotency.route import IdempotentRoute
-from roostdesk.modules.inventory import beds, queries, rooms
+from roostdesk.modules.inventory import batch, beds, queries, rooms
 from roostdesk.modules.inventory.schemas import (
     BedBlock,
     BedCreate,
     BedResponse,
     BedUpdate,
+    RoomBatchCreate,
+    RoomBatchResponse,
     RoomCreate,
     RoomPage,
     RoomResponse,
@@ -42,6 +44,16 @@ def create_room(actor: ActorDep, session: SessionDep, payload: RoomCreate) -> Ro
     actor.require_permission(PERMISSION, payload.property_id)
     room = rooms.create_room(session, payload=payload)
     return queries.get_room(session, room_id=room.id)
+
+
+@router.post("/rooms/batch", status_code=201)
+def create_room_batch(
+    actor: ActorDep, session: SessionDep, payload: RoomBatchCreate
+) -> RoomBatchResponse:
+    """Create rooms that have the same `sharing` and rent: all of them, or none."""
+    actor.require_permission(PERMISSION, payload.property_id)
+    room_ids = [room.id for room in batch.create_room_batch(session, payload=payload)]
+    return RoomBatchResponse(items=queries.get_rooms(session, room_ids=room_ids))
 
 
 @router.get("/rooms/{id}")

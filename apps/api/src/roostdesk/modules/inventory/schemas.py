@@ -12,6 +12,7 @@ from roostdesk.models.inventory import MAX_BEDS_PER_ROOM
 
 RoomNumber = Annotated[RequiredText, Field(max_length=20)]
 Floor = Annotated[int, Field(ge=-5, le=200)]
+Sharing = Annotated[int, Field(ge=1, le=MAX_BEDS_PER_ROOM)]
 BedLabel = Annotated[RequiredText, Field(max_length=20)]
 
 
@@ -19,7 +20,19 @@ class RoomCreate(Schema):
     property_id: UUID
     number: RoomNumber
     floor: Floor
-    sharing: Annotated[int, Field(ge=1, le=MAX_BEDS_PER_ROOM)]
+    sharing: Sharing
+    monthly_rent: PositiveAmount
+
+
+class RoomBatchItem(Schema):
+    number: RoomNumber
+    floor: Floor
+
+
+class RoomBatchCreate(Schema):
+    property_id: UUID
+    rooms: Annotated[list[RoomBatchItem], Field(min_length=1, max_length=500)]
+    sharing: Sharing
     monthly_rent: PositiveAmount
 
 
@@ -75,6 +88,10 @@ class RoomResponse(Schema):
 
 class RoomPage(Page[RoomResponse]):
     pass
+
+
+class RoomBatchResponse(Schema):
+    items: list[RoomResponse]
 
 
 class BedCounts(Schema):
