@@ -5,11 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import Label, func, or_, select
 
-from roostdesk.core.clock import get_today
 from roostdesk.core.database import RowSelect
 from roostdesk.models import Membership, Task, TaskModule
 from roostdesk.modules.access.permissions import PERMISSIONS_BY_ROLE, Permission
-from roostdesk.modules.tasks.filters import build_pending_condition
+from roostdesk.modules.tasks.filters import TODAY, build_pending_condition
 
 MANAGING_ROLES = [
     role
@@ -23,7 +22,7 @@ def select_task_counts(property_ids: Sequence[UUID]) -> RowSelect:
     columns = []
     for module in TaskModule:
         is_in_module = Task.module == module
-        is_overdue = Task.due_date < get_today()
+        is_overdue = Task.due_date < TODAY
         columns += [
             func.count().filter(is_in_module).label(f"{module}_task_count"),
             func.count().filter(is_in_module, is_overdue).label(f"overdue_{module}_task_count"),

@@ -6,12 +6,15 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, Date, and_, bindparam, or_
 
 from roostdesk.core.clock import INDIA_TIMEZONE, get_today
 from roostdesk.models import Task, TaskModule
 from roostdesk.models.task import TaskTemplate
 from roostdesk.modules.tasks.recurrence import ONE_DAY
+
+# Evaluated on each execution, so a statement that is built once can use it.
+TODAY = bindparam("task_today", callable_=get_today, type_=Date)
 
 
 @dataclass(frozen=True)
@@ -44,7 +47,7 @@ TaskFiltersDep = Annotated[TaskFilters, Depends(get_task_filters)]
 
 def build_pending_condition() -> ColumnElement[bool]:
     """Match the open tasks that are due today or overdue."""
-    return and_(Task.is_open, Task.due_date <= get_today())
+    return and_(Task.is_open, Task.due_date <= TODAY)
 
 
 def build_day_condition(day: date) -> ColumnElement[bool]:

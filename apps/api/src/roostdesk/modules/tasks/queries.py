@@ -4,25 +4,22 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
     Integer,
     SQLColumnExpression,
     Text,
     and_,
-    bindparam,
     cast,
     func,
     select,
 )
 from sqlalchemy.orm import Session, aliased
 
-from roostdesk.core.clock import get_today
 from roostdesk.core.database import RowSelect, fetch_rows
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import Asset, Property, Room, Task, TaskStatus, User
 from roostdesk.models.task import TaskTemplate
 from roostdesk.modules.photos.queries import select_photo_url
-from roostdesk.modules.tasks.filters import TaskFilters, build_current_condition
+from roostdesk.modules.tasks.filters import TODAY, TaskFilters, build_current_condition
 from roostdesk.modules.tasks.schemas import TaskPage, TaskResponse
 from roostdesk.modules.work.queries import USER_NAME
 
@@ -61,7 +58,6 @@ def select_related_names(model: type[TaskTemplate]) -> RowSelect:
 
 
 CompletingUser = aliased(User, name="completing_user")
-TODAY = bindparam("today", callable_=get_today, type_=Date)
 TASK_SELECT = (
     select_related_names(Task)
     .add_columns(
