@@ -4,12 +4,14 @@ from collections.abc import Callable
 
 from sqlalchemy import exists, select
 
+from dev.demo_data.assets import load_assets
 from dev.demo_data.billing import load_billing
 from dev.demo_data.bookings import load_bookings
 from dev.demo_data.context import DemoContext
 from dev.demo_data.inventory import load_rooms, mark_beds_synced
 from dev.demo_data.properties import load_properties
 from dev.demo_data.team import load_memberships, load_users
+from dev.demo_data.tickets import load_tickets
 from roostdesk.models import User
 from roostdesk.resources import Resources
 
@@ -20,6 +22,8 @@ LOADERS: list[Callable[[DemoContext], None]] = [
     load_rooms,
     load_bookings,
     load_billing,
+    load_assets,
+    load_tickets,
     # Stays last, since any loader can change a bed.
     mark_beds_synced,
 ]

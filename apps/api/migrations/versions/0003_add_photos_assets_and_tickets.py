@@ -247,6 +247,12 @@ def upgrade() -> None:
         ["property_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_tickets_property_id_status_created_at_id"),
+        "tickets",
+        ["property_id", "status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),

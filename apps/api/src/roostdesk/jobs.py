@@ -10,7 +10,7 @@ from roostdesk.modules.auth.jobs import delete_expired_credentials
 from roostdesk.modules.billing.jobs import bill_monthly_rent
 from roostdesk.modules.bookings.jobs import check_in_due_bookings
 from roostdesk.modules.idempotency.jobs import delete_expired_idempotency_keys
-from roostdesk.modules.marketplace.jobs import retry_bed_syncs
+from roostdesk.modules.marketplace.jobs import retry_bed_syncs, retry_ticket_deliveries
 from roostdesk.modules.memberships.jobs import retry_invite_mails
 from roostdesk.modules.notifications.jobs import delete_old_notifications, send_notification_mail
 from roostdesk.modules.photos.jobs import delete_unattached_photos
@@ -25,6 +25,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_old_notifications: timedelta(hours=6),
     delete_unattached_photos: timedelta(hours=1),
     retry_bed_syncs: timedelta(seconds=10),
+    retry_ticket_deliveries: timedelta(seconds=10),
     retry_invite_mails: timedelta(minutes=1),
     send_notification_mail: timedelta(seconds=10),
 }

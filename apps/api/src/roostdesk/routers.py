@@ -1,3 +1,4 @@
+from roostdesk.modules.assets.router import router as assets_router
 from roostdesk.modules.audit.router import router as audit_router
 from roostdesk.modules.auth.router import router as auth_router
 from roostdesk.modules.billing.router import router as billing_router
@@ -21,9 +22,12 @@ from roostdesk.modules.reminders.router import router as reminders_router
 from roostdesk.modules.search.router import router as search_router
 from roostdesk.modules.tasks.calendar_router import router as task_calendar_router
 from roostdesk.modules.tasks.router import router as tasks_router
+from roostdesk.modules.tickets.router import reply_router as ticket_replies_router
+from roostdesk.modules.tickets.router import router as tickets_router
 from roostdesk.modules.work.router import router as work_router
 
 ROUTERS = [
+    assets_router,
     audit_router,
     auth_router,
     billing_router,
@@ -31,21 +35,23 @@ ROUTERS = [
     dashboard_router,
     electricity_router,
     events_router,
-    expenses_router,
     existing_tenants_router,
+    expenses_router,
     exports_router,
     health_router,
     imports_router,
     inventory_router,
     marketplace_router,
     memberships_router,
-    notifications_router,
     notices_router,
+    notifications_router,
     photos_router,
     properties_router,
-    search_router,
     reminders_router,
+    search_router,
     task_calendar_router,
     tasks_router,
+    ticket_replies_router,
+    tickets_router,
     work_router,
 ]

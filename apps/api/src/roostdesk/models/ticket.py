@@ -47,6 +47,7 @@ class Ticket(DeliveryMixin, PropertyRecord):
             "ix_tickets_current", "property_id", "created_at", "id", postgresql_where="is_current"
         ),
         Index(None, "property_id", "created_at", "id"),
+        Index(None, "property_id", "status", "created_at", "id"),
         Index(None, "created_at", "id"),
         Index(None, "asset_id", "created_at", postgresql_where="asset_id IS NOT NULL"),
         Index(None, "photo_id", postgresql_where="photo_id IS NOT NULL"),

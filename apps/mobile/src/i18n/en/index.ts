@@ -15,3 +15,4 @@ export * from './reminders';
 export * from './rooms';
 export * from './shell';
 export * from './tickets';
+export * from './work';

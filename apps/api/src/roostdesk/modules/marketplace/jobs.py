@@ -1,12 +1,13 @@
-"""Delivers bed states to the marketplace.
+"""Delivers bed states and "to marketplace" tickets.
 
-A delivery has three steps: a transaction leases the bed, the HTTP call runs with no connection or
-lock held, and a second transaction stores the result. The lease keeps one delivery per bed in
-flight, so states arrive in order.
+A delivery has three steps: a transaction leases the record, the HTTP call runs with no connection
+or lock held, and a second transaction stores the result. The lease keeps one delivery per record in
+flight, so a bed's states arrive in order.
 """
 
 import logging
 from datetime import timedelta
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
@@ -14,8 +15,8 @@ from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now
 from roostdesk.integrations.marketplace import MarketplaceDeliveryError
-from roostdesk.models import Bed, SyncState
-from roostdesk.modules.marketplace.schemas import BedMessage
+from roostdesk.models import Bed, SyncState, Ticket
+from roostdesk.modules.marketplace.messages import OutboundMessage, build_message
 from roostdesk.resources import Resources
 
 logger = logging.getLogger(__name__)
@@ -24,6 +25,8 @@ RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15
 # Exceeds the sum of the HTTP client's connect, write and read timeouts.
 LEASE_DURATION = timedelta(seconds=45)
 
+RecordT = TypeVar("RecordT", Bed, Ticket)
+
 
 def get_retry_delay(attempt_count: int) -> timedelta:
     """Return the delay after `attempt_count` failed attempts. The last delay repeats."""
@@ -31,77 +34,91 @@ def get_retry_delay(attempt_count: int) -> timedelta:
 
 
 def sync_bed(resources: Resources, *, bed_id: UUID) -> None:
-    """Deliver a pending bed, and repeat if it changed while the delivery was in flight."""
-    statement = (
-        select(Bed)
-        .where(Bed.id == bed_id, Bed.sync_state == SyncState.PENDING)
-        .with_for_update(key_share=True)
-    )
-    _deliver_beds(resources, statement)
+    _deliver_pending_record(resources, Bed, bed_id)
+
+
+def deliver_ticket(resources: Resources, *, ticket_id: UUID) -> None:
+    _deliver_pending_record(resources, Ticket, ticket_id)
 
 
 def retry_bed_syncs(resources: Resources) -> None:
-    """Deliver each pending bed, and each failed bed whose retry was due when the job started."""
+    _deliver_due_records(resources, Bed)
+
+
+def retry_ticket_deliveries(resources: Resources) -> None:
+    _deliver_due_records(resources, Ticket)
+
+
+def _deliver_pending_record(resources: Resources, model: type[RecordT], record_id: UUID) -> None:
+    """Deliver a pending record, and repeat if it changed while the delivery was in flight."""
     statement = (
-        select(Bed)
+        select(model)
+        .where(model.id == record_id, model.sync_state == SyncState.PENDING)
+        .with_for_update(key_share=True)
+    )
+    _deliver_records(resources, model, statement)
+
+
+def _deliver_due_records(resources: Resources, model: type[RecordT]) -> None:
+    """Deliver each pending record, and each failed one whose retry was due when the job started."""
+    statement = (
+        select(model)
         .where(
-            Bed.next_attempt_at.is_not(None),
-            or_(Bed.next_attempt_at <= get_now(), Bed.sync_state == SyncState.PENDING),
+            model.next_attempt_at.is_not(None),
+            or_(model.next_attempt_at <= get_now(), model.sync_state == SyncState.PENDING),
         )
-        .order_by(Bed.next_attempt_at)
+        .order_by(model.next_attempt_at)
         .with_for_update(key_share=True, skip_locked=True)
     )
-    _deliver_beds(resources, statement)
+    _deliver_records(resources, model, statement)
 
 
-def _deliver_beds(resources: Resources, statement: Select[Bed]) -> None:
-    """Deliver one bed at a time until `statement` matches no unleased bed."""
+def _deliver_records(
+    resources: Resources, model: type[RecordT], statement: Select[RecordT]
+) -> None:
+    """Deliver one record at a time until `statement` matches no unleased record."""
     while True:
         with resources.session_factory.begin() as session:
-            message = _lease_bed(session, statement)
-        if message is None:
+            record = _lease_record(session, model, statement)
+        if record is None:
             return
-        is_delivered = _send_message(resources, message)
+        message = build_message(record)
+        is_delivered = _send_message(resources, message, record_id=record.id)
         with resources.session_factory.begin() as session:
-            _store_result(session, message, is_delivered=is_delivered)
+            record = session.get_one(model, record.id, with_for_update={"key_share": True})
+            _store_result(record, message, is_delivered=is_delivered)
 
 
-def _lease_bed(session: Session, statement: Select[Bed]) -> BedMessage | None:
+def _lease_record(
+    session: Session, model: type[RecordT], statement: Select[RecordT]
+) -> RecordT | None:
     now = get_now()
-    is_unleased = or_(Bed.sync_lease_expires_at.is_(None), Bed.sync_lease_expires_at <= now)
-    bed = session.scalar(statement.where(is_unleased).limit(1))
-    if bed is None:
-        return None
-    bed.sync_lease_expires_at = now + LEASE_DURATION
-    return BedMessage(
-        bed_id=bed.id,
-        property_id=bed.property_id,
-        status=bed.status,
-        rent=bed.monthly_rent,
-        updated_at=bed.updated_at,
-    )
+    is_unleased = or_(model.sync_lease_expires_at.is_(None), model.sync_lease_expires_at <= now)
+    record = session.scalar(statement.where(is_unleased).limit(1))
+    if record is not None:
+        record.sync_lease_expires_at = now + LEASE_DURATION
+    return record
 
 
-def _send_message(resources: Resources, message: BedMessage) -> bool:
+def _send_message(resources: Resources, message: OutboundMessage, *, record_id: UUID) -> bool:
     try:
-        resources.marketplace.post_message("/beds", message)
+        resources.marketplace.post_message(message.path, message)
     except MarketplaceDeliveryError as error:
-        logger.warning("Sync of bed_id=%s failed: %s", message.bed_id, error)
+        logger.warning("Delivery of record_id=%s failed: %s", record_id, error)
         return False
     return True
 
 
-def _store_result(session: Session, message: BedMessage, *, is_delivered: bool) -> None:
-    bed = session.get_one(Bed, message.bed_id, with_for_update={"key_share": True})
-    bed.sync_lease_expires_at = None
-    if bed.updated_at != message.updated_at:
-        # The bed changed during the delivery, so it stays pending for the next iteration.
+def _store_result(record: Bed | Ticket, message: OutboundMessage, *, is_delivered: bool) -> None:
+    record.sync_lease_expires_at = None
+    if build_message(record) != message:
+        # The record changed during the delivery, so it stays pending for the next iteration.
         return
     if is_delivered:
-        bed.sync_state = SyncState.SYNCED
-        bed.synced_at = get_now()
-        bed.next_attempt_at = None
+        record.sync_state = SyncState.SYNCED
+        record.synced_at = get_now()
+        record.next_attempt_at = None
     else:
-        bed.sync_state = SyncState.FAILED
-        bed.sync_attempt_count += 1
-        bed.next_attempt_at = get_now() + get_retry_delay(bed.sync_attempt_count)
+        record.sync_state = SyncState.FAILED
+        record.sync_attempt_count += 1
+        record.next_attempt_at = get_now() + get_retry_delay(record.sync_attempt_count)

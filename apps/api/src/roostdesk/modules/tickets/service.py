@@ -1,0 +1,119 @@
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from roostdesk.core.clock import get_now
+from roostdesk.core.errors import DuplicateRecordError
+from roostdesk.models import (
+    Asset,
+    Comment,
+    CommentKind,
+    NotificationKind,
+    SyncState,
+    Ticket,
+    TicketKind,
+    TicketStatus,
+)
+from roostdesk.modules.access.actor import Actor
+from roostdesk.modules.access.service import get_record
+from roostdesk.modules.assets.service import set_asset_condition
+from roostdesk.modules.marketplace.jobs import deliver_ticket
+from roostdesk.modules.notifications.service import notify_members
+from roostdesk.modules.photos.service import attach_photo
+from roostdesk.modules.tickets import errors
+from roostdesk.modules.tickets.schemas import TicketCreate, TicketStatusChange
+from roostdesk.modules.work.references import validate_references
+from roostdesk.resources import add_after_commit_job
+
+
+def create_ticket(session: Session, *, actor: Actor, payload: TicketCreate) -> Ticket:
+    ticket = session.get(Ticket, payload.id) if payload.id else None
+    if ticket is not None:
+        if (ticket.property_id, ticket.created_by) != (payload.property_id, actor.user_id):
+            raise DuplicateRecordError(field_name="id")
+        return ticket
+
+    validate_references(
+        session,
+        property_id=payload.property_id,
+        room_id=payload.room_id,
+        asset_id=payload.asset_id,
+        assignee_id=payload.assignee_id,
+    )
+    attach_photo(session, actor=actor, property_id=payload.property_id, photo_id=payload.photo_id)
+    ticket = Ticket(**payload.model_dump(exclude_none=True), created_by=actor.user_id)
+    if ticket.kind is TicketKind.TO_MARKETPLACE:
+        ticket.sync_state = SyncState.PENDING
+        ticket.next_attempt_at = get_now()
+    session.add(ticket)
+    session.flush()
+    if ticket.sync_state is SyncState.PENDING:
+        add_after_commit_job(session, partial(deliver_ticket, ticket_id=ticket.id))
+    _notify_assignee(session, actor, ticket)
+    return ticket
+
+
+def assign_ticket(
+    session: Session, *, actor: Actor, ticket: Ticket, assignee_id: UUID | None
+) -> None:
+    """Takes an unlocked `ticket`, since the assignee's membership must be locked first."""
+    validate_references(session, property_id=ticket.property_id, assignee_id=assignee_id)
+    ticket = get_record(session, Ticket, ticket.id, for_update=True)
+    if ticket.assignee_id != assignee_id:
+        ticket.assignee_id = assignee_id
+        session.flush()
+        _notify_assignee(session, actor, ticket)
+
+
+def change_ticket_status(
+    session: Session, *, actor: Actor, ticket: Ticket, payload: TicketStatusChange
+) -> None:
+    """Move the locked `ticket`. Repeating its current status succeeds and adds no thread entry."""
+    _validate_status_change(ticket, payload)
+    if payload.asset_condition is not None:
+        asset = session.get_one(Asset, ticket.asset_id, with_for_update={"key_share": True})
+        set_asset_condition(session, actor=actor, asset=asset, condition=payload.asset_condition)
+    if payload.status is not ticket.status:
+        ticket.status = payload.status
+        session.add(
+            Comment(
+                property_id=ticket.property_id,
+                ticket_id=ticket.id,
+                kind=CommentKind.STATUS_CHANGE,
+                author_id=actor.user_id,
+                status=payload.status,
+            )
+        )
+    session.flush()
+
+
+def _validate_status_change(ticket: Ticket, payload: TicketStatusChange) -> None:
+    if ticket.kind is TicketKind.TO_MARKETPLACE:
+        raise errors.MarketplaceTicketStatusError
+    if ticket.status is TicketStatus.CLOSED and payload.status is not TicketStatus.CLOSED:
+        raise errors.TicketClosedError
+    if ticket.status is TicketStatus.RESOLVED and payload.status is TicketStatus.IN_PROGRESS:
+        raise errors.TicketResolvedError
+    if ticket.status is TicketStatus.IN_PROGRESS and payload.status is TicketStatus.OPEN:
+        raise errors.TicketInProgressError
+    resolves_asset_repair = (
+        ticket.kind is TicketKind.REACTIVE
+        and ticket.asset_id is not None
+        and payload.status is TicketStatus.RESOLVED
+    )
+    if payload.asset_condition is not None and not resolves_asset_repair:
+        raise errors.AssetConditionNotAllowedError
+
+
+def _notify_assignee(session: Session, actor: Actor, ticket: Ticket) -> None:
+    if ticket.assignee_id is None:
+        return
+    notify_members(
+        session,
+        actor=actor,
+        kind=NotificationKind.TICKET_ASSIGNED,
+        subject=ticket,
+        params={"title": ticket.title},
+        user_ids=[ticket.assignee_id],
+    )

@@ -1,0 +1,10 @@
+export const work = {
+  room: 'Room',
+  roomNumber: 'Room {{number}}',
+  asset: 'Asset',
+  assignTo: 'Assign to',
+  assignedTo: 'Assigned to',
+  unassigned: 'Unassigned',
+  none: 'None',
+  optionsLoadFailed: 'Could not load this list.',
+};
