@@ -12,6 +12,7 @@ from dev.demo_data.inventory import load_rooms, mark_beds_synced
 from dev.demo_data.properties import load_properties
 from dev.demo_data.team import load_memberships, load_users
 from dev.demo_data.tickets import load_tickets
+from dev.demo_data.visits import load_visits
 from roostdesk.models import User
 from roostdesk.resources import Resources
 
@@ -24,6 +25,7 @@ LOADERS: list[Callable[[DemoContext], None]] = [
     load_billing,
     load_assets,
     load_tickets,
+    load_visits,
     # Stays last, since any loader can change a bed.
     mark_beds_synced,
 ]

@@ -16,6 +16,7 @@ from roostdesk.modules.marketplace.router import router as marketplace_router
 from roostdesk.modules.memberships.router import router as memberships_router
 from roostdesk.modules.notices.router import router as notices_router
 from roostdesk.modules.notifications.router import router as notifications_router
+from roostdesk.modules.online_bookings.router import router as online_bookings_router
 from roostdesk.modules.photos.router import router as photos_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
@@ -24,6 +25,8 @@ from roostdesk.modules.tasks.calendar_router import router as task_calendar_rout
 from roostdesk.modules.tasks.router import router as tasks_router
 from roostdesk.modules.tickets.router import reply_router as ticket_replies_router
 from roostdesk.modules.tickets.router import router as tickets_router
+from roostdesk.modules.visits.marketplace_router import router as visit_requests_router
+from roostdesk.modules.visits.router import router as visits_router
 from roostdesk.modules.work.router import router as work_router
 
 ROUTERS = [
@@ -46,6 +49,7 @@ ROUTERS = [
     notices_router,
     notifications_router,
     photos_router,
+    online_bookings_router,
     properties_router,
     reminders_router,
     search_router,
@@ -54,4 +58,6 @@ ROUTERS = [
     ticket_replies_router,
     tickets_router,
     work_router,
+    visit_requests_router,
+    visits_router,
 ]

@@ -1,12 +1,13 @@
 """Field types of request and response bodies. Input is normalized first and then validated."""
 
 import re
-from datetime import date
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated
 
 from pydantic import (
     AfterValidator,
+    AwareDatetime,
     BeforeValidator,
     Field,
     PlainSerializer,
@@ -75,6 +76,11 @@ def require_supported_date(day: date) -> date:
     return day
 
 
+def normalize_timestamp(timestamp: datetime) -> datetime:
+    require_supported_date(timestamp.date())
+    return timestamp.astimezone(UTC)
+
+
 # An amount in a response. Requests use NonNegativeAmount or PositiveAmount.
 Amount = Annotated[
     Decimal,
@@ -93,4 +99,5 @@ Reason = Annotated[RequiredText, Field(max_length=200)]
 PhoneNumber = Annotated[str, Field(max_length=32), AfterValidator(parse_phone_number)]
 Email = Annotated[str, Field(max_length=254), AfterValidator(parse_email)]
 BoundedDate = Annotated[date, AfterValidator(require_supported_date)]
+BoundedTimestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
 Period = Annotated[str, Field(pattern=r"^(19|20)[0-9]{2}-(0[1-9]|1[0-2])$", max_length=7)]

@@ -13,6 +13,7 @@ from roostdesk.modules.inventory.queries import BED_COUNTS_SELECT
 from roostdesk.modules.notices.queries import select_pending_notice_count
 from roostdesk.modules.tasks.counts import select_task_counts
 from roostdesk.modules.tickets.queries import select_ticket_counts
+from roostdesk.modules.visits.queries import select_visit_counts
 
 
 def get_dashboard(session: Session, *, property_ids: Sequence[UUID]) -> DashboardResponse:
@@ -20,6 +21,7 @@ def get_dashboard(session: Session, *, property_ids: Sequence[UUID]) -> Dashboar
     totals = fetch_aggregates(
         session,
         BED_COUNTS_SELECT.where(Bed.property_id.in_(property_ids)),
+        select_visit_counts(property_ids),
         select_overdue_amount(property_ids),
         select_ticket_counts(property_ids),
         select_asset_counts(property_ids),

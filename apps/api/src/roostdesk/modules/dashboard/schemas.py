@@ -4,6 +4,8 @@ from roostdesk.modules.tasks.schemas import TaskCounts
 
 
 class DashboardResponse(BedCounts, TaskCounts):
+    today_visit_count: int
+    requested_visit_count: int
     overdue_amount: Amount
     open_ticket_count: int
     high_priority_ticket_count: int
