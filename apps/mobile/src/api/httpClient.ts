@@ -5,6 +5,14 @@ import type { SessionStore } from '@/session/sessionStore';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+const forbiddenListeners = new Set<() => void>();
+
+/** Calls `listener` after each 403 response. Returns a function that unsubscribes. */
+export function subscribeToForbiddenResponses(listener: () => void): () => void {
+  forbiddenListeners.add(listener);
+  return () => void forbiddenListeners.delete(listener);
+}
+
 /** Points the generated client at `apiBaseUrl`, with the current session's token. */
 export function configureHttpClient(apiBaseUrl: string, sessionStore: SessionStore): void {
   const instance = axios.create();
@@ -30,6 +38,9 @@ export function configureHttpClient(apiBaseUrl: string, sessionStore: SessionSto
     const hasCurrentToken = authorization && error.config?.headers.Authorization === authorization;
     if (error.response?.status === 401 && hasCurrentToken) {
       sessionStore.getState().expireSession();
+    }
+    if (error.response?.status === 403) {
+      forbiddenListeners.forEach((listener) => listener());
     }
     throw error;
   });

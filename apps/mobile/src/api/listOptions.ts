@@ -22,6 +22,8 @@ interface ListDefinition<TItem> {
   topics: Topic[];
   /** True for a property's current records, so that every filter and detail works offline. */
   isLoadedWhole: boolean;
+  /** Receives the fetched items just before they enter the cache. */
+  onLoaded?(items: TItem[]): void;
 }
 
 async function fetchAllPages<TItem>(fetchPage: FetchPage<TItem>): Promise<Page<TItem>> {
@@ -45,13 +47,17 @@ export function createListOptions<TItem>({
   fetchPage,
   topics,
   isLoadedWhole,
+  onLoaded,
 }: ListDefinition<TItem>) {
   return infiniteQueryOptions({
     queryKey: [...queryKey, { isLoadedWhole }],
-    queryFn: async ({ pageParam }) =>
-      isLoadedWhole
-        ? fetchAllPages(fetchPage)
-        : (await fetchPage({ cursor: pageParam ?? undefined })).data,
+    queryFn: async ({ pageParam }) => {
+      const page = isLoadedWhole
+        ? await fetchAllPages(fetchPage)
+        : (await fetchPage({ cursor: pageParam ?? undefined })).data;
+      onLoaded?.(page.items);
+      return page;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<TItem>,

@@ -15,7 +15,11 @@ export type Topic =
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { topics?: Topic[] };
+    queryMeta: {
+      topics?: Topic[];
+      /** Keeps the query's key and data out of the stored cache. */
+      isMemoryOnly?: boolean;
+    };
   }
 }
 

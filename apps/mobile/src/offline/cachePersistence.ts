@@ -15,7 +15,9 @@ function shouldPersistQuery(query: Query, queryClient: QueryClient): boolean {
   const expiresAt = query.state.dataUpdatedAt + RETENTION_MS;
   const queries = queryClient.getQueryCache().getAll();
   return (
-    query.state.data !== undefined && queries.every(({ state }) => state.dataUpdatedAt < expiresAt)
+    query.state.data !== undefined &&
+    !query.meta?.isMemoryOnly &&
+    queries.every(({ state }) => state.dataUpdatedAt < expiresAt)
   );
 }
 

@@ -1,6 +1,7 @@
 import { useMemo, type PropsWithChildren } from 'react';
 
 import { usePropertiesQuery } from '@/features/properties/hooks/propertyQueries';
+import { useRefreshOnForbidden } from '@/features/properties/hooks/useRefreshOnForbidden';
 import { StartupScreen } from '@/features/shell/screens/StartupScreen';
 import { createScope, ScopeContext } from '@/session/scope';
 import { usePreferencesStore, useSession } from '@/session/stores';
@@ -14,6 +15,7 @@ export function ScopeProvider({ children }: PropsWithChildren) {
     () => properties && createScope(properties, selection),
     [properties, selection],
   );
+  useRefreshOnForbidden();
 
   if (!scope) {
     return <StartupScreen query={propertiesQuery} />;

@@ -14,5 +14,6 @@ export * from './properties';
 export * from './reminders';
 export * from './rooms';
 export * from './shell';
+export * from './team';
 export * from './tickets';
 export * from './work';

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
@@ -46,15 +47,24 @@ def invite_member(
             session, actor=actor, action="membership_created", membership=membership
         )
 
-    invites = queries.get_memberships(session, membership_ids=[item.id for item in memberships])
+    invites = queries.get_memberships(session, Membership.id.in_([item.id for item in memberships]))
     _queue_mail(session, actor=actor, invites=invites)
     return invites
 
 
-def resend_invite(session: Session, *, actor: Actor, invite: MembershipResponse) -> None:
-    if invite.status is not MembershipStatus.INVITED:
+def resend_invite(
+    session: Session, *, actor: Actor, email: str, property_ids: Sequence[UUID]
+) -> None:
+    """Send one mail for all the pending invites of `email` to `property_ids`."""
+    invites = queries.get_memberships(
+        session,
+        Membership.invite_email == email,
+        Membership.property_id.in_(property_ids),
+        Membership.status == MembershipStatus.INVITED,
+    )
+    if not invites:
         raise errors.InviteAlreadyAcceptedError
-    _queue_mail(session, actor=actor, invites=[invite])
+    _queue_mail(session, actor=actor, invites=invites)
 
 
 def activate_invites(session: Session, *, actor: Actor) -> None:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.database import fetch_rows
@@ -32,16 +32,14 @@ def list_memberships(
     return MembershipPage.model_validate(page)
 
 
-def get_memberships(
-    session: Session, *, membership_ids: Sequence[UUID]
-) -> list[MembershipResponse]:
-    statement = MEMBERSHIP_SELECT.where(Membership.id.in_(membership_ids)).order_by(Property.name)
+def get_memberships(session: Session, *conditions: ColumnElement[bool]) -> list[MembershipResponse]:
+    statement = MEMBERSHIP_SELECT.where(*conditions).order_by(Property.name)
     return [MembershipResponse.model_validate(row) for row in fetch_rows(session, statement)]
 
 
 def get_membership(session: Session, *, membership_id: UUID) -> MembershipResponse:
     """Raises NotFoundError if the membership is unknown or removed."""
-    memberships = get_memberships(session, membership_ids=[membership_id])
+    memberships = get_memberships(session, Membership.id == membership_id)
     if not memberships:
         raise NotFoundError
     return memberships[0]

@@ -96,7 +96,10 @@ def resend_invite(
     actor: ActorDep, session: SessionDep, membership_id: IdPath
 ) -> MembershipResponse:
     invite = _get_authorized_membership(session, membership_id, actor)
-    invites.resend_invite(session, actor=actor, invite=invite)
+    property_ids = actor.require_property_ids(PERMISSION, None)
+    invites.resend_invite(
+        session, actor=actor, email=invite.invite_email, property_ids=property_ids
+    )
     return invite
 
 

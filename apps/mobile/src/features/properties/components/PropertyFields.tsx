@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedField } from '@/components/forms/SegmentedField';
-import { TextField } from '@/components/forms/TextField';
+import { EmailField, TextField } from '@/components/forms/TextField';
 import type { AppForm } from '@/components/forms/useAppForm';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 
@@ -52,6 +52,13 @@ export function PropertyFields({ form }: { form: AppForm<PropertyFormInput> }) {
           inputMode="numeric"
         />
       </EqualColumns>
+      <EmailField
+        form={form}
+        name="upiId"
+        label={t('properties.upiId')}
+        hint={t('properties.upiIdHint')}
+        autoComplete="off"
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Permission, PropertyResponse } from '@roostdesk/contracts';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/layout/Card';
@@ -30,7 +30,8 @@ export function PropertyPrompt({ title, permission, children }: PropertyPromptPr
     candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === propertyId);
 
   if (property) {
-    return children(property);
+    // The key keeps input for one property from being saved to another after access changes.
+    return <Fragment key={property.id}>{children(property)}</Fragment>;
   }
   return (
     <ScreenLayout title={title}>

@@ -1,27 +1,52 @@
 import {
   createProperty,
+  deleteProperty,
   listProperties,
   listPropertiesQueryKey,
+  transferOwnership,
   updateProperty,
+  type OwnershipTransfer,
   type PropertyCreate,
+  type PropertyResponse,
   type PropertyUpdate,
 } from '@roostdesk/contracts';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { partialMatchKey, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useServices } from '@/services/ServicesContext';
 
-function getPropertiesOptions() {
+import { getRetainedPropertyIds, isLimitedToProperties } from '../revokedAccess';
+
+function getPropertiesOptions(onLoaded?: (properties: PropertyResponse[]) => void) {
   return createListOptions({
     queryKey: listPropertiesQueryKey(),
     fetchPage: (query) => listProperties({ query }),
     topics: ['tenancy', 'tasks'],
     isLoadedWhole: true,
+    onLoaded,
   });
 }
 
 export function usePropertiesQuery() {
-  return useInfiniteQuery(getPropertiesOptions());
+  const queryClient = useQueryClient();
+  const { photos } = useServices();
+
+  // It runs before the new roles are stored, so the cache never holds them beside revoked data.
+  function dropRevokedData(properties: PropertyResponse[]) {
+    const { queryKey } = getPropertiesOptions();
+    const previousProperties = queryClient.getQueryData(queryKey)?.pages[0]?.items ?? [];
+    const retainedIds = getRetainedPropertyIds(previousProperties, properties);
+    if (retainedIds.length < previousProperties.length) {
+      void queryClient.resetQueries({
+        predicate: (query) =>
+          !partialMatchKey(query.queryKey, queryKey) && !isLimitedToProperties(query, retainedIds),
+      });
+      void photos.clearDownloads();
+    }
+  }
+
+  return useInfiniteQuery(getPropertiesOptions(dropRevokedData));
 }
 
 export function useCreatePropertyMutation() {
@@ -46,4 +71,14 @@ export function useUpdatePropertyMutation(id: string) {
   return useApiMutation(['properties'], (_options, body: PropertyUpdate) =>
     updateProperty({ path: { id }, body }),
   );
+}
+
+export function useTransferOwnershipMutation(id: string) {
+  return useApiMutation(['properties'], (options, body: OwnershipTransfer) =>
+    transferOwnership({ ...options, path: { id }, body }),
+  );
+}
+
+export function useDeletePropertyMutation(id: string) {
+  return useApiMutation(['properties'], () => deleteProperty({ path: { id } }));
 }

@@ -6,6 +6,7 @@ import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { openTab } from '@/utils/navigation';
 
+import { OwnerSection } from '../components/OwnerSection';
 import { PropertyFields } from '../components/PropertyFields';
 import { PropertyPrompt } from '../components/PropertyPrompt';
 import { useUpdatePropertyMutation } from '../hooks/propertyQueries';
@@ -33,6 +34,7 @@ function EditPropertyForm({ property }: { property: PropertyResponse }) {
       genderPolicy: property.genderPolicy,
       noticeDays: String(property.noticeDays),
       rentDueDay: String(property.rentDueDay),
+      upiId: property.upiId ?? '',
     },
     saveValues: updateMutation.mutateAsync,
     onSaved: () => {
@@ -49,6 +51,9 @@ function EditPropertyForm({ property }: { property: PropertyResponse }) {
       submitLabel={t('common.saveChanges')}
     >
       <PropertyFields form={form} />
+      {property.permissions.includes('own_property') && (
+        <OwnerSection property={property} form={form} />
+      )}
     </FormScreen>
   );
 }

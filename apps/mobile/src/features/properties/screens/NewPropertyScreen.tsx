@@ -30,6 +30,7 @@ export function NewPropertyScreen() {
       genderPolicy: 'any',
       noticeDays: '30',
       rentDueDay: '5',
+      upiId: '',
     },
     saveValues: createMutation.mutateAsync,
     onSaved: (property) => {

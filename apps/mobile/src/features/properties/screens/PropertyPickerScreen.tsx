@@ -2,11 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
+import { IconTile } from '@/components/display/IconTile';
 import { RowGroup } from '@/components/layout/Card';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { ListRow } from '@/components/lists/ListRow';
 import { QueryView } from '@/components/states/QueryView';
+import { useSignOut } from '@/features/auth/hooks/authActions';
 import { ALL_PROPERTIES } from '@/session/preferencesStore';
 import { useScope, useSelectProperty } from '@/session/scope';
+import { useSession } from '@/session/stores';
 import { goBack } from '@/utils/navigation';
 import { joinDetails } from '@/utils/text';
 
@@ -20,6 +24,8 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
   const { properties, propertyId, canSelectAllProperties } = useScope();
   const propertiesQuery = usePropertiesQuery();
   const selectProperty = useSelectProperty();
+  const { user } = useSession();
+  const signOut = useSignOut();
   const bedCount = properties.reduce((total, property) => total + property.bedCount, 0);
 
   function openSelection(selection: string) {
@@ -63,6 +69,16 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
               variant="outline"
               onPress={() => router.navigate('/properties/new')}
             />
+            {isInitial && (
+              <RowGroup>
+                <ListRow
+                  title={t('properties.switchAccount')}
+                  subtitle={t('properties.signedInAs', { email: user.email })}
+                  leading={<IconTile icon="log-out-outline" tone="neutral" />}
+                  onPress={signOut}
+                />
+              </RowGroup>
+            )}
           </>
         )}
       </QueryView>

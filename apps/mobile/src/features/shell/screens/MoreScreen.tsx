@@ -27,6 +27,14 @@ export function MoreScreen() {
               subtitle={t('properties.propertyCount', { count: properties.length })}
               href="/properties"
             />
+            {hasPermission('manage_team') && (
+              <NavigationRow
+                icon="people-outline"
+                title={t('team.title')}
+                subtitle={t('team.hint')}
+                href="/more/team"
+              />
+            )}
             {hasPermission('edit_property') && (
               <NavigationRow
                 icon="create-outline"
