@@ -14,6 +14,8 @@ export * from './properties';
 export * from './reminders';
 export * from './rooms';
 export * from './shell';
+export * from './sync';
 export * from './team';
 export * from './tickets';
+export * from './visits';
 export * from './work';

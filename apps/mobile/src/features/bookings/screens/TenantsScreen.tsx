@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Flex';
 import { QueryList } from '@/components/lists/QueryList';
 import { NoMatchState, StateMessage } from '@/components/states/StateMessage';
 import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
+import { VisitsEntryCard } from '@/features/visits/components/VisitsEntryCard';
 import { useScope } from '@/session/scope';
 
 import { DEFAULT_FILTERS, filterBookings } from '../bookingFilters';
@@ -38,11 +40,16 @@ export function TenantsScreen() {
         getKey={(booking) => booking.id}
         renderItem={(booking) => <BookingRow booking={booking} />}
         header={
-          <BookingFilterBar
-            filters={filters}
-            currentBookings={currentQuery.hasNextPage ? undefined : currentQuery.data}
-            onChange={setFilters}
-          />
+          <Column>
+            <Row gap="sm" align="stretch">
+              <VisitsEntryCard />
+            </Row>
+            <BookingFilterBar
+              filters={filters}
+              currentBookings={currentQuery.hasNextPage ? undefined : currentQuery.data}
+              onChange={setFilters}
+            />
+          </Column>
         }
         errorTitle={t('bookings.loadFailed')}
         emptyState={

@@ -12,6 +12,13 @@ export function DashboardTiles({ dashboard }: { dashboard: DashboardResponse }) 
   return (
     <EqualColumns minWidth={136}>
       <DashboardTile
+        label={t('visits.todayTile', { count: dashboard.todayVisitCount })}
+        value={dashboard.todayVisitCount}
+        icon="calendar-outline"
+        tone="info"
+        href="/tenants/visits/today"
+      />
+      <DashboardTile
         label={t('dashboard.overdueDues')}
         value={formatAmount(dashboard.overdueAmount)}
         icon="alert-circle-outline"

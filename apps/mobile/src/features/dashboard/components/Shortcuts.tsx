@@ -20,6 +20,7 @@ export function Shortcuts() {
         icon="cash-outline"
         href="/payments?filter=unpaid"
       />
+      <Shortcut label={t('visits.sources.walkin')} icon="walk-outline" href="/visits/new" />
     </Row>
   );
 }

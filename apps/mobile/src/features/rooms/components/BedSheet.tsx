@@ -12,6 +12,7 @@ import { formatAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { useDeleteBedMutation, useUnblockBedMutation } from '../hooks/roomQueries';
+import { BedSyncLine } from './BedSyncLine';
 import type { BedSheetProps } from './roomSheetTypes';
 
 export function BedSheet(props: BedSheetProps) {
@@ -34,6 +35,7 @@ export function BedSheet(props: BedSheetProps) {
           <SummaryLine label={t('common.reason')} value={bed.blockReason} />
         ) : null}
         <SummaryLine label={t('rooms.listedRent')} value={formatAmount(bed.monthlyRent)} />
+        <BedSyncLine syncState={bed.syncState} />
       </Card>
       <ActionList actions={actions} onClose={onClose} />
     </Sheet>

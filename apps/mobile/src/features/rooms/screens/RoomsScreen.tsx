@@ -15,6 +15,7 @@ import { joinDetails } from '@/utils/text';
 
 import { BED_STATUS_STYLES, BED_STATUSES, formatFloor } from '../bedDisplay';
 import { ActiveRoomSheet } from '../components/ActiveRoomSheet';
+import { FailedSyncBanner } from '../components/FailedSyncBanner';
 import { RoomCard } from '../components/RoomCard';
 import { RoomGridSkeleton } from '../components/RoomGridSkeleton';
 import type { RoomSheetTarget } from '../components/roomSheetTypes';
@@ -31,11 +32,12 @@ export function RoomsScreen() {
   const scopeName = useScopeName();
   const { width, fontScale } = useWindowDimensions();
   const roomsQuery = useRoomsQuery(propertyId);
-  const lastSyncedAt = useSyncStatusQuery(propertyId).data?.lastSyncedAt;
+  const syncStatus = useSyncStatusQuery(propertyId).data;
   const [filter, setFilter] = useState<BedFilter>('all');
   const [sheetTarget, setSheetTarget] = useState<RoomSheetTarget | null>(null);
 
   const rooms = roomsQuery.data ?? [];
+  const lastSyncedAt = syncStatus?.lastSyncedAt;
   const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
   const addAction = { label: t('rooms.addRooms'), onPress: () => router.navigate('/rooms/new') };
 
@@ -90,6 +92,7 @@ export function RoomsScreen() {
             ))}
           </Row>
         )}
+        header={syncStatus?.failedCount ? <FailedSyncBanner syncStatus={syncStatus} /> : undefined}
         skeleton={<RoomGridSkeleton />}
         errorTitle={t('rooms.loadFailed')}
         emptyState={

@@ -1,0 +1,78 @@
+import type { VisitOutcome, VisitResponse } from '@roostdesk/contracts';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/controls/Button';
+import { EqualColumns } from '@/components/layout/EqualColumns';
+import { confirmAction } from '@/components/overlays/confirmAction';
+import { showOutcomeToast } from '@/components/overlays/toastStore';
+
+import { useAcceptVisitMutation, useCloseVisitMutation } from '../hooks/visitQueries';
+import { OutcomeSheet } from './OutcomeSheet';
+import { RescheduleSheet } from './RescheduleSheet';
+
+interface VisitActionsProps {
+  visit: VisitResponse;
+  mainVariant: 'primary' | 'tonal';
+}
+
+/** Reschedule, and the next step of an open visit: Accept or Close. */
+export function VisitActions({ visit, mainVariant }: VisitActionsProps) {
+  const { t } = useTranslation();
+  const acceptMutation = useAcceptVisitMutation(visit.id);
+  const closeMutation = useCloseVisitMutation(visit.id);
+  const [activeSheet, setActiveSheet] = useState<'reschedule' | 'outcome' | null>(null);
+  const closeSheet = () => setActiveSheet(null);
+
+  async function offerBooking() {
+    const isConfirmed = await confirmAction({
+      title: t('visits.bookTitle'),
+      message: t('visits.bookMessage', { name: visit.visitorName }),
+      confirmLabel: t('visits.bookBed'),
+      cancelLabel: t('visits.bookLater'),
+      isDestructive: false,
+    });
+    if (isConfirmed) {
+      router.navigate(`/visits/${visit.id}/booking`);
+    }
+  }
+
+  async function closeVisit(outcome: VisitOutcome) {
+    const isClosed = await showOutcomeToast(closeMutation.mutateAsync(outcome), t('visits.closed'));
+    if (isClosed && outcome === 'converted') {
+      await offerBooking();
+    }
+  }
+
+  return (
+    <>
+      <EqualColumns minWidth={120}>
+        <Button
+          label={t('visits.reschedule')}
+          variant="outline"
+          onPress={() => setActiveSheet('reschedule')}
+        />
+        {visit.status === 'requested' ? (
+          <Button
+            label={t('visits.accept')}
+            variant={mainVariant}
+            isLoading={acceptMutation.isPending}
+            onPress={() => showOutcomeToast(acceptMutation.mutateAsync(), t('visits.accepted'))}
+          />
+        ) : (
+          <Button
+            label={t('visits.close')}
+            variant={mainVariant}
+            isLoading={closeMutation.isPending}
+            onPress={() => setActiveSheet('outcome')}
+          />
+        )}
+      </EqualColumns>
+      {activeSheet === 'reschedule' && <RescheduleSheet visit={visit} onClose={closeSheet} />}
+      {activeSheet === 'outcome' && (
+        <OutcomeSheet visitorName={visit.visitorName} onSelect={closeVisit} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
