@@ -3,10 +3,11 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { REPOSITORY_DIRECTORY } from '../../dev/scripts/environment';
 import { pressButton } from './userActions';
 
 export const PHOTO_CONTENT = readFileSync(
-  path.join(__dirname, '../../apps/mobile/assets/icon.png'),
+  path.join(REPOSITORY_DIRECTORY, 'apps/mobile/assets/icon.png'),
 );
 
 /** Fills the open form's photo field, through the button named `buttonName`. */

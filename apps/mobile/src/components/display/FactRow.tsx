@@ -2,10 +2,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName, type TextVariant } from '@/design-system';
 
+import { Touchable } from '../controls/Touchable';
 import { Text } from './Text';
 
+export interface Fact {
+  label: string;
+  value: string;
+  color?: ColorName;
+  /** Makes the fact a link. */
+  onPress?(): void;
+}
+
 interface FactRowProps {
-  facts: { label: string; value: string; color?: ColorName }[];
+  facts: Fact[];
   valueVariant?: TextVariant;
 }
 
@@ -13,17 +22,27 @@ interface FactRowProps {
 export function FactRow({ facts, valueVariant = 'bodyStrong' }: FactRowProps) {
   return (
     <View style={styles.row}>
-      {facts.map(({ label, value, color }) => (
-        <View key={label} style={styles.fact} accessible aria-label={`${label}: ${value}`}>
-          <Text variant="small" color="secondaryText">
-            {label}
-          </Text>
-          <Text variant={valueVariant} color={color}>
-            {value}
-          </Text>
-        </View>
+      {facts.map((fact) => (
+        <FactCell key={fact.label} fact={fact} valueVariant={valueVariant} />
       ))}
     </View>
+  );
+}
+
+function FactCell({ fact, valueVariant }: { fact: Fact; valueVariant: TextVariant }) {
+  const { label, value, onPress, color = onPress ? 'info' : 'text' } = fact;
+  const Container = onPress ? Touchable : View;
+  const pressProps = onPress && { onPress: () => onPress(), hitSlop: spacing.xs };
+
+  return (
+    <Container style={styles.fact} accessible aria-label={`${label}: ${value}`} {...pressProps}>
+      <Text variant="small" color="secondaryText">
+        {label}
+      </Text>
+      <Text variant={valueVariant} color={color}>
+        {value}
+      </Text>
+    </Container>
   );
 }
 

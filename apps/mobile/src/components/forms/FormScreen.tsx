@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { PropsWithChildren } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -8,6 +6,7 @@ import { spacing } from '@/design-system';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { ScreenLayout } from '../layout/ScreenLayout';
 import { FormFooter, type FormFooterProps } from './FormFooter';
+import { useDiscardPrompt } from './useDiscardPrompt';
 
 /** Keeps the focused field and its error above the footer, which sits on the keyboard. */
 const FOOTER_CLEARANCE = 120;
@@ -16,12 +15,7 @@ export function FormScreen({
   children,
   ...props
 }: PropsWithChildren<FormFooterProps & ScreenHeaderProps>) {
-  const navigation = useNavigation();
-  usePreventRemove(props.form.isDirty, async ({ data }) => {
-    if (await props.form.confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardPrompt(props.form);
 
   return (
     <ScreenLayout {...props} footer={<FormFooter {...props} />}>

@@ -1,7 +1,13 @@
 import { paymentEntity } from '@/features/payments/paymentEntity';
+import { commentEntity, ticketEntity, ticketStatusEntity } from '@/features/tickets/ticketEntities';
 import type { OutboxEntity, OutboxItem } from '@/offline/outboxTypes';
 
-const OUTBOX_ENTITIES: OutboxEntity[] = [paymentEntity];
+const OUTBOX_ENTITIES: OutboxEntity[] = [
+  paymentEntity,
+  ticketEntity,
+  ticketStatusEntity,
+  commentEntity,
+];
 
 export function getOutboxEntity(item: OutboxItem): OutboxEntity {
   const entity = OUTBOX_ENTITIES.find(({ name }) => name === item.entity);

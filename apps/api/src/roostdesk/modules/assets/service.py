@@ -5,6 +5,7 @@ from roostdesk.models import Asset, AssetCondition, AssetConditionChange
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.assets.schemas import AssetCreate, AssetUpdate
 from roostdesk.modules.photos.service import attach_photo, detach_photo
+from roostdesk.modules.tasks.removal import cancel_asset_tasks
 
 
 def create_asset(session: Session, *, actor: Actor, payload: AssetCreate) -> Asset:
@@ -49,6 +50,7 @@ def set_asset_condition(
 
 def remove_asset(session: Session, *, asset: Asset) -> None:
     """Archive `asset`, so that its finished tasks and its tickets keep its name."""
+    cancel_asset_tasks(session, property_id=asset.property_id, asset_id=asset.id)
     detach_photo(session, photo_id=asset.photo_id)
     asset.photo_id = None
     asset.archived_at = get_now()

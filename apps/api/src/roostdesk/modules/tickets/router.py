@@ -10,7 +10,7 @@ from roostdesk.modules.access.permissions import Permission
 from roostdesk.modules.access.service import get_authorized_record
 from roostdesk.modules.idempotency.route import IdempotentRoute
 from roostdesk.modules.marketplace.inbound import verify_marketplace_signature
-from roostdesk.modules.tickets import access, comments, queries, service
+from roostdesk.modules.tickets import comments, queries, service
 from roostdesk.modules.tickets.schemas import (
     CommentCreate,
     CommentPage,
@@ -22,6 +22,7 @@ from roostdesk.modules.tickets.schemas import (
     TicketStatusChange,
     TicketUpdate,
 )
+from roostdesk.modules.work.visibility import build_visibility_condition, get_visible_record
 
 router = APIRouter(tags=["tickets"], route_class=IdempotentRoute)
 reply_router = APIRouter(tags=["marketplace"], dependencies=[Depends(verify_marketplace_signature)])
@@ -39,7 +40,7 @@ def list_tickets(
     """List tickets, newest first. Staff get only their own. `status` can be repeated."""
     return queries.list_tickets(
         session,
-        visibility_condition=access.build_visibility_condition(actor, property_id),
+        visibility_condition=build_visibility_condition(Ticket, actor, property_id),
         kind=kind,
         statuses=statuses,
         page_params=page_params,
@@ -48,14 +49,18 @@ def list_tickets(
 
 @router.post("/tickets", status_code=201)
 def create_ticket(actor: ActorDep, session: SessionDep, payload: TicketCreate) -> TicketResponse:
-    access.require_create_permission(actor, payload)
+    """Raise a ticket. Staff can neither write to the marketplace nor assign another member."""
+    actor.require_permission(Permission.DO_OWN_WORK, payload.property_id)
+    assigns_another_member = payload.assignee_id not in (None, actor.user_id)
+    if payload.kind is TicketKind.TO_MARKETPLACE or assigns_another_member:
+        actor.require_permission(Permission.MANAGE_WORK, payload.property_id)
     ticket = service.create_ticket(session, actor=actor, payload=payload)
     return queries.get_ticket(session, ticket_id=ticket.id)
 
 
 @router.get("/tickets/{id}")
 def get_ticket(actor: ActorDep, session: SessionDep, ticket_id: IdPath) -> TicketResponse:
-    access.get_visible_ticket(session, ticket_id, actor)
+    get_visible_record(session, Ticket, ticket_id, actor)
     return queries.get_ticket(session, ticket_id=ticket_id)
 
 
@@ -74,7 +79,7 @@ def change_ticket_status(
     actor: ActorDep, session: SessionDep, ticket_id: IdPath, payload: TicketStatusChange
 ) -> TicketResponse:
     """Move the ticket forward, or reopen a resolved one with the status `open`."""
-    ticket = access.get_visible_ticket(session, ticket_id, actor, for_update=True)
+    ticket = get_visible_record(session, Ticket, ticket_id, actor)
     service.change_ticket_status(session, actor=actor, ticket=ticket, payload=payload)
     return queries.get_ticket(session, ticket_id=ticket_id)
 
@@ -84,7 +89,7 @@ def list_comments(
     actor: ActorDep, session: SessionDep, ticket_id: IdPath, page_params: PageParamsDep
 ) -> CommentPage:
     """List the ticket's comments, status changes and marketplace replies, oldest first."""
-    access.get_visible_ticket(session, ticket_id, actor)
+    get_visible_record(session, Ticket, ticket_id, actor)
     return queries.list_comments(session, ticket_id=ticket_id, page_params=page_params)
 
 
@@ -92,7 +97,7 @@ def list_comments(
 def create_comment(
     actor: ActorDep, session: SessionDep, ticket_id: IdPath, payload: CommentCreate
 ) -> CommentResponse:
-    ticket = access.get_visible_ticket(session, ticket_id, actor, for_update=True)
+    ticket = get_visible_record(session, Ticket, ticket_id, actor, for_update=True)
     comment = comments.create_comment(session, actor=actor, ticket=ticket, payload=payload)
     return queries.get_comment(session, comment_id=comment.id)
 

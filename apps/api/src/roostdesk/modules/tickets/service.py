@@ -1,3 +1,5 @@
+"""Rules for tickets. Each function locks its ticket, after the asset or membership it needs."""
+
 from functools import partial
 from uuid import UUID
 
@@ -23,7 +25,7 @@ from roostdesk.modules.notifications.service import notify_members
 from roostdesk.modules.photos.service import attach_photo
 from roostdesk.modules.tickets import errors
 from roostdesk.modules.tickets.schemas import TicketCreate, TicketStatusChange
-from roostdesk.modules.work.references import validate_references
+from roostdesk.modules.work.references import lock_membership, validate_references
 from roostdesk.resources import add_after_commit_job
 
 
@@ -57,7 +59,6 @@ def create_ticket(session: Session, *, actor: Actor, payload: TicketCreate) -> T
 def assign_ticket(
     session: Session, *, actor: Actor, ticket: Ticket, assignee_id: UUID | None
 ) -> None:
-    """Takes an unlocked `ticket`, since the assignee's membership must be locked first."""
     validate_references(session, property_id=ticket.property_id, assignee_id=assignee_id)
     ticket = get_record(session, Ticket, ticket.id, for_update=True)
     if ticket.assignee_id != assignee_id:
@@ -69,11 +70,18 @@ def assign_ticket(
 def change_ticket_status(
     session: Session, *, actor: Actor, ticket: Ticket, payload: TicketStatusChange
 ) -> None:
-    """Move the locked `ticket`. Repeating its current status succeeds and adds no thread entry."""
-    _validate_status_change(ticket, payload)
+    """Move `ticket`. Repeating its current status succeeds and adds no thread entry."""
     if payload.asset_condition is not None:
-        asset = session.get_one(Asset, ticket.asset_id, with_for_update={"key_share": True})
+        asset = _lock_repaired_asset(session, ticket, status=payload.status)
         set_asset_condition(session, actor=actor, asset=asset, condition=payload.asset_condition)
+    # A member's removal unassigns only the tickets that are open at that time.
+    removed_assignee_id = (
+        _find_removed_assignee_id(session, ticket) if payload.status is TicketStatus.OPEN else None
+    )
+    ticket = get_record(session, Ticket, ticket.id, for_update=True)
+    _validate_status_change(ticket, status=payload.status)
+    if ticket.assignee_id == removed_assignee_id:
+        ticket.assignee_id = None
     if payload.status is not ticket.status:
         ticket.status = payload.status
         session.add(
@@ -88,22 +96,28 @@ def change_ticket_status(
     session.flush()
 
 
-def _validate_status_change(ticket: Ticket, payload: TicketStatusChange) -> None:
+def _validate_status_change(ticket: Ticket, *, status: TicketStatus) -> None:
     if ticket.kind is TicketKind.TO_MARKETPLACE:
         raise errors.MarketplaceTicketStatusError
-    if ticket.status is TicketStatus.CLOSED and payload.status is not TicketStatus.CLOSED:
+    if ticket.status is TicketStatus.CLOSED and status is not TicketStatus.CLOSED:
         raise errors.TicketClosedError
-    if ticket.status is TicketStatus.RESOLVED and payload.status is TicketStatus.IN_PROGRESS:
+    if ticket.status is TicketStatus.RESOLVED and status is TicketStatus.IN_PROGRESS:
         raise errors.TicketResolvedError
-    if ticket.status is TicketStatus.IN_PROGRESS and payload.status is TicketStatus.OPEN:
+    if ticket.status is TicketStatus.IN_PROGRESS and status is TicketStatus.OPEN:
         raise errors.TicketInProgressError
-    resolves_asset_repair = (
-        ticket.kind is TicketKind.REACTIVE
-        and ticket.asset_id is not None
-        and payload.status is TicketStatus.RESOLVED
-    )
-    if payload.asset_condition is not None and not resolves_asset_repair:
+
+
+def _lock_repaired_asset(session: Session, ticket: Ticket, *, status: TicketStatus) -> Asset:
+    is_asset_repair = ticket.kind is TicketKind.REACTIVE and ticket.asset_id is not None
+    if not is_asset_repair or status is not TicketStatus.RESOLVED:
         raise errors.AssetConditionNotAllowedError
+    return session.get_one(Asset, ticket.asset_id, with_for_update={"key_share": True})
+
+
+def _find_removed_assignee_id(session: Session, ticket: Ticket) -> UUID | None:
+    if ticket.assignee_id and not lock_membership(session, ticket.assignee_id, ticket.property_id):
+        return ticket.assignee_id
+    return None
 
 
 def _notify_assignee(session: Session, actor: Actor, ticket: Ticket) -> None:

@@ -25,7 +25,7 @@ def validate_references(
         raise errors.RoomNotInPropertyError
     if asset_id and not _lock_records(session, Asset, {asset_id}, property_id):
         raise errors.AssetNotInPropertyError
-    if assignee_id and _lock_membership(session, assignee_id, property_id) is None:
+    if assignee_id and lock_membership(session, assignee_id, property_id) is None:
         raise errors.AssigneeNotMemberError
 
 
@@ -50,7 +50,7 @@ def _lock_records(
     return set(session.scalars(statement))
 
 
-def _lock_membership(session: Session, user_id: UUID, property_id: UUID) -> UUID | None:
+def lock_membership(session: Session, user_id: UUID, property_id: UUID) -> UUID | None:
     # FOR SHARE makes a concurrent removal wait, so that it also unassigns this record.
     return session.scalar(
         select(Membership.id)

@@ -25,6 +25,13 @@ export function DashboardTiles({ dashboard }: { dashboard: DashboardResponse }) 
         tone="danger"
         href="/payments?filter=overdue"
       />
+      <DashboardTile
+        label={t('tickets.openTile', { count: dashboard.openTicketCount })}
+        value={dashboard.openTicketCount}
+        icon="chatbox-ellipses-outline"
+        tone="warning"
+        href="/operations/tickets?kind=all"
+      />
     </EqualColumns>
   );
 }

@@ -21,6 +21,7 @@ export function Shortcuts() {
         href="/payments?filter=unpaid"
       />
       <Shortcut label={t('visits.sources.walkin')} icon="walk-outline" href="/visits/new" />
+      <Shortcut label={t('tickets.raise')} icon="chatbox-outline" href="/tickets/new" />
     </Row>
   );
 }

@@ -1,0 +1,1 @@
+export { EditQueuedCommentScreen as default } from '@/features/tickets/screens/EditQueuedCommentScreen';

@@ -1,0 +1,1 @@
+export { EditQueuedStatusScreen as default } from '@/features/tickets/screens/EditQueuedStatusScreen';

@@ -1,0 +1,1 @@
+export { EditQueuedTicketScreen as default } from '@/features/tickets/screens/EditQueuedTicketScreen';
