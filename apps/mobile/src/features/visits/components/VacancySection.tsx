@@ -6,35 +6,27 @@ import { RowGroup } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
 import { useRoomsQuery } from '@/features/rooms/hooks/roomQueries';
+import { groupVacantBeds } from '@/features/vacancies/vacancyMessage';
 import { formatPaise } from '@/utils/money';
-
-import { summarizeVacancies } from '../summarizeVacancies';
 
 /** What the manager can offer a visitor. It is absent until the rooms load, and when all are full. */
 export function VacancySection({ propertyId }: { propertyId: string }) {
   const { t } = useTranslation();
-  const vacancies = summarizeVacancies(useRoomsQuery(propertyId).data ?? []);
+  const groups = groupVacantBeds(useRoomsQuery(propertyId).data ?? []);
 
-  if (vacancies.length === 0) {
+  if (groups.length === 0) {
     return null;
   }
   return (
-    <Section title={t('visits.vacantBeds')}>
+    <Section title={t('visits.bedsToOffer')}>
       <RowGroup>
-        {vacancies.map(({ sharing, roomNumbers, lowestRentPaise }) => (
+        {groups.map(({ sharing, rentPaise, bedCount }) => (
           <ListRow
-            key={sharing}
+            key={`${sharing}:${rentPaise}`}
             title={t('visits.sharing', { count: sharing })}
-            subtitle={t('visits.roomNumbers', {
-              count: roomNumbers.length,
-              numbers: roomNumbers.join(', '),
-            })}
+            subtitle={t('dashboard.vacantBeds', { count: bedCount })}
             leading={<IconTile icon="bed-outline" tone="success" />}
-            trailing={
-              <Text variant="smallStrong">
-                {t('visits.lowestRent', { amount: formatPaise(lowestRentPaise) })}
-              </Text>
-            }
+            trailing={<Text variant="bodyStrong">{formatPaise(rentPaise)}</Text>}
           />
         ))}
       </RowGroup>
