@@ -19,9 +19,8 @@ from dev.fake_marketplace import FakeMarketplaceServer
 from dev.marketplace_data import load_labels, restore_listing
 from dev.ports import LOOPBACK_HOST, Ports, derive_ports, require_free_ports
 from dev.processes import require_running
-from dev.stack import build_server_environment, start_api, start_worker
+from dev.stack import build_server_environment, parse_server_environment, start_api, start_worker
 from dev.storage import Storage, create_persistent_storage, create_temporary_storage
-from roostdesk.core.settings import Settings
 from roostdesk.resources import Resources
 
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM, signal.SIGHUP)
@@ -92,10 +91,7 @@ def run_server(storage: Storage, ports: Ports, *, api_options: Sequence[str] = (
             mail_server=mail_server,
             marketplace=marketplace,
         )
-        settings = Settings.model_validate(
-            {name.lower(): value for name, value in environment.items()}
-        )
-        with closing(Resources(settings)) as resources:
+        with closing(Resources(parse_server_environment(environment))) as resources:
             load_demo_data_once(resources)
         restore_listing(storage.database_url, marketplace)
         worker = stack.enter_context(

@@ -11,6 +11,7 @@ from dev.fake_marketplace import FakeMarketplaceServer
 from dev.polling import wait_until
 from dev.ports import LOOPBACK_HOST, is_port_listening
 from dev.processes import Process, require_running, start_module
+from roostdesk.core.settings import Settings
 
 
 def build_server_environment(
@@ -32,6 +33,10 @@ def build_server_environment(
         "MARKETPLACE_SECRET": marketplace.secret,
         "PHOTO_DIRECTORY": str(data_directory / "photos"),
     }
+
+
+def parse_server_environment(environment: Mapping[str, str]) -> Settings:
+    return Settings.model_validate({name.lower(): value for name, value in environment.items()})
 
 
 @contextmanager

@@ -17,7 +17,9 @@ class WebhookSender:
         self.results: list[WebhookResult] = []
         self._webhook = Webhook(secret)
 
-    def build_headers(self, body: str, *, signed_at: datetime | None = None) -> dict[str, str]:
+    def build_headers(
+        self, body: str | bytes, *, signed_at: datetime | None = None
+    ) -> dict[str, str]:
         message_id = f"msg_{uuid4().hex}"
         timestamp = (signed_at or datetime.now(UTC)).astimezone(UTC)
         return {

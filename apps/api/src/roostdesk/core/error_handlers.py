@@ -52,7 +52,7 @@ def convert_validation_error(detail: Mapping[str, Any]) -> errors.ApiError:
             return errors.NumberTooSmallError(minimum=minimum)
         case {"ctx": {"le": maximum}}:
             return errors.NumberTooLargeError(maximum=maximum)
-        case {"type": str(error_type)} if error_type.startswith("date"):
+        case {"type": str(error_type)} if error_type.startswith(("date", "timezone")):
             return errors.InvalidDateError()
         case _:
             return errors.InvalidValueError()

@@ -11,8 +11,12 @@ const STATUS_TONES: Record<VisitStatus, Tone> = {
   cancelled: 'neutral',
 };
 
+interface VisitStatusBadgeProps {
+  visit: Pick<VisitResponse, 'status' | 'outcome'>;
+}
+
 /** Shows the outcome of a closed visit, and the status of any other. */
-export function VisitStatusBadge({ visit: { status, outcome } }: { visit: VisitResponse }) {
+export function VisitStatusBadge({ visit: { status, outcome } }: VisitStatusBadgeProps) {
   const { t } = useTranslation();
 
   return (
