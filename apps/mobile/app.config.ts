@@ -10,6 +10,15 @@ if (!apiBaseUrl) {
   );
 }
 
+// Without SENTRY_DSN the app reports nothing, and a native build uploads no source maps.
+const sentryDsn = process.env.SENTRY_DSN;
+const sentryPlugins: NonNullable<ExpoConfig['plugins']> = [
+  [
+    '@sentry/react-native/expo',
+    { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+  ],
+];
+
 const config: ExpoConfig = {
   name: 'Roostdesk',
   slug: 'roostdesk',
@@ -50,8 +59,9 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0B1220' },
       },
     ],
+    ...(sentryDsn ? sentryPlugins : []),
   ],
-  extra: { apiBaseUrl },
+  extra: { apiBaseUrl, sentryDsn },
 };
 
 export default config;

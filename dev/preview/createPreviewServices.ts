@@ -1,12 +1,19 @@
+import type { PushMessage } from '@roostdesk/contracts';
+
+import { createEventSocket } from '@/services/eventSocket';
+import { createSocketPushService } from '@/services/socketPushService';
 import type { KeyValueStorage, Services } from '@/services/types';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserPhotos } from './browserPhotos';
 import { browserSharing } from './browserSharing';
+import { createFakePushService } from './fakePushService';
 
 declare global {
   /** Set by the end-to-end tests, so that one build serves any API port. */
   var ROOSTDESK_API_BASE_URL: string | undefined;
+  /** Set by an end-to-end test to replace the server's notifications. */
+  var ROOSTDESK_PUSH_SCRIPT: PushMessage[] | undefined;
 }
 
 export function createPreviewServices(): Services {
@@ -14,6 +21,8 @@ export function createPreviewServices(): Services {
   if (!apiBaseUrl) {
     throw new Error('EXPO_PUBLIC_API_BASE_URL is not set. Start the preview with `npm run dev`.');
   }
+  const events = createEventSocket(apiBaseUrl);
+  const pushScript = globalThis.ROOSTDESK_PUSH_SCRIPT;
   return {
     apiBaseUrl,
     secureStorage: createBrowserStorage('secure'),
@@ -21,6 +30,9 @@ export function createPreviewServices(): Services {
     cacheStorage: createBrowserStorage('cache'),
     subscribeToConnectivity,
     DatePicker: BrowserDatePicker,
+    crashReports: { reportError: console.error, reportSyncFailure: console.info },
+    events,
+    push: pushScript ? createFakePushService(pushScript) : createSocketPushService(events),
     photos: browserPhotos,
     sharing: browserSharing,
   };

@@ -9,10 +9,15 @@ export function connectQueryManagers(services: Services): void {
   onlineManager.setEventListener(services.subscribeToConnectivity);
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
+      // iOS is briefly `inactive` under a system dialog, which must not drop the event socket.
+      setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   });
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
 
 export function useIsOnline(): boolean {

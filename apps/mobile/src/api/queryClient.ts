@@ -4,6 +4,7 @@ import { isRefusal, normalizeError } from './errors';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
+const ERROR_REFETCH_INTERVAL_MS = 20_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -14,6 +15,9 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
         retry: (retryCount, error) =>
           retryCount < MAX_RETRY_COUNT && !isRefusal(normalizeError(error)),
+        // A weak signal fails requests without ever reporting the phone as offline.
+        refetchInterval: ({ state: { error } }) =>
+          error && !isRefusal(normalizeError(error)) ? ERROR_REFETCH_INTERVAL_MS : false,
       },
       // Offline, a form must fail visibly and keep its input. Only the outbox queues writes.
       mutations: { networkMode: 'always', gcTime: 0 },

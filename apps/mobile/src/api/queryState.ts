@@ -16,7 +16,7 @@ export interface ListQueryState<TItem> extends QueryState<TItem[]> {
 }
 
 /** True when the record was removed or access to it ended, so its cached copy must not be shown. */
-export function isUnavailable(query: QueryState<unknown>): boolean {
+export function isUnavailable(query: { error: unknown }): boolean {
   const { status } = normalizeError(query.error);
   return status === 403 || status === 404;
 }

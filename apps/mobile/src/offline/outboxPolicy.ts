@@ -10,26 +10,33 @@ export function isSetAside(item: OutboxItem): boolean {
   return item.status !== 'pending';
 }
 
-/** Returns the oldest pending item that shares no record with an earlier item that cannot be sent. */
-export function findNextItem(items: OutboxItem[]): OutboxItem | undefined {
+/** Returns the pending items that share no record with an earlier item that cannot be sent. */
+export function listSendableItems(items: OutboxItem[]): OutboxItem[] {
+  const sendableItems: OutboxItem[] = [];
   const blockedRecordIds = new Set<string>();
   for (const item of items) {
-    if (!isSetAside(item) && !item.recordIds.some((recordId) => blockedRecordIds.has(recordId))) {
-      return item;
+    if (isSetAside(item) || item.recordIds.some((recordId) => blockedRecordIds.has(recordId))) {
+      item.recordIds.forEach((recordId) => blockedRecordIds.add(recordId));
+    } else {
+      sendableItems.push(item);
     }
-    item.recordIds.forEach((recordId) => blockedRecordIds.add(recordId));
   }
-  return undefined;
+  return sendableItems;
 }
 
 export function applyFailure(item: OutboxItem, failure: ApiFailure): OutboxItem {
   const attemptedItem = { ...item, attempts: item.attempts + 1, lastError: failure };
   // A 401 is about the session. The item stays pending for the user's next sign-in.
-  if (isRefusal(failure) && failure.status !== 401) {
+  if (failure.status === 401) {
+    return attemptedItem;
+  }
+  // Only the API's own refusal proves that no earlier attempt was applied. A proxy's 4xx must keep
+  // the idempotency key, which editing a rejected item would replace.
+  if (isRefusal(failure) && failure.code !== 'unexpected') {
     return { ...attemptedItem, status: 'rejected' };
   }
   const isDeviceError = failure.status === null && failure.code === 'unexpected';
-  if (failure.status === 500 || isDeviceError) {
+  if (failure.status === 500 || isRefusal(failure) || isDeviceError) {
     const internalErrorCount = item.internalErrorCount + 1;
     const status = internalErrorCount >= MAX_INTERNAL_ERROR_COUNT ? 'failed' : 'pending';
     return { ...attemptedItem, internalErrorCount, status };

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { createMemoryStorage } from '@/testing/fakeServices';
+import { createFakeServices, createMemoryStorage } from '@/testing/fakeServices';
 
 import { startOutboxSender } from './outboxSender';
 import { createOutboxStorage } from './outboxStorage';
@@ -30,6 +30,7 @@ function startOutbox(payloads: string[], sendItem: jest.Mock<Promise<unknown>, [
   payloads.forEach((payload) => store.getState().enqueueItem(entity, payload));
   stopSender = startOutboxSender({
     store,
+    crashReports: createFakeServices().crashReports,
     uploadPhoto: jest.fn(),
     sendItem,
     refreshData: async () => {},

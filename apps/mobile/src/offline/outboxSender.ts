@@ -1,13 +1,15 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { normalizeError } from '@/api/errors';
+import { normalizeError, type ApiFailure } from '@/api/errors';
+import type { CrashReportService } from '@/services/types';
 
-import { findNextItem, getRetryDelayMs } from './outboxPolicy';
+import { getRetryDelayMs, isSetAside, listSendableItems } from './outboxPolicy';
 import type { OutboxStore } from './outboxStore';
 import type { LocalPhoto, OutboxItem } from './outboxTypes';
 
 interface OutboxSenderOptions {
   store: OutboxStore;
+  crashReports: CrashReportService;
   uploadPhoto(photo: LocalPhoto): Promise<void>;
   sendItem(item: OutboxItem): Promise<unknown>;
   /** Refetches what `item` changed. Its Pending badge stays until this resolves. */
@@ -15,27 +17,54 @@ interface OutboxSenderOptions {
 }
 
 /** Sends the outbox in order, one item at a time. Returns the function that stops it. */
-export function startOutboxSender({
-  store,
-  uploadPhoto,
-  sendItem,
-  refreshData,
-}: OutboxSenderOptions): () => void {
+export function startOutboxSender(options: OutboxSenderOptions): () => void {
+  const { store, crashReports, uploadPhoto, sendItem, refreshData } = options;
   const acceptedItemIds = new Set<string>();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let backoff: { itemId: string; timer: ReturnType<typeof setTimeout> } | undefined;
   let isSending = false;
   let isStopped = false;
 
   function getNextItem(): OutboxItem | undefined {
-    return findNextItem(store.getState().items.filter(({ id }) => !acceptedItemIds.has(id)));
+    return listSendableItems(store.getState().items).find(({ id }) => !acceptedItemIds.has(id));
+  }
+
+  function scheduleRetry(item: OutboxItem): void {
+    clearTimeout(backoff?.timer);
+    const timer = setTimeout(flushWithoutDelay, getRetryDelayMs(item.attempts + 1));
+    backoff = { itemId: item.id, timer };
+  }
+
+  /** The item stays as it is on disk, and its next attempt repeats the write. */
+  function handleStorageError(item: OutboxItem, error: unknown): void {
+    crashReports.reportError(error);
+    scheduleRetry(item);
   }
 
   async function removeAfterRefresh(item: OutboxItem): Promise<void> {
     acceptedItemIds.add(item.id);
-    await refreshData(item);
-    if (!isStopped) {
-      store.getState().removeItem(item.id);
-      acceptedItemIds.delete(item.id);
+    try {
+      await refreshData(item);
+      if (!isStopped) {
+        store.getState().removeItem(item.id);
+      }
+    } catch (error) {
+      handleStorageError(item, error);
+    }
+    acceptedItemIds.delete(item.id);
+  }
+
+  function handleFailure(item: OutboxItem, failure: ApiFailure): void {
+    store.getState().recordFailure(item.id, failure);
+    if (store.getState().items.some((stored) => stored.id === item.id && isSetAside(stored))) {
+      crashReports.reportSyncFailure({
+        source: item.entity,
+        code: failure.code,
+        status: failure.status,
+      });
+      // A refusal usually means that the cached data is out of date.
+      void refreshData(item);
+    } else {
+      scheduleRetry(item);
     }
   }
 
@@ -56,36 +85,33 @@ export function startOutboxSender({
     if (isStopped) {
       return;
     }
-    if (!failure) {
-      void removeAfterRefresh(item);
-      return;
-    }
-    store.getState().recordFailure(item.id, failure);
-    if (getNextItem()?.id === item.id) {
-      retryTimer = setTimeout(flushWithoutDelay, getRetryDelayMs(item.attempts + 1));
+    if (failure) {
+      handleFailure(item, failure);
     } else {
-      // The item was set aside, which usually means that the cached data is out of date.
-      void refreshData(item);
+      void removeAfterRefresh(item);
     }
   }
 
   async function flushOutbox(): Promise<void> {
     const item = getNextItem();
-    if (!item || isStopped || isSending || retryTimer !== undefined || !onlineManager.isOnline()) {
+    if (
+      !item ||
+      isStopped ||
+      isSending ||
+      backoff?.itemId === item.id ||
+      !onlineManager.isOnline()
+    ) {
       return;
     }
     isSending = true;
-    try {
-      await attemptItem(item);
-    } finally {
-      isSending = false;
-    }
+    await attemptItem(item).catch((error: unknown) => handleStorageError(item, error));
+    isSending = false;
     void flushOutbox();
   }
 
   function flushWithoutDelay(): void {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
+    clearTimeout(backoff?.timer);
+    backoff = undefined;
     void flushOutbox();
   }
 
@@ -98,7 +124,7 @@ export function startOutboxSender({
 
   return () => {
     isStopped = true;
-    clearTimeout(retryTimer);
+    clearTimeout(backoff?.timer);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,9 +1,7 @@
-import { Stack } from 'expo-router';
-
-import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { NameScreen } from '@/features/auth/screens/NameScreen';
 import { SessionContext, useSessionStore } from '@/session/stores';
 
+import { AccountNavigator } from './AccountNavigator';
 import { AccountProvider } from './AccountProvider';
 import { ScopeProvider } from './ScopeProvider';
 
@@ -17,9 +15,7 @@ export function AccountLayout() {
       <AccountProvider key={session.user.id} userId={session.user.id}>
         {session.user.name ? (
           <ScopeProvider>
-            <OverlayHost>
-              <Stack screenOptions={{ headerShown: false }} />
-            </OverlayHost>
+            <AccountNavigator />
           </ScopeProvider>
         ) : (
           <NameScreen />

@@ -1,30 +1,54 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { createIdempotentOptions } from '@/api/httpClient';
 import { createQueryClient } from '@/api/queryClient';
 import { invalidateTopics } from '@/api/topics';
-import { createPersistOptions } from '@/offline/cachePersistence';
+import { getOutboxEntity } from '@/features/outbox/outboxEntities';
+import { createCachePersistence } from '@/offline/cachePersistence';
 import { startPhotoCleanup, uploadLocalPhoto } from '@/offline/localPhotos';
 import { startOutboxSender } from '@/offline/outboxSender';
 import { createOutboxStorage } from '@/offline/outboxStorage';
 import { createOutboxStore } from '@/offline/outboxStore';
 import { OutboxContext } from '@/offline/useOutbox';
 import { useServices } from '@/services/ServicesContext';
+import type { SessionStore } from '@/session/sessionStore';
 import { useStores } from '@/session/stores';
 
-import { getOutboxEntity } from '@/features/outbox/outboxEntities';
+/** Calls `listener` synchronously, before React unmounts the account. */
+function subscribeToSessionEnd(sessionStore: SessionStore, userId: string, listener: () => void) {
+  return sessionStore.subscribe(({ session }) => {
+    if (session?.user.id !== userId) {
+      listener();
+    }
+  });
+}
 
 /** Owns one user's query cache and outbox. Render it with `key={userId}`. */
 export function AccountProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
   const services = useServices();
   const { sessionStore } = useStores();
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() =>
-    createPersistOptions(queryClient, services.cacheStorage, userId),
+  const [persistence] = useState(() =>
+    createCachePersistence(queryClient, services.cacheStorage, userId),
   );
   const [outboxStore] = useState(() =>
     createOutboxStore(createOutboxStorage(services.keyValueStorage, userId)),
+  );
+  const [isRestoring, setIsRestoring] = useState(true);
+
+  useEffect(() => {
+    void persistence.restoreCache().then(() => setIsRestoring(false));
+    return subscribeToSessionEnd(sessionStore, userId, () => {
+      void persistence.deleteCache();
+      queryClient.clear();
+      void services.photos.clearDownloads();
+    });
+  }, [persistence, queryClient, services, sessionStore, userId]);
+
+  useEffect(
+    () => (isRestoring ? undefined : persistence.startAutoSave()),
+    [isRestoring, persistence],
   );
 
   useEffect(
@@ -33,8 +57,13 @@ export function AccountProvider({ userId, children }: PropsWithChildren<{ userId
   );
 
   useEffect(() => {
+    // An item sent before the restore would lose its Pending badge while old data is still shown.
+    if (isRestoring) {
+      return;
+    }
     const stopSender = startOutboxSender({
       store: outboxStore,
+      crashReports: services.crashReports,
       uploadPhoto: (photo) => uploadLocalPhoto(services.photos, photo),
       sendItem: async (item) =>
         getOutboxEntity(item).sendPayload(
@@ -42,30 +71,24 @@ export function AccountProvider({ userId, children }: PropsWithChildren<{ userId
           createIdempotentOptions(item.idempotencyKey),
           services,
         ),
-      refreshData: (item) => invalidateTopics(queryClient, getOutboxEntity(item).changedTopics),
+      // The save comes before the item's removal, so that a restart shows one or the other.
+      refreshData: (item) =>
+        invalidateTopics(queryClient, getOutboxEntity(item).changedTopics).then(
+          persistence.saveCache,
+        ),
     });
-    const unsubscribe = sessionStore.subscribe(({ session }) => {
-      if (session?.user.id !== userId) {
-        stopSender();
-        queryClient.clear();
-        void services.photos.clearDownloads();
-        void persistOptions.persister.removeClient();
-      }
-    });
+    const unsubscribe = subscribeToSessionEnd(sessionStore, userId, stopSender);
     return () => {
       stopSender();
       unsubscribe();
     };
-  }, [outboxStore, persistOptions, queryClient, services, sessionStore, userId]);
+  }, [isRestoring, outboxStore, persistence, queryClient, services, sessionStore, userId]);
 
   return (
-    <PersistQueryClientProvider
-      client={queryClient}
-      persistOptions={persistOptions}
-      // Restored data may predate the last write, however recent its timestamp is.
-      onSuccess={() => void queryClient.invalidateQueries()}
-    >
-      <OutboxContext value={outboxStore}>{children}</OutboxContext>
-    </PersistQueryClientProvider>
+    <QueryClientProvider client={queryClient}>
+      <IsRestoringProvider value={isRestoring}>
+        <OutboxContext value={outboxStore}>{children}</OutboxContext>
+      </IsRestoringProvider>
+    </QueryClientProvider>
   );
 }

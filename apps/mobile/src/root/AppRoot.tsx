@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { connectQueryManagers } from '@/api/connectivity';
 import { configureHttpClient } from '@/api/httpClient';
 import { initializeI18n } from '@/i18n/initializeI18n';
+import { deleteStoredCache } from '@/offline/cachePersistence';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
 import { isTokenExpired } from '@/session/accessToken';
@@ -19,6 +20,11 @@ function initializeApp(services: Services): Stores {
   const { session, expireSession } = sessionStore.getState();
   if (session && isTokenExpired(session.accessToken)) {
     expireSession();
+  }
+  if (!sessionStore.getState().session) {
+    // The session expired while the app was closed, or the app ended during a sign-out.
+    void deleteStoredCache(services.cacheStorage);
+    void services.photos.clearDownloads();
   }
   initializeI18n();
   configureHttpClient(services.apiBaseUrl, sessionStore);

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { renderWithErrorBoundary } from '@/components/states/ScreenErrorBoundary';
 import { useReturnToInterruptedForm } from '@/features/photos/hooks/useFormSnapshot';
 import { NewPropertyScreen } from '@/features/properties/screens/NewPropertyScreen';
 import { PropertyPickerScreen } from '@/features/properties/screens/PropertyPickerScreen';
@@ -24,7 +25,7 @@ export function MainLayout() {
   return (
     <>
       <SafeAreaInsetsContext value={insetsAboveTabBar}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderWithErrorBoundary} />
       </SafeAreaInsetsContext>
       <TabBar />
     </>

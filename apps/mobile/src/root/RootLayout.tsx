@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { renderWithErrorBoundary } from '@/components/states/ScreenErrorBoundary';
 import { fontAssets } from '@/design-system';
 import { AppThemeProvider } from '@/design-system/AppThemeProvider';
 import { useSessionStore } from '@/session/stores';
@@ -30,7 +31,10 @@ export function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppThemeProvider>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack
+            screenOptions={{ headerShown: false, animation: 'fade' }}
+            screenLayout={renderWithErrorBoundary}
+          >
             <Stack.Protected guard={isSignedIn}>
               <Stack.Screen name="(account)" />
             </Stack.Protected>

@@ -1,3 +1,4 @@
+import type { EventMessage, PushMessage } from '@roostdesk/contracts';
 import type { AsyncStorage } from '@tanstack/react-query-persist-client';
 import type { ComponentType } from 'react';
 
@@ -50,6 +51,27 @@ export interface PhotoService {
   clearDownloads(): Promise<void>;
 }
 
+/** The server's live events. */
+export interface EventService {
+  /** Connects, and reconnects after each failure. Returns the function that disconnects. */
+  openConnection(accessToken: string): () => void;
+  /** Returns the unsubscribe function. */
+  onMessage(handler: (message: EventMessage) => void): () => void;
+}
+
+export interface PushService {
+  /** Starts delivery. It never rejects: an unreachable server only means no messages. */
+  register(): Promise<void>;
+  /** Returns the unsubscribe function. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+}
+
+export interface CrashReportService {
+  reportError(error: unknown): void;
+  /** `source` is an outbox entity's name or `marketplace`. No payload is ever reported. */
+  reportSyncFailure(failure: { source: string; code: string; status: number | null }): void;
+}
+
 /** Device capabilities, which the entry point passes to `AppRoot`. */
 export interface Services {
   apiBaseUrl: string;
@@ -60,6 +82,9 @@ export interface Services {
   /** Reports the current state and each change. Returns the unsubscribe function. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   DatePicker: ComponentType<DatePickerProps>;
+  crashReports: CrashReportService;
+  events: EventService;
   photos: PhotoService;
+  push: PushService;
   sharing: SharingService;
 }

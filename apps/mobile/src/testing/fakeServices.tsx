@@ -1,7 +1,9 @@
 import { TextInput } from 'react-native';
 
+import { createSocketPushService } from '@/services/socketPushService';
 import type { DatePickerProps, KeyValueStorage, Services } from '@/services/types';
 
+import { createFakeEvents } from './fakeEvents';
 import { createFakePhotos } from './fakePhotos';
 
 export function createMemoryStorage(): KeyValueStorage {
@@ -18,6 +20,7 @@ function FakeDatePicker({ onConfirm }: DatePickerProps) {
 }
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  const { events = createFakeEvents() } = overrides;
   return {
     apiBaseUrl: 'http://api.test',
     secureStorage: createMemoryStorage(),
@@ -25,7 +28,10 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     cacheStorage: createMemoryStorage(),
     subscribeToConnectivity: () => () => undefined,
     DatePicker: FakeDatePicker,
+    crashReports: { reportError: jest.fn(), reportSyncFailure: jest.fn() },
+    events,
     photos: createFakePhotos(),
+    push: createSocketPushService(events),
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       sharePdf: jest.fn().mockResolvedValue(undefined),

@@ -54,7 +54,7 @@ it('starts at Sign-in when the stored token has expired', async () => {
 });
 
 it('revokes the token on sign-out', async () => {
-  const { api } = await renderApp({ path: '/more' });
+  const { api } = await renderApp({ path: '/more/settings' });
   await pressButton('Sign out');
   await pressButton('Sign out');
 

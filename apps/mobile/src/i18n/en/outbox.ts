@@ -8,6 +8,7 @@ export const outbox = {
   nothingWaiting: 'Nothing waiting',
   waitingForInternet: 'Waiting for internet',
   waitingToSend: 'Waiting to be sent',
+  waitingForEarlier: 'Waiting for a change above',
   emptyTitle: 'Everything is saved',
   emptyMessage: 'Changes made without internet wait here until they are sent.',
   rejectionBanner_one: '{{count}} change was not saved.',

@@ -1,15 +1,21 @@
 import Constants from 'expo-constants';
 
+import { createEventSocket } from '../eventSocket';
+import { createSocketPushService } from '../socketPushService';
 import type { Services } from '../types';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
+import { createCrashReportService } from './crashReports';
 import { NativeDatePicker } from './NativeDatePicker';
 import { photos } from './photos';
 import { sharing } from './sharing';
 import { cacheStorage, keyValueStorage, secureStorage } from './storage';
 
 export function createNativeServices(): Services {
+  // First, so that an error in the remaining setup is reported.
+  const crashReports = createCrashReportService(Constants.expoConfig?.extra?.sentryDsn);
   const apiBaseUrl: string = Constants.expoConfig?.extra?.apiBaseUrl;
   configureConnectivity(apiBaseUrl);
+  const events = createEventSocket(apiBaseUrl);
   return {
     apiBaseUrl,
     secureStorage,
@@ -17,7 +23,10 @@ export function createNativeServices(): Services {
     cacheStorage,
     subscribeToConnectivity,
     DatePicker: NativeDatePicker,
+    crashReports,
+    events,
     photos,
+    push: createSocketPushService(events),
     sharing,
   };
 }

@@ -9,7 +9,7 @@ import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
 import { OutboxBadge } from '@/components/states/OutboxBadge';
 import { StateMessage } from '@/components/states/StateMessage';
-import { isSetAside } from '@/offline/outboxPolicy';
+import { isSetAside, listSendableItems } from '@/offline/outboxPolicy';
 import type { OutboxItem } from '@/offline/outboxTypes';
 import { useAllOutboxItems } from '@/offline/useOutbox';
 import { formatRecentTime } from '@/utils/dateFormat';
@@ -23,7 +23,8 @@ export function UnsentChangesScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const items = useAllOutboxItems();
-  const pendingItems = items.filter((item) => !isSetAside(item));
+  const sendableItems = listSendableItems(items);
+  const blockedItems = items.filter((item) => !isSetAside(item) && !sendableItems.includes(item));
 
   return (
     <ScreenLayout title={t('outbox.title')} subtitle={formatOutboxSummary(items)}>
@@ -39,17 +40,28 @@ export function UnsentChangesScreen() {
         {items.filter(isSetAside).map((item) => (
           <SetAsideItemCard key={item.id} item={item} />
         ))}
-        {pendingItems.length > 0 && (
-          <Section title={t(isOnline ? 'outbox.waitingToSend' : 'outbox.waitingForInternet')}>
-            <RowGroup>
-              {pendingItems.map((item) => (
-                <PendingItemRow key={item.id} item={item} />
-              ))}
-            </RowGroup>
-          </Section>
-        )}
+        <PendingSection title={t('outbox.waitingForEarlier')} items={blockedItems} />
+        <PendingSection
+          title={t(isOnline ? 'outbox.waitingToSend' : 'outbox.waitingForInternet')}
+          items={sendableItems}
+        />
       </ScrollContent>
     </ScreenLayout>
+  );
+}
+
+function PendingSection({ title, items }: { title: string; items: OutboxItem[] }) {
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {items.map((item) => (
+          <PendingItemRow key={item.id} item={item} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 

@@ -1,16 +1,33 @@
 import { getSyncStatusOptions, retrySync } from '@roostdesk/contracts';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApiMutation } from '@/api/useApiMutation';
+import { useServices } from '@/services/ServicesContext';
 
-const PENDING_POLL_INTERVAL_MS = 2000;
-
-export function useSyncStatusQuery(propertyId: string | undefined) {
-  return useQuery({
+export function getBedSyncOptions(propertyId: string | undefined) {
+  return queryOptions({
     ...getSyncStatusOptions({ query: { propertyId } }),
     meta: { topics: ['tenancy'] },
-    refetchInterval: ({ state }) => (state.data?.pendingCount ? PENDING_POLL_INTERVAL_MS : false),
   });
+}
+
+export function useSyncStatusQuery(propertyId: string | undefined) {
+  const { crashReports } = useServices();
+  const query = useQuery(getBedSyncOptions(propertyId));
+  const hasFailures = Boolean(query.data?.failedCount);
+
+  useEffect(() => {
+    if (hasFailures) {
+      crashReports.reportSyncFailure({
+        source: 'marketplace',
+        code: 'bed_sync_failed',
+        status: null,
+      });
+    }
+  }, [crashReports, hasFailures]);
+
+  return query;
 }
 
 /** Repeating a retry is harmless, so these requests carry no idempotency key. */

@@ -6,6 +6,7 @@ import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { Row } from '@/components/layout/Flex';
 import { ScreenLayout, type ScreenLayoutProps } from '@/components/layout/ScreenLayout';
+import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { useScopeName } from '@/session/scope';
 
 type TabScreenLayoutProps = Pick<ScreenLayoutProps, 'toolbar' | 'createAction' | 'children'> & {
@@ -18,6 +19,7 @@ export function TabScreenLayout({ title, ...layoutProps }: TabScreenLayoutProps)
     <ScreenLayout
       hasBackButton={false}
       title={<PropertySelector title={title} />}
+      actions={<NotificationBell />}
       {...layoutProps}
     />
   );

@@ -5,7 +5,6 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import { NavigationRow } from '@/components/lists/NavigationRow';
 import { ProfileCard } from '@/features/auth/components/ProfileCard';
-import { SignOutRow } from '@/features/auth/components/SignOutRow';
 import { UnsentChangesRow } from '@/features/outbox/components/UnsentChangesRow';
 import { useScope } from '@/session/scope';
 
@@ -48,7 +47,12 @@ export function MoreScreen() {
         <Section title={t('shell.deviceSection')}>
           <RowGroup>
             <UnsentChangesRow />
-            <SignOutRow />
+            <NavigationRow
+              icon="settings-outline"
+              title={t('settings.title')}
+              subtitle={t('settings.hint')}
+              href="/more/settings"
+            />
           </RowGroup>
         </Section>
       </ScrollContent>

@@ -1,0 +1,33 @@
+export const notifications = {
+  title: 'Notifications',
+  bellWithUnread: 'Notifications, {{count}} unread',
+  unread: 'Unread',
+  unreadCount: '{{count}} unread',
+  nothingUnread: 'Nothing unread',
+  markAllRead: 'Mark all read',
+  markedAllRead: 'All marked as read',
+  dismiss: 'Dismiss notification',
+  loadFailed: 'Could not load notifications',
+  emptyTitle: 'No notifications yet',
+  emptyMessage: 'New requests, work given to you and replies will appear here.',
+  openSettings: 'Choose notifications',
+  titles: {
+    visit_requested: 'New visit request',
+    booking_received: 'New online booking',
+    booking_conflicted: 'Online booking refused',
+    task_assigned: 'New task for you',
+    ticket_assigned: 'New ticket for you',
+    ticket_commented: 'New comment',
+    marketplace_replied: 'The marketplace replied',
+    notice_submitted: 'New notice to leave',
+  },
+  details: {
+    visit_requested: '{{visitorName}} would like to visit on {{date}} at {{time}}.',
+    booking_received: '{{tenantName}} booked room {{roomNumber}}, bed {{bedLabel}} from {{date}}.',
+    booking_conflicted:
+      '{{tenantName}} tried to book room {{roomNumber}}, bed {{bedLabel}}, which is not available.',
+    task_assigned: '{{taskType}}, due on {{date}}.',
+    ticket_commented: '{{authorName}} commented on “{{title}}”.',
+    notice_submitted: '{{tenantName}} plans to leave on {{date}}.',
+  },
+};
