@@ -30,3 +30,7 @@ export async function pickDate(fieldLabel: string, value: string): Promise<void>
   await pressButton(new RegExp(`^${fieldLabel}: `));
   await dispatchEvent(screen.getByTestId('date-picker-input'), 'changeText', value);
 }
+
+export async function pressTab(name: string): Promise<void> {
+  await dispatchEvent(await screen.findByRole('tab', { name: new RegExp(`${name}$`) }), 'press');
+}
