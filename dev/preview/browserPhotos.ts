@@ -1,20 +1,11 @@
 import type { PhotoService } from '@/services/types';
 
+import { chooseFile } from './browserFiles';
+
 const CACHE_NAME = 'roostdesk-photos';
 
 function getCacheKey(photoId: string): string {
   return `/local-photos/${photoId}`;
-}
-
-function chooseImageFile(): Promise<File | undefined> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
-    input.click();
-  });
 }
 
 async function readPhoto(photoId: string): Promise<Blob> {
@@ -28,7 +19,7 @@ async function readPhoto(photoId: string): Promise<Blob> {
 /** Keeps each chosen file unchanged in Cache Storage, where it survives a reload. */
 export const browserPhotos: PhotoService = {
   async pickPhoto() {
-    const file = await chooseImageFile();
+    const file = await chooseFile('image/*');
     if (!file) {
       return { status: 'cancelled' };
     }

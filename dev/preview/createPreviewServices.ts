@@ -5,6 +5,7 @@ import { createSocketPushService } from '@/services/socketPushService';
 import type { KeyValueStorage, Services } from '@/services/types';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { pickDocument } from './browserFiles';
 import { browserPhotos } from './browserPhotos';
 import { browserSharing } from './browserSharing';
 import { createFakePushService } from './fakePushService';
@@ -34,6 +35,7 @@ export function createPreviewServices(): Services {
     events,
     push: pushScript ? createFakePushService(pushScript) : createSocketPushService(events),
     photos: browserPhotos,
+    pickDocument,
     sharing: browserSharing,
   };
 }

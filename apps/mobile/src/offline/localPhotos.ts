@@ -1,26 +1,15 @@
 /** Uploads and deletes the photo files that wait on the phone. */
 import { uploadPhoto } from '@roostdesk/contracts';
 
+import { createUploadOptions } from '@/api/files';
 import type { KeyValueStorage, PhotoService, Services } from '@/services/types';
 
 import type { OutboxStore } from './outboxStore';
 import type { LocalPhoto, OutboxItem } from './outboxTypes';
 
-/** Longer than for other requests, or a slow connection could never finish an upload. */
-const UPLOAD_TIMEOUT_MS = 60_000;
-
 export async function uploadLocalPhoto(photos: PhotoService, photo: LocalPhoto): Promise<void> {
   const file = await photos.getFormPart(photo.id);
-  const formData = new FormData();
-  formData.append('id', photo.id);
-  formData.append('propertyId', photo.propertyId);
-  formData.append('file', file);
-  await uploadPhoto({
-    body: { ...photo, file },
-    // The generated serializer would turn React Native's file part into JSON.
-    bodySerializer: () => formData,
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
+  await uploadPhoto(createUploadOptions({ ...photo, file }));
 }
 
 function getStorageKey(userId: string): string {

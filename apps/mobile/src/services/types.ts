@@ -72,6 +72,13 @@ export interface CrashReportService {
   reportSyncFailure(failure: { source: string; code: string; status: number | null }): void;
 }
 
+export interface PickedDocument {
+  name: string;
+  byteCount: number;
+  /** The file as a value for `FormData.append`. */
+  formPart: Blob;
+}
+
 /** Device capabilities, which the entry point passes to `AppRoot`. */
 export interface Services {
   apiBaseUrl: string;
@@ -85,6 +92,8 @@ export interface Services {
   crashReports: CrashReportService;
   events: EventService;
   photos: PhotoService;
+  /** Resolves to null when the user closes the picker. */
+  pickDocument(): Promise<PickedDocument | null>;
   push: PushService;
   sharing: SharingService;
 }

@@ -31,6 +31,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     crashReports: { reportError: jest.fn(), reportSyncFailure: jest.fn() },
     events,
     photos: createFakePhotos(),
+    pickDocument: jest.fn().mockResolvedValue(null),
     push: createSocketPushService(events),
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),

@@ -7,6 +7,7 @@ export * from './dashboard';
 export * from './electricity';
 export * from './expenses';
 export * from './history';
+export * from './imports';
 export * from './notifications';
 export * from './operations';
 export * from './outbox';

@@ -5,6 +5,7 @@ import { createSocketPushService } from '../socketPushService';
 import type { Services } from '../types';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
 import { createCrashReportService } from './crashReports';
+import { pickDocument } from './documents';
 import { NativeDatePicker } from './NativeDatePicker';
 import { photos } from './photos';
 import { sharing } from './sharing';
@@ -26,6 +27,7 @@ export function createNativeServices(): Services {
     crashReports,
     events,
     photos,
+    pickDocument,
     push: createSocketPushService(events),
     sharing,
   };

@@ -1,5 +1,6 @@
 import type { BedResponse, PropertyResponse, RoomResponse } from '@roostdesk/contracts';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/display/Banner';
@@ -7,6 +8,11 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueryGate } from '@/components/states/QueryGate';
+import { ExistingTenantForm } from '@/features/existingTenants/components/ExistingTenantForm';
+import {
+  TenantKindControl,
+  type TenantKind,
+} from '@/features/existingTenants/components/TenantKindControl';
 import { useRoomsQuery } from '@/features/rooms/hooks/roomQueries';
 import { getToday } from '@/utils/dates';
 import { toAmountInput, toDecimal, toPaise } from '@/utils/money';
@@ -43,6 +49,7 @@ function LoadedBookingForm({
 }: NewBookingFormProps & { rooms: RoomResponse[] }) {
   const { t } = useTranslation();
   const createMutation = useCreateBookingMutation();
+  const [tenantKind, setTenantKind] = useState<TenantKind>('new');
   const { bedId = '', tenantName = '', tenantPhone = '' } = initialValues;
   const initialBed = rooms.flatMap((room) => room.beds).find(({ id }) => id === bedId);
   const listedRent = initialBed ? toAmountInput(initialBed.monthlyRent) : '';
@@ -83,11 +90,22 @@ function LoadedBookingForm({
     }
   }
 
+  if (tenantKind === 'existing') {
+    return (
+      <ExistingTenantForm
+        property={property}
+        rooms={rooms}
+        bookingForm={form}
+        onKindChange={setTenantKind}
+      />
+    );
+  }
   return (
     <FormScreen
       form={form}
       title={t('bookings.newBooking')}
       subtitle={property.name}
+      toolbar={<TenantKindControl value={tenantKind} onChange={setTenantKind} />}
       submitLabel={t('bookings.save')}
     >
       {rooms.length === 0 && (

@@ -5,9 +5,11 @@ import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Flex';
+import { useScope } from '@/session/scope';
 
 export function SetupCard() {
   const { t } = useTranslation();
+  const { hasPermission } = useScope();
 
   return (
     <Card variant="summary">
@@ -22,6 +24,14 @@ export function SetupCard() {
         icon="add"
         onPress={() => router.navigate('/rooms/new')}
       />
+      {hasPermission('import_tenants') && (
+        <Button
+          label={t('imports.setupAction')}
+          icon="cloud-upload-outline"
+          variant="outline"
+          onPress={() => router.navigate('/imports/new')}
+        />
+      )}
     </Card>
   );
 }

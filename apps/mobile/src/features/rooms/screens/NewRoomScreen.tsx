@@ -1,4 +1,4 @@
-import type { PropertyResponse } from '@roostdesk/contracts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/display/Text';
@@ -10,20 +10,24 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import { PropertyPrompt } from '@/features/properties/components/PropertyPrompt';
 import { goBack } from '@/utils/navigation';
 
+import { RoomBatchForm, type RoomFormProps } from '../components/RoomBatchForm';
+import { RoomEntryModeControl, type RoomEntryMode } from '../components/RoomEntryModeControl';
 import { useCreateRoomMutation } from '../hooks/roomQueries';
 import { newRoomSchema } from '../roomSchemas';
 
 export function NewRoomScreen() {
   const { t } = useTranslation();
+  const [mode, setMode] = useState<RoomEntryMode>('single');
+  const RoomForm = mode === 'single' ? NewRoomForm : RoomBatchForm;
 
   return (
     <PropertyPrompt title={t('rooms.addRooms')} permission="manage_inventory">
-      {(property) => <NewRoomForm property={property} />}
+      {(property) => <RoomForm property={property} onModeChange={setMode} />}
     </PropertyPrompt>
   );
 }
 
-function NewRoomForm({ property }: { property: PropertyResponse }) {
+function NewRoomForm({ property, onModeChange }: RoomFormProps) {
   const { t } = useTranslation();
   const createMutation = useCreateRoomMutation();
   const form = useAppForm({
@@ -41,6 +45,7 @@ function NewRoomForm({ property }: { property: PropertyResponse }) {
       form={form}
       title={t('rooms.addRooms')}
       subtitle={property.name}
+      toolbar={<RoomEntryModeControl form={form} value="single" onChange={onModeChange} />}
       submitLabel={t('rooms.saveRoom')}
     >
       <EqualColumns>

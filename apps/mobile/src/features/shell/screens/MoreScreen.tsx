@@ -34,6 +34,14 @@ export function MoreScreen() {
                 href="/more/team"
               />
             )}
+            {hasPermission('import_tenants') && (
+              <NavigationRow
+                icon="cloud-upload-outline"
+                title={t('imports.title')}
+                subtitle={t('imports.entryHint')}
+                href="/imports/new"
+              />
+            )}
             {hasPermission('edit_property') && (
               <NavigationRow
                 icon="create-outline"
