@@ -26,3 +26,12 @@ def post_cancellation(client, booking, **overrides):
 
 def cancel_booking(client, booking, **overrides):
     return parse_response(post_cancellation(client, booking, **overrides))
+
+
+def post_transfer(client, booking, bed):
+    return client.post(f"/bookings/{booking['id']}/transfer-bed", json={"bedId": bed["id"]})
+
+
+def post_swap(client, booking, other_booking):
+    payload = {"otherBookingId": other_booking["id"]}
+    return client.post(f"/bookings/{booking['id']}/swap-beds", json=payload)

@@ -61,8 +61,15 @@ class ExitComplete(Schema):
     rent_waiver: NonNegativeAmount | None = None
 
 
+class LastRentResponse(Schema):
+    due_date: date
+    amount: Amount
+    paid_amount: Amount
+    balance: Amount
+
+
 class SettlementResponse(Schema):
-    """lastMonthCharge and lastMonthBalance are the rent of exitedOn's month before rentWaiver.
+    """lastRent is the rent due of exitedOn's month, if it has one, as it is before the exit.
 
     prepaidRentAmount was paid on rent dues dated after exitedOn, and is not part of the refund.
     """
@@ -73,8 +80,7 @@ class SettlementResponse(Schema):
     unpaid_due_amount: Amount
     refund: Amount
     outstanding_amount: Amount
-    last_month_charge: Amount
-    last_month_balance: Amount
+    last_rent: LastRentResponse | None
     prepaid_rent_amount: Amount
 
 

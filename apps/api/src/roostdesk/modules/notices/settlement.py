@@ -10,7 +10,7 @@ from roostdesk.core.money import MAX_AMOUNT, ZERO_AMOUNT, format_rupees
 from roostdesk.models import Due, DueKind
 from roostdesk.modules.billing.dues import is_rent_due_after
 from roostdesk.modules.notices import errors
-from roostdesk.modules.notices.schemas import SettlementResponse
+from roostdesk.modules.notices.schemas import LastRentResponse, SettlementResponse
 
 
 def calculate_settlement(
@@ -20,12 +20,10 @@ def calculate_settlement(
     if deductions > MAX_AMOUNT:
         raise NumberTooLargeError(field_name="deductionItems", maximum=format_rupees(MAX_AMOUNT))
     owed_dues = [due for due in dues if not is_waived_at_exit(due, exited_on)]
-    last_month_paid = add_amounts(due.paid_amount for due in dues if is_last_rent(due, exited_on))
-    last_month_balance = add_amounts(
-        due.balance for due in owed_dues if is_last_rent(due, exited_on)
-    )
-    if rent_waiver > last_month_balance:
-        raise errors.RentWaiverExceedsBalanceError(balance=format_rupees(last_month_balance))
+    last_rent = next((due for due in dues if is_last_rent(due, exited_on)), None)
+    max_rent_waiver = add_amounts(due.balance for due in owed_dues if due is last_rent)
+    if rent_waiver > max_rent_waiver:
+        raise errors.RentWaiverExceedsBalanceError(balance=format_rupees(max_rent_waiver))
 
     advance_received = add_amounts(due.paid_amount for due in dues if due.kind is DueKind.ADVANCE)
     unpaid_due_amount = add_amounts(due.balance for due in owed_dues) - rent_waiver
@@ -37,8 +35,7 @@ def calculate_settlement(
         unpaid_due_amount=unpaid_due_amount,
         refund=max(advance_received - owed_amount, ZERO_AMOUNT),
         outstanding_amount=max(owed_amount - advance_received, ZERO_AMOUNT),
-        last_month_charge=last_month_paid + last_month_balance,
-        last_month_balance=last_month_balance,
+        last_rent=LastRentResponse.model_validate(last_rent) if last_rent else None,
         prepaid_rent_amount=add_amounts(
             due.paid_amount for due in dues if is_rent_due_after(due, exited_on)
         ),
