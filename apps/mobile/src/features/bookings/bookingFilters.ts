@@ -15,6 +15,11 @@ export function isCurrentBooking({ status }: BookingResponse): boolean {
   return CURRENT_STATUSES.includes(status);
 }
 
+/** True from check-in until the exit. */
+export function isStaying({ status }: BookingResponse): boolean {
+  return status === 'active' || status === 'on_notice';
+}
+
 export function getFilterStatuses({ status }: BookingFilters): BookingStatus[] {
   return status === 'current' ? CURRENT_STATUSES : [status];
 }

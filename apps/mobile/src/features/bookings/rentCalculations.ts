@@ -1,3 +1,4 @@
+import type { DueResponse } from '@roostdesk/contracts';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -18,4 +19,14 @@ export function prorateRent(rentPaise: number, dayCount: number, date: string): 
 
 export function getSecondRentDate(checkInDate: string, rentDueDay: number): string {
   return `${shiftPeriod(toPeriod(checkInDate), 1)}-${String(rentDueDay).padStart(2, '0')}`;
+}
+
+/** Returns the first month from `firstBillingPeriod` that has no rent among `dues`. */
+export function getNextRentPeriod(firstBillingPeriod: string, dues: DueResponse[]): string {
+  const billedPeriods = dues.filter(({ kind }) => kind === 'rent').map(({ period }) => period);
+  let period = firstBillingPeriod;
+  while (billedPeriods.includes(period)) {
+    period = shiftPeriod(period, 1);
+  }
+  return period;
 }

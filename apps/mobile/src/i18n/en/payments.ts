@@ -12,6 +12,7 @@ export const payments = {
   filters: { unpaid: 'Unpaid', overdue: 'Overdue', paid: 'Paid', all: 'All' },
   statuses: { open: 'Open', partial: 'Partial', paid: 'Paid', waived: 'Waived' },
   billed: 'Billed',
+  totalOverdue: 'Total overdue',
   outstanding: 'Outstanding',
   received: 'Received in {{month}}: {{amount}}',
   receivedWithAdvance: 'Received in {{month}}: {{amount}} + {{advance}} advance',

@@ -3,11 +3,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/overlays/ActionMenu';
+import { useBookingNotice } from '@/features/notices/hooks/noticeQueries';
 
-import { isCurrentBooking } from '../bookingFilters';
+import { isCurrentBooking, isStaying } from '../bookingFilters';
 
 export function BookingMenu({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
+  const notice = useBookingNotice(booking);
+  const formParams = `propertyId=${booking.propertyId}&bookingId=${booking.id}`;
 
   return (
     <ActionMenu
@@ -21,11 +24,28 @@ export function BookingMenu({ booking }: { booking: BookingResponse }) {
         {
           label: t('payments.addCharge'),
           icon: 'receipt-outline',
+          isHidden: booking.status === 'cancelled',
+          onPress: () => router.navigate(`/charges/new?${formParams}`),
+        },
+        {
+          label: t('transfers.title'),
+          icon: 'swap-horizontal',
           isHidden: !isCurrentBooking(booking),
-          onPress: () =>
-            router.navigate(
-              `/charges/new?propertyId=${booking.propertyId}&bookingId=${booking.id}`,
-            ),
+          onPress: () => router.navigate(`/bookings/${booking.id}/move`),
+        },
+        {
+          label: t('notices.add'),
+          icon: 'exit-outline',
+          isHidden: !isStaying(booking) || notice !== undefined,
+          onPress: () => router.navigate(`/notices/new?${formParams}`),
+        },
+        {
+          label: t('cancellations.title'),
+          hint: t('cancellations.menuHint'),
+          icon: 'close-circle-outline',
+          isDestructive: true,
+          isHidden: !isCurrentBooking(booking),
+          onPress: () => router.navigate(`/bookings/${booking.id}/cancel`),
         },
       ]}
     />

@@ -1,4 +1,5 @@
 import type { AuditEventResponse } from '@roostdesk/contracts';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { LinkButton } from '@/components/controls/LinkButton';
@@ -11,7 +12,7 @@ import { formatRelativeDate } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
 import { getFirstName, joinDetails } from '@/utils/text';
 
-import { describeHistoryEvent } from '../describeHistoryEvent';
+import { describeHistoryEvent, getHistoryEventHref } from '../describeHistoryEvent';
 import { useBookingHistoryQuery } from '../hooks/bookingQueries';
 
 export function HistorySection({ bookingId }: { bookingId: string }) {
@@ -38,14 +39,18 @@ export function HistorySection({ bookingId }: { bookingId: string }) {
 
 function HistoryRow({ event }: { event: AuditEventResponse }) {
   const { t } = useTranslation();
-  const { title, icon, tone } = describeHistoryEvent(event);
+  const { title, note, icon, tone } = describeHistoryEvent(event);
+  const href = getHistoryEventHref(event);
   const author = event.actorName && t('history.by', { name: getFirstName(event.actorName) });
+  const byline = joinDetails(formatRelativeDate(toIndiaDate(event.createdAt)), author);
 
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(formatRelativeDate(toIndiaDate(event.createdAt)), author)}
+      subtitle={note ? `${note}\n${byline}` : byline}
       leading={<IconTile icon={icon} tone={tone} />}
+      hasChevron={href !== undefined}
+      onPress={href ? () => router.navigate(href) : undefined}
     />
   );
 }

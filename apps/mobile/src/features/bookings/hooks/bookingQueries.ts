@@ -1,4 +1,5 @@
 import {
+  cancelBooking,
   checkInBooking,
   createBooking,
   getBookingOptions,
@@ -6,7 +7,10 @@ import {
   listBookingHistoryQueryKey,
   listBookings,
   listBookingsQueryKey,
+  swapBeds,
+  transferBed,
   updateBooking,
+  type BookingCancel,
   type BookingCreate,
   type BookingUpdate,
 } from '@roostdesk/contracts';
@@ -51,6 +55,7 @@ export function useBookingQuery(id: string) {
   const { propertyId } = useScope();
   const bookingQuery = useQuery({
     ...getBookingOptions({ path: { id } }),
+    enabled: id !== '',
     meta: { topics: ['tenancy', 'ledger'] },
   });
   const listQuery = useInfiniteQuery({ ...getBookingsOptions(propertyId), enabled: false });
@@ -85,5 +90,23 @@ export function useUpdateBookingMutation(id: string) {
 export function useCheckInMutation(id: string) {
   return useApiMutation(['tenancy', 'ledger'], (options) =>
     checkInBooking({ ...options, path: { id } }),
+  );
+}
+
+export function useTransferBedMutation(id: string) {
+  return useApiMutation(['tenancy'], (options, bedId: string) =>
+    transferBed({ ...options, path: { id }, body: { bedId } }),
+  );
+}
+
+export function useSwapBedsMutation(id: string) {
+  return useApiMutation(['tenancy'], (options, otherBookingId: string) =>
+    swapBeds({ ...options, path: { id }, body: { otherBookingId } }),
+  );
+}
+
+export function useCancelBookingMutation(id: string) {
+  return useApiMutation(['tenancy', 'ledger'], (options, body: BookingCancel) =>
+    cancelBooking({ ...options, path: { id }, body }),
   );
 }

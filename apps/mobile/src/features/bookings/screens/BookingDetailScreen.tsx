@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { QueryGate } from '@/components/states/QueryGate';
 import { RefreshableContent } from '@/components/states/QueryView';
+import { BookingNoticeBanner } from '@/features/notices/components/BookingNoticeBanner';
 import { DuesSection } from '@/features/payments/components/DuesSection';
 
 import { BookingFooter } from '../components/BookingFooter';
 import { BookingMenu } from '../components/BookingMenu';
+import { CancellationBanner } from '../components/CancellationBanner';
 import { HistorySection } from '../components/HistorySection';
 import { TenantCard } from '../components/TenantCard';
 import { useBookingQuery } from '../hooks/bookingQueries';
@@ -25,11 +27,13 @@ export function BookingDetailScreen() {
           title={title}
           subtitle={booking.propertyName}
           actions={<BookingMenu booking={booking} />}
-          footer={<BookingFooter booking={booking} />}
+          footer={booking.status !== 'cancelled' && <BookingFooter booking={booking} />}
         >
           <RefreshableContent query={bookingQuery}>
             <TenantCard booking={booking} />
-            <DuesSection bookingId={id} propertyId={booking.propertyId} />
+            <BookingNoticeBanner booking={booking} />
+            <CancellationBanner booking={booking} />
+            <DuesSection payer={{ ...booking, bookingId: id }} />
             <HistorySection bookingId={id} />
           </RefreshableContent>
         </ScreenLayout>

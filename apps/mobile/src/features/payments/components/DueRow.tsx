@@ -17,7 +17,7 @@ const STATUS_TONES: Record<DueStatus, Tone> = {
   waived: 'neutral',
 };
 
-export function DueRow({ due }: { due: DueResponse }) {
+export function DueRow({ due, onPress }: { due: DueResponse; onPress(): void }) {
   const { t } = useTranslation();
   const amount = formatAmount(due.amount);
   const subtitle = joinDetails(
@@ -34,6 +34,7 @@ export function DueRow({ due }: { due: DueResponse }) {
     <ListRow
       title={formatDueName(due)}
       subtitle={subtitle}
+      onPress={onPress}
       trailing={
         <>
           {showsStatus && (

@@ -12,22 +12,25 @@ import { toPaise } from '@/utils/money';
 import { formatDueList } from '../dueDisplay';
 import { useBookingDuesQuery } from '../hooks/dueQueries';
 import { useQueuedPayments } from '../hooks/useQueuedPayments';
-import { paymentEntity } from '../paymentEntity';
+import { paymentEntity, type Payer } from '../paymentEntity';
 import { DueRow } from './DueRow';
+import { DueSheet } from './DueSheet';
 
 const RECENT_DUE_COUNT = 2;
 
 /** A booking's queued payments, unpaid dues and latest dues. "See all" adds the older ones. */
-export function DuesSection({ bookingId, propertyId }: { bookingId: string; propertyId: string }) {
+export function DuesSection({ payer }: { payer: Payer }) {
   const { t } = useTranslation();
-  const duesQuery = useBookingDuesQuery(bookingId, propertyId);
-  const queuedItems = useQueuedPayments(bookingId);
+  const duesQuery = useBookingDuesQuery(payer.bookingId, payer.propertyId);
+  const queuedItems = useQueuedPayments(payer.bookingId);
   const [isExpanded, setIsExpanded] = useState(false);
+  const [openDueId, setOpenDueId] = useState<string | null>(null);
 
   const dues = duesQuery.data ?? [];
   const visibleDues = dues.filter(
     (due, index) => isExpanded || index < RECENT_DUE_COUNT || toPaise(due.balance) > 0,
   );
+  const openDue = dues.find(({ id }) => id === openDueId);
   const expandAction = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
 
   return (
@@ -48,12 +51,13 @@ export function DuesSection({ bookingId, propertyId }: { bookingId: string; prop
               />
             ))}
             {visibleDues.map((due) => (
-              <DueRow key={due.id} due={due} />
+              <DueRow key={due.id} due={due} onPress={() => setOpenDueId(due.id)} />
             ))}
             {dues.length === 0 && <ListRow title={t('payments.nothingDue')} />}
           </RowGroup>
         )}
       </QueryContent>
+      {openDue && <DueSheet due={openDue} payer={payer} onClose={() => setOpenDueId(null)} />}
     </Section>
   );
 }

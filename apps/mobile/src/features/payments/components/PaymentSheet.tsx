@@ -8,16 +8,18 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import { StateMessage } from '@/components/states/StateMessage';
 import { formatBedName } from '@/features/rooms/bedDisplay';
-import { formatPaise, parseAmount } from '@/utils/money';
+import { formatPaise, parseAmount, toAmountInput } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { useUnpaidDuesQuery } from '../hooks/dueQueries';
 import { usePaymentForm } from '../hooks/usePaymentForm';
 import type { Payer } from '../paymentEntity';
+import { EarlyRentOffer } from './EarlyRentOffer';
 import { PaymentFields } from './PaymentFields';
 
 interface PaymentSheetProps {
   payer: Payer;
+  initialDueId?: string;
   /** An icon button beside the close button. */
   headerAction?: ReactNode;
   onClose(): void;
@@ -48,12 +50,30 @@ interface PaymentFormSheetProps extends PaymentSheetProps {
   unpaidDues: DueResponse[];
 }
 
-function PaymentFormSheet({ payer, unpaidDues, ...sheetProps }: PaymentFormSheetProps) {
+function PaymentFormSheet({
+  payer,
+  unpaidDues,
+  initialDueId,
+  ...sheetProps
+}: PaymentFormSheetProps) {
   const { t } = useTranslation();
-  const { form, payableDues } = usePaymentForm({ payer, unpaidDues, onSaved: sheetProps.onClose });
+  const { form, payableDues } = usePaymentForm({
+    payer,
+    unpaidDues,
+    initialDueId,
+    onSaved: sheetProps.onClose,
+  });
   const amountPaise = parseAmount(useWatch({ control: form.control, name: 'amount' }));
   // If someone else settles the dues while the form is open, it stays open and says so.
   const [wasSettledOnOpen] = useState(payableDues.length === 0);
+  const hasOverdueRent = payableDues.some(({ due }) => due.kind === 'rent' && due.isOverdue);
+
+  function selectDue(due: DueResponse) {
+    form.setValue('target', due.id);
+    if (!form.getFieldState('amount').isDirty) {
+      form.reset({ ...form.getValues(), amount: toAmountInput(due.balance) });
+    }
+  }
 
   if (wasSettledOnOpen && payableDues.length === 0) {
     return (
@@ -65,6 +85,7 @@ function PaymentFormSheet({ payer, unpaidDues, ...sheetProps }: PaymentFormSheet
           title={t('payments.nothingDue')}
           message={t('payments.nothingDueMessage', { name: payer.tenantName })}
         />
+        <EarlyRentOffer bookingId={payer.bookingId} onCreated={selectDue} />
       </Sheet>
     );
   }
@@ -79,6 +100,9 @@ function PaymentFormSheet({ payer, unpaidDues, ...sheetProps }: PaymentFormSheet
           : t('payments.recordPayment')
       }
     >
+      {!hasOverdueRent && (
+        <EarlyRentOffer bookingId={payer.bookingId} isCompact onCreated={selectDue} />
+      )}
       <PaymentFields form={form} payableDues={payableDues} />
     </FormSheet>
   );

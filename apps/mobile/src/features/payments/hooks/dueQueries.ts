@@ -1,15 +1,18 @@
 import {
   createCharge,
+  createNextRentDue,
   getDueSummaryOptions,
   listBalances,
   listBalancesQueryKey,
   listDues,
   listDuesQueryKey,
+  waiveDue,
   type BalanceFilter,
   type ChargeCreate,
+  type DueWaive,
   type ListDuesData,
 } from '@roostdesk/contracts';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
 import { withListFallback } from '@/api/queryState';
@@ -47,9 +50,13 @@ export function useUnpaidDuesQuery(propertyId: string) {
   return useInfiniteQuery(getUnpaidDuesOptions(propertyId));
 }
 
+export function useAllBookingDuesQuery(bookingId: string) {
+  return useInfiniteQuery(getDuesOptions({ bookingId }));
+}
+
 /** Every due of a booking. Until they have loaded once, its unpaid dues from the property's list. */
 export function useBookingDuesQuery(bookingId: string, propertyId: string) {
-  const duesQuery = useInfiniteQuery(getDuesOptions({ bookingId }));
+  const duesQuery = useAllBookingDuesQuery(bookingId);
   const unpaidQuery = useInfiniteQuery({ ...getUnpaidDuesOptions(propertyId), enabled: false });
   if (duesQuery.data) {
     return duesQuery;
@@ -70,4 +77,25 @@ export function useCreateChargeMutation() {
   return useApiMutation(['ledger'], (options, body: ChargeCreate) =>
     createCharge({ ...options, body }),
   );
+}
+
+export function useWaiveDueMutation(id: string) {
+  return useApiMutation(['ledger'], (options, body: DueWaive) =>
+    waiveDue({ ...options, path: { id }, body }),
+  );
+}
+
+/** Succeeds once the new due is among the property's unpaid dues, so that a form can target it. */
+export function useCreateRentDueMutation(bookingId: string) {
+  const queryClient = useQueryClient();
+  return useApiMutation(['ledger'], async (options, period: string) => {
+    const response = await createNextRentDue({
+      ...options,
+      path: { id: bookingId },
+      body: { period },
+    });
+    const { queryKey } = getUnpaidDuesOptions(response.data.propertyId);
+    await queryClient.refetchQueries({ queryKey });
+    return response;
+  });
 }

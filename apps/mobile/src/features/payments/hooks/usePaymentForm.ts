@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useAppForm, type AppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import type { OutboxItem } from '@/offline/outboxTypes';
-import { useOutboxActions, useOutboxItems } from '@/offline/useOutbox';
+import { useOutboxActions } from '@/offline/useOutbox';
 import { getToday } from '@/utils/dates';
 import { amountSchema, createOptionalTextSchema } from '@/utils/fieldSchemas';
 import { formatAmount, formatAmountInput, formatPaise, toDecimal, toPaise } from '@/utils/money';
@@ -15,12 +15,12 @@ import {
   ALL_DUES,
   allocatePayment,
   getDefaultTarget,
-  getPayableDues,
   getTargetDues,
   sumPayable,
   type PayableDue,
 } from '../paymentAllocation';
 import { paymentEntity, sumPayments, type Payer, type PaymentPayload } from '../paymentEntity';
+import { usePayableDues } from './usePayableDues';
 
 export const PAYMENT_MODES = ['upi', 'cash', 'bank', 'card'] as const;
 
@@ -49,10 +49,11 @@ function limitToBalance(payableDues: PayableDue[]) {
 function getInitialValues(
   payableDues: PayableDue[],
   draft: PaymentPayload | undefined,
+  initialDueId: string | undefined,
 ): PaymentFormInput {
   const firstPayment = draft?.payments[0];
   if (!firstPayment) {
-    const target = getDefaultTarget(payableDues);
+    const target = initialDueId ?? getDefaultTarget(payableDues);
     const amount = formatAmountInput(sumPayable(getTargetDues(payableDues, target)));
     return { target, amount, mode: 'upi', paidOn: getToday(), reference: '' };
   }
@@ -99,27 +100,29 @@ interface PaymentFormOptions {
   payer: Payer;
   /** The unpaid dues of the payer's property. */
   unpaidDues: DueResponse[];
+  /** Replaces the default target, which is the oldest unpaid rent. */
+  initialDueId?: string;
   /** The rejected item that this form edits. */
   draftItem?: OutboxItem<PaymentPayload>;
   onSaved(): void;
 }
 
-export function usePaymentForm({ payer, unpaidDues, draftItem, onSaved }: PaymentFormOptions): {
+export function usePaymentForm({
+  payer,
+  unpaidDues,
+  initialDueId,
+  draftItem,
+  onSaved,
+}: PaymentFormOptions): {
   form: AppForm<PaymentFormInput>;
   payableDues: PayableDue[];
 } {
   const { enqueueItem, replaceItem } = useOutboxActions();
-  const pendingPayments = useOutboxItems(paymentEntity)
-    .filter(({ status }) => status !== 'rejected')
-    .flatMap(({ payload }) => payload.payments);
-  const payableDues = getPayableDues(
-    unpaidDues.filter((due) => due.bookingId === payer.bookingId),
-    pendingPayments,
-  );
+  const payableDues = usePayableDues(payer.bookingId, unpaidDues);
 
   const form = useAppForm({
     schema: limitToBalance(payableDues),
-    defaultValues: getInitialValues(payableDues, draftItem?.payload),
+    defaultValues: getInitialValues(payableDues, draftItem?.payload, initialDueId),
     saveValues: (values) => {
       const payload = buildPayload(payer, payableDues, values);
       if (draftItem) {

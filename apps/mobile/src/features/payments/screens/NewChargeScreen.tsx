@@ -11,7 +11,7 @@ import { EqualColumns } from '@/components/layout/EqualColumns';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueryContent } from '@/components/states/QueryView';
 import { TenantField } from '@/features/bookings/components/TenantField';
-import { useBookingsQuery } from '@/features/bookings/hooks/bookingQueries';
+import { useBookingQuery, useBookingsQuery } from '@/features/bookings/hooks/bookingQueries';
 import { PropertyPrompt } from '@/features/properties/components/PropertyPrompt';
 import { getToday } from '@/utils/dates';
 import { amountSchema, createTextSchema, selectionSchema } from '@/utils/fieldSchemas';
@@ -40,6 +40,9 @@ function ChargeForm({ property }: { property: PropertyResponse }) {
   const { t } = useTranslation();
   const { bookingId = '' } = useLocalSearchParams<{ bookingId?: string }>();
   const bookingsQuery = useBookingsQuery(property.id);
+  // A former tenant can be charged only from their own booking.
+  const { data: initialBooking } = useBookingQuery(bookingId);
+  const formerBookings = initialBooking?.status === 'exited' ? [initialBooking] : [];
   const createMutation = useCreateChargeMutation();
   const form = useAppForm({
     schema: chargeSchema,
@@ -59,7 +62,9 @@ function ChargeForm({ property }: { property: PropertyResponse }) {
       submitLabel={t('payments.saveCharge')}
     >
       <QueryContent query={bookingsQuery} errorTitle={t('bookings.loadFailed')} isInline>
-        {(bookings) => <TenantField form={form} name="bookingId" bookings={bookings} />}
+        {(bookings) => (
+          <TenantField form={form} name="bookingId" bookings={[...bookings, ...formerBookings]} />
+        )}
       </QueryContent>
       <TextField
         form={form}

@@ -13,6 +13,7 @@ import { useScope } from '@/session/scope';
 import { BALANCE_FILTERS, filterBalances } from '../balanceFilters';
 import { BalanceRow } from '../components/BalanceRow';
 import { MonthSummaryCard } from '../components/MonthSummaryCard';
+import { OverdueTotal } from '../components/OverdueTotal';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { useBalancesQuery } from '../hooks/dueQueries';
 
@@ -68,6 +69,7 @@ export function PaymentsScreen() {
           <>
             <MonthSummaryCard />
             <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+            {filter === 'overdue' && <OverdueTotal />}
           </>
         }
         errorTitle={t('payments.loadFailed')}

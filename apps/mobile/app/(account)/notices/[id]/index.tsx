@@ -1,0 +1,4 @@
+import { NoticeDetailScreen } from '@/features/notices/screens/NoticeDetailScreen';
+import { withPermission } from '@/root/withPermission';
+
+export default withPermission('manage_notices', NoticeDetailScreen);

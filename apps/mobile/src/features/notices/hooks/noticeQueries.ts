@@ -1,0 +1,115 @@
+import {
+  approveNotice,
+  completeExit,
+  createNotice,
+  getNoticeOptions,
+  getSettlementOptions,
+  listNotices,
+  listNoticesQueryKey,
+  rejectNotice,
+  updateNotice,
+  withdrawNotice,
+  type BookingResponse,
+  type ExitComplete,
+  type GetSettlementData,
+  type ListNoticesData,
+  type NoticeCreate,
+  type NoticeResponse,
+  type NoticeUpdate,
+} from '@roostdesk/contracts';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { createListOptions } from '@/api/listOptions';
+import { withListFallback } from '@/api/queryState';
+import { useApiMutation } from '@/api/useApiMutation';
+import { isStaying } from '@/features/bookings/bookingFilters';
+import { useScope } from '@/session/scope';
+
+import { FILTER_STATUSES, isOpenFilter, type NoticeFilter } from '../noticeFilters';
+
+function getNoticeListOptions(query: ListNoticesData['query'], isLoadedWhole: boolean) {
+  return createListOptions({
+    queryKey: listNoticesQueryKey({ query }),
+    fetchPage: (page) => listNotices({ query: { ...query, ...page } }),
+    topics: ['tenancy'],
+    isLoadedWhole,
+  });
+}
+
+/** The open notices are one query, which the caller narrows with `filterNotices`. */
+export function getNoticesOptions(propertyId: string | undefined, filter: NoticeFilter = 'open') {
+  const isOpen = isOpenFilter(filter);
+  return getNoticeListOptions(
+    { propertyId, status: FILTER_STATUSES[isOpen ? 'open' : filter] },
+    isOpen,
+  );
+}
+
+export function useNoticesQuery(propertyId: string | undefined, filter?: NoticeFilter) {
+  return useInfiniteQuery(getNoticesOptions(propertyId, filter));
+}
+
+export function useNoticeQuery(id: string) {
+  const { propertyId } = useScope();
+  const noticeQuery = useQuery({
+    ...getNoticeOptions({ path: { id } }),
+    meta: { topics: ['tenancy'] },
+  });
+  const listQuery = useInfiniteQuery({ ...getNoticesOptions(propertyId), enabled: false });
+  return withListFallback(noticeQuery, listQuery, (notices) =>
+    notices.find((notice) => notice.id === id),
+  );
+}
+
+/** The open notice of a staying tenant, or the notice that a former tenant exited with. */
+export function useBookingNotice(booking: BookingResponse): NoticeResponse | undefined {
+  const hasExited = booking.status === 'exited';
+  const options = hasExited
+    ? getNoticeListOptions({ bookingId: booking.id, status: ['exited'] }, true)
+    : getNoticesOptions(booking.propertyId);
+  const { data } = useInfiniteQuery({ ...options, enabled: hasExited || isStaying(booking) });
+  return data?.find(({ bookingId }) => bookingId === booking.id && booking.status !== 'cancelled');
+}
+
+export function useSettlementQuery(id: string, query?: GetSettlementData['query']) {
+  return useQuery({
+    ...getSettlementOptions({ path: { id }, query }),
+    // Each input has its own result, and none may be shown again without asking the server.
+    gcTime: 0,
+    staleTime: 0,
+    placeholderData: keepPreviousData,
+    meta: { topics: ['tenancy', 'ledger'] },
+  });
+}
+
+export function useCreateNoticeMutation() {
+  return useApiMutation(['tenancy'], (options, body: NoticeCreate) =>
+    createNotice({ ...options, body }),
+  );
+}
+
+export function useUpdateNoticeMutation(id: string) {
+  return useApiMutation(['tenancy'], (_options, body: NoticeUpdate) =>
+    updateNotice({ path: { id }, body }),
+  );
+}
+
+export function useApproveNoticeMutation(id: string) {
+  return useApiMutation(['tenancy'], (options) => approveNotice({ ...options, path: { id } }));
+}
+
+export function useRejectNoticeMutation(id: string) {
+  return useApiMutation(['tenancy'], (options, reason: string) =>
+    rejectNotice({ ...options, path: { id }, body: { reason } }),
+  );
+}
+
+export function useWithdrawNoticeMutation(id: string) {
+  return useApiMutation(['tenancy'], (options) => withdrawNotice({ ...options, path: { id } }));
+}
+
+export function useCompleteExitMutation(id: string) {
+  return useApiMutation(['tenancy', 'ledger'], (options, body: ExitComplete) =>
+    completeExit({ ...options, path: { id }, body }),
+  );
+}

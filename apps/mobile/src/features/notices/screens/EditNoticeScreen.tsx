@@ -1,0 +1,53 @@
+import type { NoticeResponse } from '@roostdesk/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useAppForm } from '@/components/forms/useAppForm';
+import { showSuccessToast } from '@/components/overlays/toastStore';
+import { formatBedName } from '@/features/rooms/bedDisplay';
+import { goBack } from '@/utils/navigation';
+import { joinDetails } from '@/utils/text';
+
+import { NoticeDateFields } from '../components/NoticeDateFields';
+import { NoticeGate } from '../components/NoticeGate';
+import { useUpdateNoticeMutation } from '../hooks/noticeQueries';
+import { noticeSchema } from '../noticeSchema';
+
+export function EditNoticeScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <NoticeGate title={t('notices.edit')}>
+      {(notice) => <EditNoticeForm notice={notice} />}
+    </NoticeGate>
+  );
+}
+
+function EditNoticeForm({ notice }: { notice: NoticeResponse }) {
+  const { t } = useTranslation();
+  const updateMutation = useUpdateNoticeMutation(notice.id);
+  const form = useAppForm({
+    schema: noticeSchema,
+    defaultValues: {
+      bookingId: notice.bookingId,
+      noticeDate: notice.noticeDate,
+      exitDate: notice.exitDate,
+    },
+    saveValues: ({ noticeDate, exitDate }) => updateMutation.mutateAsync({ noticeDate, exitDate }),
+    onSaved: () => {
+      showSuccessToast(t('notices.saved'));
+      goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('notices.edit')}
+      subtitle={joinDetails(notice.tenantName, formatBedName(notice))}
+      submitLabel={t('common.saveChanges')}
+    >
+      <NoticeDateFields form={form} noticeDays={notice.noticeDays} />
+    </FormScreen>
+  );
+}

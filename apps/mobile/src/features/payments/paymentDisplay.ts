@@ -1,0 +1,20 @@
+import type { PaymentMode, PaymentResponse, ReceivedPaymentMode } from '@roostdesk/contracts';
+import { t } from 'i18next';
+
+import { formatDueName } from './dueDisplay';
+
+/** False for the modes that settle a due without money changing hands. */
+export function isReceivedMode(mode: PaymentMode): mode is ReceivedPaymentMode {
+  return mode !== 'opening_balance' && mode !== 'advance_adjustment';
+}
+
+export function formatPaymentMode(mode: PaymentMode): string {
+  return isReceivedMode(mode) ? t(`payments.modes.${mode}`) : t(`corrections.systemModes.${mode}`);
+}
+
+export function formatPaidDueName(
+  payment: Pick<PaymentResponse, 'dueKind' | 'duePeriod' | 'dueDescription'>,
+): string {
+  const { dueKind: kind, duePeriod: period, dueDescription: description } = payment;
+  return formatDueName({ kind, period, description });
+}

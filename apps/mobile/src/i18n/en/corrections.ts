@@ -1,0 +1,61 @@
+export const corrections = {
+  balance: 'Balance',
+  payments: 'Payments',
+  paymentsLoadFailed: 'Could not load the payments',
+  noPayments: 'No payments yet',
+  waitingForPayments_one: 'A payment from this tenant has not been saved yet. Send it first.',
+  waitingForPayments_other:
+    '{{count}} payments from this tenant have not been saved yet. Send them first.',
+  systemModes: { opening_balance: 'Already held', advance_adjustment: 'From the advance' },
+  waive: 'Waive',
+  waiveTitle: 'Waive due',
+  waiveAmount: 'Waive {{amount}}',
+  waiveHint: 'The tenant will no longer owe this. A waiver cannot be undone.',
+  waived: '{{amount}} waived for {{name}}',
+  paymentTitle: 'Payment',
+  paymentLoadFailed: 'Could not load this payment',
+  paidFor: 'For',
+  referenceNumber: 'Reference',
+  receiptNumber: 'Receipt number',
+  recordedBy: 'Recorded by',
+  recordedAt: 'Recorded on',
+  voidPayment: 'Void payment',
+  voidHint: '{{amount}} will no longer count as paid. The record stays, marked as voided.',
+  voidAdjustmentHint: '{{amount}} will be due again, and is added to the tenant’s refund.',
+  voided: 'Voided',
+  paymentVoided: 'Payment voided',
+  voidedBecause: 'Voided by {{name}} on {{date}}: {{reason}}',
+  addRent: 'Add {{month}} rent',
+  addRentOffer: 'Paying ahead?',
+};
+
+export const transfers = {
+  title: 'Move or swap bed',
+  newBed: 'New bed',
+  bedHint: 'Choose a vacant bed to move, or another tenant’s bed to swap.',
+  rentUnchanged: 'Rent, advance and dues stay as they are. Edit the booking to change the rent.',
+  move: 'Move tenant',
+  swap: 'Swap beds',
+  route: 'From {{from}} to {{to}}',
+  moved: '{{name}} moved to {{bed}}',
+};
+
+export const cancellations = {
+  title: 'Cancel booking',
+  menuHint: 'For a stay that did not happen',
+  effect: '{{bed}} becomes vacant. This cannot be undone.',
+  effectWithDues:
+    '{{bed}} becomes vacant and {{amount}} of unpaid dues is waived. This cannot be undone.',
+  reasonExample: 'Did not arrive, changed plans',
+  exceedsReceived: 'This is more than the {{amount}} received',
+  checkedInWarning:
+    '{{name}} is checked in. If they did stay, record a notice and an exit instead.',
+  needsPermission: 'This tenant has checked in and paid, so an owner or head must cancel.',
+  received: 'Money received',
+  returned: 'Returned',
+  refund: 'Amount returned',
+  kept: 'You keep',
+  cancelled: 'Booking cancelled',
+  summary: 'Cancelled on {{date}}: {{reason}}',
+  summaryWithRefund: 'Cancelled on {{date}}, with {{amount}} returned: {{reason}}',
+};
