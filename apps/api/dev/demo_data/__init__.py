@@ -8,6 +8,8 @@ from dev.demo_data.assets import load_assets
 from dev.demo_data.billing import load_billing
 from dev.demo_data.bookings import load_bookings
 from dev.demo_data.context import DemoContext
+from dev.demo_data.electricity import load_meter_readings
+from dev.demo_data.expenses import load_expenses
 from dev.demo_data.inventory import load_rooms, mark_beds_synced
 from dev.demo_data.properties import load_properties
 from dev.demo_data.team import load_memberships, load_users
@@ -26,6 +28,8 @@ LOADERS: list[Callable[[DemoContext], None]] = [
     load_assets,
     load_tickets,
     load_visits,
+    load_meter_readings,
+    load_expenses,
     # Stays last, since any loader can change a bed.
     mark_beds_synced,
 ]

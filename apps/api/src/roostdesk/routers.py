@@ -20,6 +20,7 @@ from roostdesk.modules.online_bookings.router import router as online_bookings_r
 from roostdesk.modules.photos.router import router as photos_router
 from roostdesk.modules.properties.router import router as properties_router
 from roostdesk.modules.reminders.router import router as reminders_router
+from roostdesk.modules.reports.router import router as reports_router
 from roostdesk.modules.search.router import router as search_router
 from roostdesk.modules.tasks.calendar_router import router as task_calendar_router
 from roostdesk.modules.tasks.router import router as tasks_router
@@ -52,6 +53,7 @@ ROUTERS = [
     online_bookings_router,
     properties_router,
     reminders_router,
+    reports_router,
     search_router,
     task_calendar_router,
     tasks_router,

@@ -20,6 +20,22 @@ export function MoreScreen() {
         <ProfileCard />
         <Section title={t('shell.businessSection')}>
           <RowGroup>
+            {hasPermission('view_reports') && (
+              <NavigationRow
+                icon="bar-chart-outline"
+                title={t('reports.title')}
+                subtitle={t('reports.hint')}
+                href="/more/reports"
+              />
+            )}
+            {hasPermission('manage_payments') && (
+              <NavigationRow
+                icon="receipt-outline"
+                title={t('expenses.title')}
+                subtitle={t('expenses.hint')}
+                href="/more/expenses"
+              />
+            )}
             <NavigationRow
               icon="business-outline"
               title={t('shell.properties')}

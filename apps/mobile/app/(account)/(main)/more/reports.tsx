@@ -1,0 +1,4 @@
+import { ReportsScreen } from '@/features/reports/screens/ReportsScreen';
+import { withPermission } from '@/root/withPermission';
+
+export default withPermission('view_reports', ReportsScreen);
