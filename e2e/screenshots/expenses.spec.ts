@@ -1,0 +1,12 @@
+import { createOwnerWithProperty, pressButton } from '../support';
+import { defineScenes } from './support/scenes';
+
+const path = '/more/expenses';
+
+defineScenes([
+  { name: 'expenses', role: 'owner', path },
+  { name: 'expenses-empty', arrange: createOwnerWithProperty, path },
+  { name: 'expenses-loading', role: 'owner', path, loading: /expenses/ },
+  { name: 'expense-new', role: 'owner', path: '/expenses/new' },
+  { name: 'expense-edit', role: 'owner', path, steps: ({ page }) => pressButton(page, /₹/) },
+]);
