@@ -12,6 +12,7 @@ from dev.demo_data.electricity import load_meter_readings
 from dev.demo_data.expenses import load_expenses
 from dev.demo_data.inventory import load_rooms, mark_beds_synced
 from dev.demo_data.properties import load_properties
+from dev.demo_data.tasks import load_tasks
 from dev.demo_data.team import load_memberships, load_users
 from dev.demo_data.tickets import load_tickets
 from dev.demo_data.visits import load_visits
@@ -26,6 +27,7 @@ LOADERS: list[Callable[[DemoContext], None]] = [
     load_bookings,
     load_billing,
     load_assets,
+    load_tasks,
     load_tickets,
     load_visits,
     load_meter_readings,

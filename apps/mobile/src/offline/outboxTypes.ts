@@ -43,6 +43,6 @@ export interface OutboxEntity<TPayload = unknown> {
     services: Services,
   ): Promise<unknown>;
   describePayload(payload: TPayload): { icon: IconName; title: string; subtitle: string };
-  /** The route that reopens a rejected item's draft. */
-  getEditHref(item: OutboxItem<TPayload>): Href;
+  /** The route that reopens a rejected item's draft. Undefined if it has no input to edit. */
+  getEditHref(item: OutboxItem<TPayload>): Href | undefined;
 }

@@ -1,9 +1,11 @@
 import { paymentEntity } from '@/features/payments/paymentEntity';
+import { taskStatusEntity } from '@/features/tasks/taskStatusEntity';
 import { commentEntity, ticketEntity, ticketStatusEntity } from '@/features/tickets/ticketEntities';
 import type { OutboxEntity, OutboxItem } from '@/offline/outboxTypes';
 
 const OUTBOX_ENTITIES: OutboxEntity[] = [
   paymentEntity,
+  taskStatusEntity,
   ticketEntity,
   ticketStatusEntity,
   commentEntity,

@@ -20,7 +20,5 @@ export const dashboard = {
   duesPaid: '{{month}} dues paid',
   ofBilled: 'of {{amount}}',
   paymentShortcut: 'Payment',
-  noWorkTitle: 'Nothing to do',
-  noWorkMessage: 'Work assigned to you will appear here.',
   loadFailed: 'Could not load the dashboard',
 };

@@ -23,6 +23,7 @@ export * from './rooms';
 export * from './settings';
 export * from './shell';
 export * from './sync';
+export * from './tasks';
 export * from './team';
 export * from './tickets';
 export * from './visits';

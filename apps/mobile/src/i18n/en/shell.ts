@@ -4,6 +4,8 @@ export const shell = {
     tenants: 'Tenants',
     payments: 'Payments',
     operations: 'Operations',
+    myTasks: 'My tasks',
+    myTickets: 'My tickets',
     more: 'More',
   },
   switchProperty: '{{title}}, {{scopeName}}. Switch property',

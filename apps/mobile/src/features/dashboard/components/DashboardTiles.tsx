@@ -2,6 +2,7 @@ import type { DashboardResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { EqualColumns } from '@/components/layout/EqualColumns';
+import { MODULE_ICONS } from '@/features/tasks/taskTypes';
 import { formatAmount } from '@/utils/money';
 
 import { DashboardTile } from './DashboardTile';
@@ -24,6 +25,20 @@ export function DashboardTiles({ dashboard }: { dashboard: DashboardResponse }) 
         icon="alert-circle-outline"
         tone="danger"
         href="/payments?filter=overdue"
+      />
+      <DashboardTile
+        label={t('tasks.modules.housekeeping')}
+        value={dashboard.housekeepingTaskCount}
+        icon={MODULE_ICONS.housekeeping}
+        tone="info"
+        href="/operations/housekeeping"
+      />
+      <DashboardTile
+        label={t('tasks.modules.maintenance')}
+        value={dashboard.maintenanceTaskCount}
+        icon={MODULE_ICONS.maintenance}
+        tone="info"
+        href="/operations/maintenance"
       />
       <DashboardTile
         label={t('tickets.openTile', { count: dashboard.openTicketCount })}

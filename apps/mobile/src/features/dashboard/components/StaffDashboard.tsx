@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
-import { StateMessage } from '@/components/states/StateMessage';
+import { RefreshableContent } from '@/components/states/QueryView';
+import { MyTasksSection } from '@/features/tasks/components/MyTasksSection';
+import { useMyTasks } from '@/features/tasks/hooks/useMyTasks';
 
 export function StaffDashboard() {
-  const { t } = useTranslation();
+  const { query } = useMyTasks();
 
   return (
-    <StateMessage
-      icon="checkmark-done"
-      title={t('dashboard.noWorkTitle')}
-      message={t('dashboard.noWorkMessage')}
-    />
+    <RefreshableContent query={query}>
+      <MyTasksSection />
+    </RefreshableContent>
   );
 }

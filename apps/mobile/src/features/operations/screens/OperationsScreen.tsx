@@ -1,36 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '@/components/layout/Card';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { Section } from '@/components/layout/Section';
-import { NavigationRow } from '@/components/lists/NavigationRow';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
+import { RefreshableContent } from '@/components/states/QueryView';
 import { useDashboardQuery } from '@/features/dashboard/hooks/dashboardQueries';
 import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
 
+import { InventorySection } from '../components/InventorySection';
+import { TeamTodaySection } from '../components/TeamTodaySection';
+import { WorkSection } from '../components/WorkSection';
+
+/** The modules open without their counts, so the rows never wait for the server. */
 export function OperationsScreen() {
   const { t } = useTranslation();
-  const { data: dashboard } = useDashboardQuery();
+  const dashboardQuery = useDashboardQuery();
+  const dashboard = dashboardQuery.data;
 
   return (
     <TabScreenLayout title={t('shell.tabs.operations')}>
-      <ScrollContent>
-        <Section title={t('operations.inventory')}>
-          <RowGroup>
-            <NavigationRow
-              icon="bed-outline"
-              title={t('rooms.title')}
-              subtitle={
-                dashboard &&
-                t('operations.vacantBeds', {
-                  vacantCount: dashboard.vacantBedCount,
-                  count: dashboard.bedCount,
-                })
-              }
-              href="/operations/rooms"
-            />
-          </RowGroup>
-        </Section>
-      </ScrollContent>
+      <RefreshableContent query={dashboardQuery}>
+        {!dashboard && (
+          <QueryPlaceholder
+            isInline
+            query={dashboardQuery}
+            errorTitle={t('operations.countsLoadFailed')}
+            skeleton={<></>}
+          />
+        )}
+        <InventorySection dashboard={dashboard} />
+        <WorkSection dashboard={dashboard} />
+        <TeamTodaySection />
+      </RefreshableContent>
     </TabScreenLayout>
   );
 }

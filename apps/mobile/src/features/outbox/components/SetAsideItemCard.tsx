@@ -21,6 +21,7 @@ export function SetAsideItemCard({ item }: { item: OutboxItem }) {
   const { removeItem, retryItem } = useOutboxActions();
   const entity = getOutboxEntity(item);
   const { icon, title, subtitle } = entity.describePayload(item.payload);
+  const editHref = item.status === 'rejected' ? entity.getEditHref(item) : undefined;
 
   async function discardItem() {
     const isConfirmed = await confirmAction({
@@ -44,11 +45,8 @@ export function SetAsideItemCard({ item }: { item: OutboxItem }) {
         {item.lastError && <Banner tone="danger" message={getFailureMessage(item.lastError)} />}
         <EqualColumns>
           <Button label={t('common.discard')} variant="outline" onPress={discardItem} />
-          {item.status === 'rejected' ? (
-            <Button
-              label={t('outbox.editAndResend')}
-              onPress={() => router.navigate(entity.getEditHref(item))}
-            />
+          {editHref ? (
+            <Button label={t('outbox.editAndResend')} onPress={() => router.navigate(editHref)} />
           ) : (
             <Button label={t('common.retry')} onPress={() => retryItem(item.id)} />
           )}

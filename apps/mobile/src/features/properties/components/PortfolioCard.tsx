@@ -8,6 +8,7 @@ import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Flex';
 import { radius } from '@/design-system';
+import { joinDetails } from '@/utils/text';
 
 export function PortfolioCard({
   properties,
@@ -19,6 +20,7 @@ export function PortfolioCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const vacantBedCount = properties.reduce((total, property) => total + property.vacantBedCount, 0);
+  const openTaskCount = properties.reduce((total, property) => total + property.openTaskCount, 0);
 
   return (
     <Card variant="summary" onPress={onPress}>
@@ -31,7 +33,10 @@ export function PortfolioCard({
             {t('common.allProperties')}
           </Text>
           <Text variant="small" color="summaryText">
-            {t('properties.freeBeds', { count: vacantBedCount })}
+            {joinDetails(
+              t('properties.freeBeds', { count: vacantBedCount }),
+              t('tasks.openCount', { count: openTaskCount }),
+            )}
           </Text>
         </Column>
         <Icon name="chevron-forward" color="onPrimary" />

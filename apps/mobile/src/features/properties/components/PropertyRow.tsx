@@ -20,7 +20,11 @@ export function PropertyRow({ property, isSelected, onPress }: PropertyRowProps)
   return (
     <ListRow
       title={property.name}
-      subtitle={joinDetails(property.city, t(`common.roles.${property.role}`))}
+      subtitle={joinDetails(
+        property.city,
+        property.role !== 'owner' && t(`common.roles.${property.role}`),
+        t('tasks.openCount', { count: property.openTaskCount }),
+      )}
       leading={<IconTile icon={isSelected ? 'checkmark-circle' : 'business-outline'} />}
       trailing={
         <Badge

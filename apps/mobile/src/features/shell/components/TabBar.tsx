@@ -22,7 +22,12 @@ const MANAGER_TABS = [
   MORE_TAB,
 ] as const;
 
-const STAFF_TABS = [HOME_TAB, MORE_TAB] as const;
+const STAFF_TABS = [
+  HOME_TAB,
+  { name: 'myTasks', href: '/my-tasks', icon: 'checkbox' },
+  { name: 'myTickets', href: '/my-tickets', icon: 'chatbox-ellipses' },
+  MORE_TAB,
+] as const;
 
 export function TabBar() {
   const { t } = useTranslation();

@@ -1,0 +1,1 @@
+export { EditQueuedTaskScreen as default } from '@/features/tasks/screens/EditQueuedTaskScreen';

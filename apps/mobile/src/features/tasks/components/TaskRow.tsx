@@ -1,0 +1,69 @@
+import type { TaskRepeatResponse } from '@roostdesk/contracts';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/display/Badge';
+import { IconTile } from '@/components/display/IconTile';
+import { ListRow } from '@/components/lists/ListRow';
+import { useScope } from '@/session/scope';
+import { formatRecentTime, formatTime } from '@/utils/dateFormat';
+import { toIndiaDate } from '@/utils/dates';
+import { getFirstName, joinDetails } from '@/utils/text';
+
+import type { LocalTask } from '../queuedChanges';
+import { formatTaskName } from '../taskDisplay';
+import { getTaskTypeIcon } from '../taskTypes';
+import { TaskBadge } from './TaskBadges';
+import { TaskIcon } from './TaskIcon';
+
+function useAssignmentLabel({ propertyName, assigneeName }: LocalTask | TaskRepeatResponse) {
+  const { t } = useTranslation();
+  return joinDetails(
+    useScope().isAllProperties && propertyName,
+    assigneeName ? getFirstName(assigneeName) : t('work.unassigned'),
+  );
+}
+
+function formatCompletionTime(completedAt: string, dueDate: string): string {
+  return toIndiaDate(completedAt) === dueDate
+    ? formatTime(completedAt)
+    : formatRecentTime(completedAt);
+}
+
+export function TaskRow({ task }: { task: LocalTask }) {
+  const { t } = useTranslation();
+  const subtitle = joinDetails(
+    useAssignmentLabel(task),
+    task.completedAt
+      ? formatCompletionTime(task.completedAt, task.dueDate)
+      : t(`tasks.recurrences.${task.recurrence}`),
+    task.photoId && t('tasks.hasPhoto'),
+  );
+
+  return (
+    <ListRow
+      title={formatTaskName(task)}
+      subtitle={subtitle}
+      leading={<TaskIcon task={task} />}
+      trailing={<TaskBadge task={task} />}
+      onPress={() => router.navigate(`/tasks/${task.id}`)}
+    />
+  );
+}
+
+export function RepeatRow({ repeat }: { repeat: TaskRepeatResponse }) {
+  const { t } = useTranslation();
+  const subtitle = useAssignmentLabel(repeat);
+
+  return (
+    <ListRow
+      title={formatTaskName(repeat)}
+      subtitle={subtitle}
+      leading={<IconTile icon={getTaskTypeIcon(repeat)} tone="neutral" />}
+      trailing={
+        <Badge tone="neutral" icon="repeat" label={t(`tasks.recurrences.${repeat.recurrence}`)} />
+      }
+      onPress={() => router.navigate(`/tasks/${repeat.openTaskId}`)}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  getTaskOptions,
+  getTaskProgressOptions,
+  listDayTasks,
+  listDayTasksQueryKey,
+  listTaskRepeats,
+  listTaskRepeatsQueryKey,
+  listTasks,
+  listTasksOptions,
+  listTasksQueryKey,
+  type ListTasksData,
+  type TaskModule,
+} from '@roostdesk/contracts';
+import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { createListOptions } from '@/api/listOptions';
+import { withListFallback } from '@/api/queryState';
+import type { Topic } from '@/api/topics';
+import { useScope } from '@/session/scope';
+import { getToday } from '@/utils/dates';
+
+import type { AssigneeFilter } from '../taskFilters';
+
+// A task shows the names of its room, asset and assignee, and changes when they are removed.
+const TOPICS: Topic[] = ['tasks', 'tenancy', 'assets', 'team'];
+const SERIES_TASK_COUNT = 6;
+
+export type TaskListTab = 'open' | 'finished';
+
+export interface TaskScope {
+  propertyId: string | undefined;
+  module: TaskModule;
+  assignee: AssigneeFilter | undefined;
+}
+
+function toServerQuery({ propertyId, module, assignee }: TaskScope) {
+  return {
+    propertyId,
+    module,
+    assigneeId: assignee?.assigneeId ?? undefined,
+    isUnassigned: assignee?.assigneeId === null,
+  };
+}
+
+function createTaskListOptions(query: ListTasksData['query'], isLoadedWhole: boolean) {
+  return createListOptions({
+    queryKey: listTasksQueryKey({ query }),
+    fetchPage: (page) => listTasks({ query: { ...query, ...page } }),
+    topics: TOPICS,
+    isLoadedWhole,
+  });
+}
+
+/** A property's tasks of today and later, in both modules. Callers narrow them on the phone. */
+export function getCurrentTasksOptions(propertyId: string | undefined) {
+  return createTaskListOptions({ propertyId, isCurrent: true }, propertyId !== undefined);
+}
+
+export function useTaskListQuery(scope: TaskScope, tab: TaskListTab) {
+  const pagedOptions = createTaskListOptions(
+    {
+      ...toServerQuery(scope),
+      status: tab === 'open' ? ['scheduled', 'started'] : ['done', 'skipped'],
+    },
+    false,
+  );
+  return useInfiniteQuery(
+    scope.propertyId && tab === 'open' ? getCurrentTasksOptions(scope.propertyId) : pagedOptions,
+  );
+}
+
+export function useDayTasksQuery(scope: TaskScope, day: string) {
+  const { propertyId } = scope;
+  const query = { ...toServerQuery(scope), day };
+  const dayOptions = createListOptions({
+    queryKey: listDayTasksQueryKey({ query }),
+    fetchPage: (page) => listDayTasks({ query: { ...query, ...page } }),
+    topics: TOPICS,
+    isLoadedWhole: propertyId !== undefined,
+  });
+  return useInfiniteQuery(
+    propertyId && day >= getToday() ? getCurrentTasksOptions(propertyId) : dayOptions,
+  );
+}
+
+export function useTaskRepeatsQuery(scope: TaskScope, day: string) {
+  const query = { ...toServerQuery(scope), day };
+  return useInfiniteQuery({
+    ...createListOptions({
+      queryKey: listTaskRepeatsQueryKey({ query }),
+      fetchPage: (page) => listTaskRepeats({ query: { ...query, ...page } }),
+      topics: TOPICS,
+      isLoadedWhole: false,
+    }),
+    enabled: day > getToday(),
+  });
+}
+
+export function getProgressOptions(query: {
+  propertyId?: string;
+  module?: TaskModule;
+  day: string;
+}) {
+  return queryOptions({ ...getTaskProgressOptions({ query }), meta: { topics: TOPICS } });
+}
+
+export function useTaskQuery(id: string) {
+  const { propertyId } = useScope();
+  const taskQuery = useQuery({ ...getTaskOptions({ path: { id } }), meta: { topics: TOPICS } });
+  const listQuery = useInfiniteQuery({ ...getCurrentTasksOptions(propertyId), enabled: false });
+  return withListFallback(taskQuery, listQuery, (tasks) => tasks.find((task) => task.id === id));
+}
+
+export function useLatestSeriesTasksQuery(seriesId: string) {
+  return useQuery({
+    ...listTasksOptions({ query: { seriesId, limit: SERIES_TASK_COUNT } }),
+    meta: { topics: TOPICS },
+  });
+}
