@@ -20,6 +20,7 @@ export * from './properties';
 export * from './reminders';
 export * from './reports';
 export * from './rooms';
+export * from './search';
 export * from './settings';
 export * from './shell';
 export * from './sync';

@@ -83,7 +83,7 @@ ROOM_MATCHES = (
     .order_by(func.char_length(Room.number), Room.number, Property.name)
 )
 VISIT_MATCHES = (
-    select(Visit.visitor_name, Visit.visitor_phone, Visit.scheduled_at, Visit.status)
+    select(Visit.visitor_name, Visit.visitor_phone, Visit.scheduled_at, Visit.status, Visit.outcome)
     .where(_match_words(Visit.visitor_name) | _match_phone(Visit.visitor_phone))
     .order_by(Visit.scheduled_at.desc())
 )

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from roostdesk.core.fields import RequiredText
 from roostdesk.core.schemas import Schema
-from roostdesk.models import AssetCondition, BookingStatus, TicketStatus, VisitStatus
+from roostdesk.models import AssetCondition, BookingStatus, TicketStatus, VisitOutcome, VisitStatus
 
 
 class SearchRequest(Schema):
@@ -42,6 +42,7 @@ class VisitSearchResult(SearchResult):
     visitor_phone: str
     scheduled_at: datetime
     status: VisitStatus
+    outcome: VisitOutcome | None
 
 
 class TicketSearchResult(SearchResult):

@@ -4,6 +4,7 @@ import {
   createRoom,
   deleteBed,
   deleteRoom,
+  getRoomOptions,
   listRooms,
   listRoomsQueryKey,
   unblockBed,
@@ -14,7 +15,7 @@ import {
   type RoomCreate,
   type RoomUpdate,
 } from '@roostdesk/contracts';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
 import { useApiMutation } from '@/api/useApiMutation';
@@ -30,6 +31,10 @@ export function getRoomsOptions(propertyId: string | undefined) {
 
 export function useRoomsQuery(propertyId: string | undefined) {
   return useInfiniteQuery(getRoomsOptions(propertyId));
+}
+
+export function useRoomQuery(id: string) {
+  return useQuery({ ...getRoomOptions({ path: { id } }), meta: { topics: ['tenancy'] } });
 }
 
 export function useCreateRoomMutation() {

@@ -7,6 +7,7 @@ import { Text } from '@/components/display/Text';
 import { Row } from '@/components/layout/Flex';
 import { ScreenLayout, type ScreenLayoutProps } from '@/components/layout/ScreenLayout';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
+import { SearchButton } from '@/features/search/components/SearchButton';
 import { useScopeName } from '@/session/scope';
 
 type TabScreenLayoutProps = Pick<ScreenLayoutProps, 'toolbar' | 'createAction' | 'children'> & {
@@ -19,7 +20,12 @@ export function TabScreenLayout({ title, ...layoutProps }: TabScreenLayoutProps)
     <ScreenLayout
       hasBackButton={false}
       title={<PropertySelector title={title} />}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <SearchButton />
+          <NotificationBell />
+        </>
+      }
       {...layoutProps}
     />
   );

@@ -1,0 +1,20 @@
+export const search = {
+  inputLabel: 'Search by name, phone or room',
+  placeholder: 'Name, phone or room',
+  clear: 'Clear search',
+  promptTitle: 'Find anything',
+  promptMessage: 'Tenants, rooms, visitors, tickets and assets in {{property}}.',
+  promptMessageAll: 'Tenants, rooms, visitors, tickets and assets in all your properties.',
+  groups: {
+    tenants: 'Tenants',
+    rooms: 'Rooms',
+    visits: 'Visitors',
+    tickets: 'Tickets',
+    assets: 'Assets',
+  },
+  noMatchTitle: 'Nothing found',
+  noMatchMessage: 'Check the spelling, or try 4 or more digits of a phone number.',
+  hasMore: 'These are the first matches. Type more to narrow them.',
+  offline: 'No internet. Searching only the tenants saved on this phone.',
+  failed: 'Search is not working. Showing only the tenants saved on this phone.',
+};
