@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Form, Response
 
 from roostdesk.core.workbooks import WORKBOOK_RESPONSES, build_workbook_response
-from roostdesk.dependencies import SessionDep
+from roostdesk.dependencies import PropertyIdQuery, SessionDep
 from roostdesk.modules.access.dependencies import ActorDep
 from roostdesk.modules.access.permissions import Permission
 from roostdesk.modules.imports.schemas import TenantImportForm, TenantImportResponse
@@ -18,9 +18,9 @@ router = APIRouter(tags=["imports"])
 
 
 @router.get("/imports/tenants/template", response_class=Response, responses=WORKBOOK_RESPONSES)
-def get_import_template(actor: ActorDep) -> Response:
+def get_import_template(actor: ActorDep, property_id: PropertyIdQuery = None) -> Response:
     """Return an empty register as an .xlsx file."""
-    actor.require_property_ids(PERMISSION, None)
+    actor.require_property_ids(PERMISSION, property_id)
     return build_workbook_response(build_template(), file_stem="tenant-register")
 
 

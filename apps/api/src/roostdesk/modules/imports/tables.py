@@ -9,7 +9,9 @@ from itertools import islice
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
+from openpyxl import Workbook, load_workbook
+from openpyxl.cell import Cell, MergedCell
+from openpyxl.worksheet.worksheet import Worksheet
 from openpyxl.xml.constants import ARC_STYLE, MAX_ROW
 
 from roostdesk.modules.imports import errors
@@ -116,15 +118,39 @@ def _validate_expanded_size(content: bytes) -> None:
 
 
 def _read_sheets(content: bytes) -> dict[str, Table]:
-    table_by_sheet_name = {}
-    workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
-    with closing(workbook):
-        for sheet in workbook.worksheets:
-            # Explicit bounds override the sheet's declared size, which some programs get wrong.
-            records = sheet.iter_rows(max_row=MAX_ROW, max_col=MAX_COLUMN_COUNT, values_only=True)
-            if sheet.sheet_state == "visible" and (table := _find_table(records)):
-                table_by_sheet_name[sheet.title] = table
-    return table_by_sheet_name
+    # openpyxl reads either formulas or their results, and an absent result looks like no cell.
+    with (
+        _open_workbook(content, data_only=False) as formula_workbook,
+        _open_workbook(content, data_only=True) as result_workbook,
+    ):
+        return {
+            sheet.title: table
+            for sheet in formula_workbook.worksheets
+            if sheet.sheet_state == "visible"
+            and (table := _find_table(_iterate_sheet_records(sheet, result_workbook[sheet.title])))
+        }
+
+
+def _open_workbook(content: bytes, *, data_only: bool) -> closing[Workbook]:
+    return closing(
+        load_workbook(BytesIO(content), read_only=True, data_only=data_only, keep_links=False)
+    )
+
+
+def _iterate_sheet_records(
+    formula_sheet: Worksheet, result_sheet: Worksheet
+) -> Iterator[list[object]]:
+    # Explicit bounds override the sheet's declared size, which some programs get wrong.
+    bounds = (1, MAX_ROW, 1, MAX_COLUMN_COUNT)
+    formula_rows = formula_sheet.iter_rows(*bounds, values_only=True)
+    for formulas, cells in zip(formula_rows, result_sheet.iter_rows(*bounds), strict=True):
+        yield list(map(_get_result, formulas, cells)) if any(formulas) else []
+
+
+def _get_result(formula: object, cell: Cell | MergedCell) -> object:
+    """Return an error code for a formula that was never calculated, so it is not read as 0."""
+    is_uncalculated = formula and cell.value is None and cell.data_type == "n"
+    return "#N/A" if is_uncalculated else cell.value
 
 
 def _find_table(records: Iterable[Sequence[object]]) -> Table | None:
@@ -150,6 +176,4 @@ def _iterate_rows(records: Iterable[Sequence[object]]) -> Iterator[TableRow]:
     """Yield the records that are not empty."""
     for number, values in enumerate(records, start=1):
         if any(values):
-            cells = [format_cell(value) for value in values[:MAX_COLUMN_COUNT]]
-            if any(cells):
-                yield TableRow(number, cells)
+            yield TableRow(number, [format_cell(value) for value in values[:MAX_COLUMN_COUNT]])
