@@ -1,6 +1,7 @@
 import type { NoticeResponse } from '@roostdesk/contracts';
 import { t } from 'i18next';
 
+import { formatPaymentMode } from '@/features/payments/paymentDisplay';
 import { formatBedName } from '@/features/rooms/bedDisplay';
 import { formatDate, formatWithPattern } from '@/utils/dateFormat';
 import { toPaise } from '@/utils/money';
@@ -12,26 +13,26 @@ function buildSettlement(notice: NoticeResponse): Pick<PrintableDocument, 'lines
   const refundPaise = toPaise(notice.refund);
   const outstandingPaise = toPaise(notice.outstandingAmount);
   const lines = [
-    { label: t('documents.exitStatement.advanceReceived'), paise: toPaise(notice.advanceReceived) },
+    { label: t('exits.advanceReceived'), paise: toPaise(notice.advanceReceived) },
     ...notice.deductionItems.map(({ description, amount }) => ({
       label: t('documents.exitStatement.deduction', { description }),
       paise: -toPaise(amount),
     })),
-    { label: t('documents.exitStatement.unpaidDues'), paise: -toPaise(notice.unpaidDueAmount) },
+    { label: t('exits.unpaidDues'), paise: -toPaise(notice.unpaidDueAmount) },
   ];
   if (refundPaise === 0 && outstandingPaise > 0) {
     return { lines, total: { label: t('documents.exitStatement.owed'), paise: outstandingPaise } };
   }
   const adjustments = [
-    { label: t('documents.exitStatement.outstanding'), paise: outstandingPaise },
+    { label: t('exits.owedAtExit'), paise: outstandingPaise },
     {
-      label: t('documents.exitStatement.refundCorrection'),
+      label: t('exits.refundCorrection'),
       paise: toPaise(notice.refundCorrection),
     },
   ];
   return {
     lines: [...lines, ...adjustments.filter(({ paise }) => paise > 0)],
-    total: { label: t('documents.exitStatement.refund'), paise: refundPaise },
+    total: { label: t('exits.refund'), paise: refundPaise },
   };
 }
 
@@ -48,17 +49,17 @@ export function buildExitStatement(
     fileName: t('documents.exitStatement.fileName', {
       date: formatWithPattern(exitedOn, 'dd-MM-yyyy'),
     }),
-    title: t('documents.exitStatement.title'),
+    title: t('exits.statement'),
     issuer,
     facts: [
       { label: t('common.tenant'), value: notice.tenantName },
       { label: t('common.bed'), value: formatBedName(notice) },
-      { label: t('documents.exitStatement.checkIn'), value: formatDate(notice.checkInDate) },
-      { label: t('documents.exitStatement.exitedOn'), value: formatDate(exitedOn) },
+      { label: t('exits.checkedIn'), value: formatDate(notice.checkInDate) },
+      { label: t('exits.movedOut'), value: formatDate(exitedOn) },
       { label: t('documents.exitStatement.completedBy'), value: notice.completedByName },
       {
-        label: t('documents.exitStatement.refundMode'),
-        value: refundMode && t(`payments.modes.${refundMode}`),
+        label: t('exits.refundMode'),
+        value: refundMode && formatPaymentMode(refundMode),
       },
     ],
     ...buildSettlement(notice),

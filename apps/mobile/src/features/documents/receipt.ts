@@ -1,7 +1,7 @@
 import type { BookingResponse, PaymentResponse } from '@roostdesk/contracts';
 import { t } from 'i18next';
 
-import { formatDueName } from '@/features/payments/dueDisplay';
+import { formatPaidDueName, formatPaymentMode } from '@/features/payments/paymentDisplay';
 import { formatBedName } from '@/features/rooms/bedDisplay';
 import { formatDate, formatPeriod } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
@@ -10,10 +10,10 @@ import { toPaise } from '@/utils/money';
 import type { PrintableDocument } from './documentHtml';
 
 /** Rent always names its year, because a receipt is kept for longer than a screen is read. */
-function formatPaidDue({ dueKind, duePeriod, dueDescription }: PaymentResponse): string {
-  return dueKind === 'rent' && duePeriod
-    ? t('payments.monthRent', { month: formatPeriod(duePeriod) })
-    : formatDueName({ kind: dueKind, period: duePeriod, description: dueDescription });
+function formatReceiptItem(payment: PaymentResponse): string {
+  return payment.dueKind === 'rent' && payment.duePeriod
+    ? t('payments.monthRent', { month: formatPeriod(payment.duePeriod) })
+    : formatPaidDueName(payment);
 }
 
 /** Returns null for a payment that is not money received, which has no receipt. */
@@ -22,8 +22,8 @@ export function buildReceipt(
   tenant: Pick<BookingResponse, 'tenantName' | 'roomNumber' | 'bedLabel'>,
   issuer: PrintableDocument['issuer'],
 ): PrintableDocument | null {
-  const { mode, receiptNumber, voidedAt, voidReason } = payment;
-  if (mode === 'opening_balance' || mode === 'advance_adjustment') {
+  const { receiptNumber, voidedAt, voidReason } = payment;
+  if (receiptNumber === null) {
     return null;
   }
   const paise = toPaise(payment.amount);
@@ -38,15 +38,15 @@ export function buildReceipt(
         })
       : undefined,
     facts: [
-      { label: t('documents.receipt.number'), value: String(receiptNumber) },
+      { label: t('corrections.receiptNumber'), value: String(receiptNumber) },
       { label: t('documents.receipt.paidOn'), value: formatDate(payment.paidOn) },
       { label: t('documents.receipt.receivedFrom'), value: tenant.tenantName },
       { label: t('common.bed'), value: formatBedName(tenant) },
-      { label: t('payments.paidBy'), value: t(`payments.modes.${mode}`) },
-      { label: t('documents.receipt.reference'), value: payment.reference },
-      { label: t('documents.receipt.recordedBy'), value: payment.recordedByName },
+      { label: t('payments.paidBy'), value: formatPaymentMode(payment.mode) },
+      { label: t('corrections.referenceNumber'), value: payment.reference },
+      { label: t('corrections.recordedBy'), value: payment.recordedByName },
     ],
-    lines: [{ label: formatPaidDue(payment), paise }],
+    lines: [{ label: formatReceiptItem(payment), paise }],
     total: {
       label: t(voidedAt ? 'documents.receipt.voidedTotal' : 'documents.receipt.total'),
       paise,

@@ -6,6 +6,9 @@ import { Button } from '@/components/controls/Button';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { showOutcomeToast } from '@/components/overlays/toastStore';
 import { PaymentSheet } from '@/features/payments/components/PaymentSheet';
+import { useBookingDuesQuery } from '@/features/payments/hooks/dueQueries';
+import { RemindButton } from '@/features/reminders/components/RemindButton';
+import { toPaise } from '@/utils/money';
 
 import { useCheckInMutation } from '../hooks/bookingQueries';
 
@@ -13,10 +16,13 @@ export function BookingFooter({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
   const checkInMutation = useCheckInMutation(booking.id);
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
+  const dues = useBookingDuesQuery(booking.id, booking.propertyId).data ?? [];
+  const payer = { ...booking, bookingId: booking.id };
 
   return (
     <>
-      <EqualColumns>
+      <EqualColumns minWidth={136}>
+        {dues.some(({ balance }) => toPaise(balance) > 0) && <RemindButton recipient={payer} />}
         {booking.status === 'reserved' && (
           <Button
             label={t('bookings.markCheckedIn')}
@@ -32,12 +38,7 @@ export function BookingFooter({ booking }: { booking: BookingResponse }) {
         )}
         <Button label={t('payments.recordPayment')} onPress={() => setIsPaymentOpen(true)} />
       </EqualColumns>
-      {isPaymentOpen && (
-        <PaymentSheet
-          payer={{ ...booking, bookingId: booking.id }}
-          onClose={() => setIsPaymentOpen(false)}
-        />
-      )}
+      {isPaymentOpen && <PaymentSheet payer={payer} onClose={() => setIsPaymentOpen(false)} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { FactRow } from '@/components/display/FactRow';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Flex';
+import { WhatsAppButton } from '@/features/reminders/components/WhatsAppButton';
 import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { formatDate } from '@/utils/dateFormat';
 import { formatAmount } from '@/utils/money';
@@ -30,7 +31,10 @@ export function TenantCard({ booking }: { booking: BookingResponse }) {
             <Badge tone="neutral" label={t(`bookings.sources.${booking.source}`)} />
           </Row>
         </Column>
-        <CallButton name={booking.tenantName} phoneNumber={booking.tenantPhone} />
+        <Row gap="sm">
+          <CallButton name={booking.tenantName} phoneNumber={booking.tenantPhone} />
+          <WhatsAppButton name={booking.tenantName} phoneNumber={booking.tenantPhone} />
+        </Row>
       </Row>
       <Card variant="inset">
         <FactRow

@@ -6,6 +6,7 @@ import { Badge } from '@/components/display/Badge';
 import { Text } from '@/components/display/Text';
 import { ListRow } from '@/components/lists/ListRow';
 import { OutboxBadge } from '@/components/states/OutboxBadge';
+import { formatReminderDate } from '@/features/reminders/reminderMessage';
 import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { useScope } from '@/session/scope';
 import { formatShortDate } from '@/utils/dateFormat';
@@ -30,11 +31,18 @@ export function BalanceRow({ balance, isOverdueOnly, onPress }: BalanceRowProps)
   const dues = balance.unpaidDues.filter(({ dueDate }) => !isOverdueOnly || dueDate < getToday());
   const location =
     balance.bookingStatus === 'exited' ? t('payments.formerTenant') : formatBedCode(balance);
+  const details = joinDetails(
+    isAllProperties && balance.propertyName,
+    location,
+    formatDueList(dues),
+  );
+  const reminder =
+    dues.length > 0 && balance.reminderOpenedAt && formatReminderDate(balance.reminderOpenedAt);
 
   return (
     <ListRow
       title={balance.tenantName}
-      subtitle={joinDetails(isAllProperties && balance.propertyName, location, formatDueList(dues))}
+      subtitle={reminder ? `${details}\n${reminder}` : details}
       leading={<Avatar name={balance.tenantName} />}
       trailing={
         <>

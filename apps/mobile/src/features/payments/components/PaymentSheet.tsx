@@ -8,6 +8,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import { StateMessage } from '@/components/states/StateMessage';
 import { formatBedName } from '@/features/rooms/bedDisplay';
+import { UpiQrButton } from '@/features/upi/components/UpiQrButton';
 import { formatPaise, parseAmount, toAmountInput } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
@@ -104,6 +105,7 @@ function PaymentFormSheet({
         <EarlyRentOffer bookingId={payer.bookingId} isCompact onCreated={selectDue} />
       )}
       <PaymentFields form={form} payableDues={payableDues} />
+      <UpiQrButton form={form} payer={payer} onClose={sheetProps.onClose} />
     </FormSheet>
   );
 }

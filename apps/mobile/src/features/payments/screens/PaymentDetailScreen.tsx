@@ -10,6 +10,8 @@ import { QueryGate } from '@/components/states/QueryGate';
 import { QueryContent, RefreshableContent } from '@/components/states/QueryView';
 import { BookingLinkRow } from '@/features/bookings/components/BookingLinkRow';
 import { useBookingQuery } from '@/features/bookings/hooks/bookingQueries';
+import { DocumentActions } from '@/features/documents/components/DocumentActions';
+import { buildReceipt } from '@/features/documents/receipt';
 import { useScope } from '@/session/scope';
 import { formatDate } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
@@ -47,11 +49,15 @@ function PaymentDetail({
   const isSettledAdvance = payment.dueKind === 'advance' && bookingQuery.data?.status === 'exited';
   const canVoid =
     hasPermission('correct_ledger', payment.propertyId) && !payment.voidedAt && !isSettledAdvance;
+  const property = getProperty(payment.propertyId);
+  const receipt =
+    property && bookingQuery.data && buildReceipt(payment, bookingQuery.data, property);
 
   return (
     <ScreenLayout
       title={t('corrections.paymentTitle')}
-      subtitle={getProperty(payment.propertyId)?.name}
+      subtitle={property?.name}
+      footer={receipt && <DocumentActions document={receipt} />}
     >
       <RefreshableContent query={query}>
         {payment.voidedAt !== null && (

@@ -7,6 +7,8 @@ import { FilterChips } from '@/components/controls/FilterChips';
 import { IconButton } from '@/components/controls/IconButton';
 import { QueryList } from '@/components/lists/QueryList';
 import { NoMatchState, StateMessage } from '@/components/states/StateMessage';
+import { CollectionShortcuts } from '@/features/reminders/components/CollectionShortcuts';
+import { RemindButton } from '@/features/reminders/components/RemindButton';
 import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
 import { useScope } from '@/session/scope';
 
@@ -28,6 +30,7 @@ export function PaymentsScreen() {
   const filter = BALANCE_FILTERS.find((value) => value === params.filter) ?? 'unpaid';
   const balancesQuery = useBalancesQuery(propertyId, filter);
   const [payer, setPayer] = useState<BalanceResponse | null>(null);
+  const latestPayer = balancesQuery.data?.find(({ bookingId }) => bookingId === payer?.bookingId);
 
   // Under "All properties" the server filters and pages, so the whole list is not known.
   const allBalances = propertyId ? balancesQuery.data : undefined;
@@ -68,6 +71,7 @@ export function PaymentsScreen() {
         header={
           <>
             <MonthSummaryCard />
+            {!hasNoTenants && <CollectionShortcuts />}
             <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
             {filter === 'overdue' && <OverdueTotal />}
           </>
@@ -79,11 +83,14 @@ export function PaymentsScreen() {
         <PaymentSheet
           payer={payer}
           headerAction={
-            <IconButton
-              icon="person-outline"
-              label={t('bookings.viewBooking')}
-              onPress={() => openBooking(payer)}
-            />
+            <>
+              <RemindButton recipient={latestPayer ?? payer} isIconOnly />
+              <IconButton
+                icon="person-outline"
+                label={t('bookings.viewBooking')}
+                onPress={() => openBooking(payer)}
+              />
+            </>
           }
           onClose={() => setPayer(null)}
         />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { QueryView } from '@/components/states/QueryView';
 import { StateMessage } from '@/components/states/StateMessage';
+import { ExportButton } from '@/features/exports/components/ExportButton';
 import { useScope, useScopeName } from '@/session/scope';
 import { toPaise } from '@/utils/money';
 
@@ -22,7 +23,7 @@ export function ReportsScreen() {
   const overviewQuery = useOverviewReportQuery(useScope().propertyId);
 
   return (
-    <ScreenLayout title={t('reports.title')} subtitle={scopeName}>
+    <ScreenLayout title={t('reports.title')} subtitle={scopeName} actions={<ExportButton />}>
       <QueryView
         query={overviewQuery}
         errorTitle={t('reports.loadFailed')}
