@@ -1,47 +1,79 @@
 import type { Permission } from '@roostdesk/contracts';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { getAssetsOptions } from '@/features/assets/hooks/assetQueries';
 import { getBookingsOptions } from '@/features/bookings/hooks/bookingQueries';
+import { getDashboardQueryOptions } from '@/features/dashboard/hooks/dashboardQueries';
+import { getNoticesOptions } from '@/features/notices/hooks/noticeQueries';
 import { getNotificationsOptions } from '@/features/notifications/hooks/notificationQueries';
-import { getBalancesOptions, getUnpaidDuesOptions } from '@/features/payments/hooks/dueQueries';
+import {
+  getBalancesOptions,
+  getMonthTotalsOptions,
+  getUnpaidDuesOptions,
+} from '@/features/payments/hooks/dueQueries';
 import { getRoomsOptions } from '@/features/rooms/hooks/roomQueries';
+import { getBedSyncOptions } from '@/features/rooms/hooks/syncQueries';
 import { getProfileOptions } from '@/features/settings/hooks/settingsQueries';
+import { getCurrentTasksOptions, getProgressOptions } from '@/features/tasks/hooks/taskQueries';
+import { getTicketsOptions } from '@/features/tickets/hooks/ticketQueries';
+import { getVisitsOptions } from '@/features/visits/hooks/visitQueries';
 import { getWorkOptionsOptions } from '@/features/work/hooks/workOptionQueries';
 import { prefetchList, prefetchRecord, type Prefetch } from '@/offline/prefetch';
 import { useScope } from '@/session/scope';
+import { getCurrentPeriod, getToday } from '@/utils/dates';
 
 /** The current data of a property, by the permission that reading it needs. */
-function listPrefetches(propertyId: string): Partial<Record<Permission, Prefetch[]>> {
+function getPropertyPrefetches(propertyId: string): Partial<Record<Permission, Prefetch[]>> {
   return {
     do_own_work: [
+      prefetchList(getCurrentTasksOptions(propertyId)),
+      prefetchList(getTicketsOptions(propertyId)),
       prefetchRecord(getWorkOptionsOptions(propertyId)),
-      prefetchList(getNotificationsOptions()),
-      prefetchRecord(getProfileOptions()),
     ],
-    manage_inventory: [prefetchList(getRoomsOptions(propertyId))],
+    manage_work: [prefetchRecord(getProgressOptions({ propertyId, day: getToday() }))],
+    manage_inventory: [
+      prefetchList(getRoomsOptions(propertyId)),
+      prefetchRecord(getBedSyncOptions(propertyId)),
+      prefetchList(getAssetsOptions(propertyId)),
+    ],
     manage_bookings: [prefetchList(getBookingsOptions(propertyId))],
+    manage_visits: [prefetchList(getVisitsOptions(propertyId))],
+    manage_notices: [prefetchList(getNoticesOptions(propertyId))],
     manage_payments: [
       prefetchList(getBalancesOptions(propertyId)),
       prefetchList(getUnpaidDuesOptions(propertyId)),
+      prefetchRecord(getMonthTotalsOptions(propertyId, getCurrentPeriod())),
     ],
+    view_reports: [prefetchRecord(getDashboardQueryOptions(propertyId))],
   };
 }
 
-/** Keeps the selected property's current data cached, so that unopened screens work offline. */
+function startPrefetches(queryClient: QueryClient, prefetches: Prefetch[]): () => void {
+  const stopFunctions = prefetches.map((startPrefetch) => startPrefetch(queryClient));
+  return () => stopFunctions.forEach((stopPrefetch) => stopPrefetch());
+}
+
+/** Keeps the user's and the selected property's data cached, so unopened screens work offline. */
 export function usePrefetches(): void {
   const queryClient = useQueryClient();
   const { propertyId, property } = useScope();
   const permissions = property?.permissions;
 
   useEffect(() => {
-    if (!propertyId || !permissions) {
-      return;
+    if (propertyId && permissions) {
+      const prefetchesByPermission = getPropertyPrefetches(propertyId);
+      const prefetches = permissions.flatMap((name) => prefetchesByPermission[name] ?? []);
+      return startPrefetches(queryClient, prefetches);
     }
-    const prefetches = listPrefetches(propertyId);
-    const stopFunctions = permissions
-      .flatMap((permission) => prefetches[permission] ?? [])
-      .map((startPrefetch) => startPrefetch(queryClient));
-    return () => stopFunctions.forEach((stopPrefetch) => stopPrefetch());
   }, [permissions, propertyId, queryClient]);
+
+  useEffect(
+    () =>
+      startPrefetches(queryClient, [
+        prefetchList(getNotificationsOptions()),
+        prefetchRecord(getProfileOptions()),
+      ]),
+    [queryClient],
+  );
 }

@@ -3,7 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useScope } from '@/session/scope';
 
+export function getDashboardQueryOptions(propertyId: string | undefined) {
+  return getDashboardOptions({ query: { propertyId } });
+}
+
 export function useDashboardQuery() {
-  const { propertyId } = useScope();
-  return useQuery(getDashboardOptions({ query: { propertyId } }));
+  return useQuery(getDashboardQueryOptions(useScope().propertyId));
 }

@@ -12,7 +12,7 @@ import {
   type DueWaive,
   type ListDuesData,
 } from '@roostdesk/contracts';
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
 import { withListFallback } from '@/api/queryState';
@@ -66,11 +66,15 @@ export function useBookingDuesQuery(bookingId: string, propertyId: string) {
   );
 }
 
-export function useDueSummaryQuery(propertyId: string | undefined, month: string) {
-  return useQuery({
+export function getMonthTotalsOptions(propertyId: string | undefined, month: string) {
+  return queryOptions({
     ...getDueSummaryOptions({ query: { propertyId, month } }),
     meta: { topics: ['ledger'] },
   });
+}
+
+export function useDueSummaryQuery(propertyId: string | undefined, month: string) {
+  return useQuery(getMonthTotalsOptions(propertyId, month));
 }
 
 export function useCreateChargeMutation() {
