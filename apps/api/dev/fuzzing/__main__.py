@@ -25,7 +25,7 @@ OPENAPI_PATH = REPOSITORY_DIRECTORY / "packages" / "contracts" / "openapi.json"
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="npm run test:fuzz --", description=__doc__)
     parser.add_argument("--seed", type=int, default=1, help="selects the generated requests")
-    parser.add_argument("--seconds", type=int, default=120, help="the time for both passes")
+    parser.add_argument("--seconds", type=int, default=105, help="the time for both passes")
     return parser.parse_args()
 
 
@@ -66,8 +66,8 @@ def main() -> None:
     with create_isolated_environment(purpose="fuzzing") as environment:
         with closing(Resources(parse_server_environment(environment.variables))) as resources:
             load_demo_data_once(resources)
-            record_ids = load_record_ids(resources)
-        environment.variables["FUZZED_PROPERTY_ID"] = record_ids["properties"][0]
+            record_ids = load_record_ids(resources, seed=arguments.seed)
+        environment.variables["FUZZED_PROPERTY_ID"] = record_ids.property_id
 
         port = find_free_port()
         options = [f"--url=http://{LOOPBACK_HOST}:{port}", f"--seed={arguments.seed}"]
@@ -78,14 +78,14 @@ def main() -> None:
                     document,
                     environment,
                     *options,
-                    f"--max-time={arguments.seconds // 2}",
+                    f"--max-time={arguments.seconds // 3}",
                     "--warnings=off",
                 ),
                 run_schemathesis(
                     build_realistic_document(document, record_ids),
                     environment,
                     *options,
-                    f"--max-time={arguments.seconds // 2}",
+                    f"--max-time={arguments.seconds * 2 // 3}",
                     "--mode=positive",
                 ),
             ]

@@ -6,7 +6,9 @@ numbers, enums and the choice of optional fields stay random.
 
 from collections.abc import Sequence
 from copy import deepcopy
+from dataclasses import dataclass
 from datetime import timedelta
+from random import Random
 from typing import Any
 
 from sqlalchemy import select
@@ -14,10 +16,8 @@ from sqlalchemy import select
 from roostdesk.core.clock import format_period, get_today
 from roostdesk.core.fields import MAX_DATE, MIN_DATE
 from roostdesk.core.money import MAX_AMOUNT
-from roostdesk.models import Base, Membership, Property
+from roostdesk.models import Base, Bed, BedStatus, Membership, Property
 from roostdesk.resources import Resources
-
-RecordIds = dict[str, list[str]]
 
 PROPERTY_NAME = "Maple House"
 MAX_IDS_PER_TABLE = 100
@@ -30,7 +30,7 @@ DAY_OFFSETS = [0, -1, 1, -45, 45]
 TABLE_NAME_BY_NOUN = {
     "property": "properties",
     "room": "rooms",
-    "bed": "beds",
+    "bed": "vacant_beds",
     "booking": "bookings",
     "due": "dues",
     "asset": "assets",
@@ -43,8 +43,20 @@ TABLE_NAME_BY_NOUN = {
 }
 
 
-def load_record_ids(resources: Resources) -> RecordIds:
-    """Return the ids of one demo property's newest records, by table name."""
+@dataclass(frozen=True)
+class RecordIds:
+    property_id: str
+    ids_by_table_name: dict[str, list[str]]
+    random: Random
+
+    def shuffle_ids(self, table_name: str) -> list[str]:
+        """Hypothesis favours an enum's first value, so each use gets its own order."""
+        ids = self.ids_by_table_name[table_name]
+        return self.random.sample(ids, len(ids))
+
+
+def load_record_ids(resources: Resources, *, seed: int) -> RecordIds:
+    """Return the ids of one demo property's newest records."""
     with resources.session_factory() as session:
         property_id = session.scalars(select(Property.id).filter_by(name=PROPERTY_NAME)).one()
         statements = {
@@ -57,10 +69,12 @@ def load_record_ids(resources: Resources) -> RecordIds:
         }
         statements["properties"] = select(Property.id).filter_by(id=property_id)
         statements["users"] = select(Membership.user_id).filter_by(property_id=property_id)
-        return {
+        statements["vacant_beds"] = statements["beds"].where(Bed.status == BedStatus.VACANT)
+        ids_by_table_name = {
             name: [str(record_id) for record_id in session.scalars(statement) if record_id]
             for name, statement in statements.items()
         }
+    return RecordIds(str(property_id), ids_by_table_name, Random(seed))
 
 
 def build_realistic_document(document: dict[str, Any], record_ids: RecordIds) -> dict[str, Any]:
@@ -73,7 +87,7 @@ def build_realistic_document(document: dict[str, Any], record_ids: RecordIds) ->
         for operation in operations.values():
             for parameter in operation.get("parameters", []):
                 if parameter["in"] == "path":
-                    _restrict_values(parameter["schema"], record_ids[table_name])
+                    _restrict_values(parameter["schema"], record_ids.shuffle_ids(table_name))
                 else:
                     _narrow_schema(parameter["schema"], parameter["name"], record_ids)
     return document
@@ -114,5 +128,5 @@ def _list_values(schema: dict[str, Any], name: str, record_ids: RecordIds) -> Se
 def _list_ids(field_name: str, record_ids: RecordIds) -> Sequence[str]:
     for noun, table_name in TABLE_NAME_BY_NOUN.items():
         if field_name.lower().endswith((f"{noun}id", f"{noun}ids")):
-            return record_ids[table_name]
+            return record_ids.shuffle_ids(table_name)
     return []
