@@ -12,7 +12,8 @@ export function formatDueName({ kind, period, description }: DueName): string {
   if (kind === 'rent' && period) {
     return t('payments.monthRent', { month: formatMonth(period) });
   }
-  return kind === 'advance' ? t('payments.advance') : (description ?? t('payments.charge'));
+  // Only the amount that an existing tenant already owed has no description.
+  return kind === 'advance' ? t('payments.advance') : (description ?? t('payments.earlierDues'));
 }
 
 /** A short summary of several dues: "Dec, Jan rent", "Advance, Jan rent" or "4 dues". */

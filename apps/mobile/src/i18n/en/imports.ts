@@ -15,11 +15,6 @@ export const existingTenants = {
   correctMessage: 'Enter the amounts as of the day this tenant was added. Later payments stay.',
   corrected: 'Opening balances corrected',
   loadFailed: 'Could not load the opening balances',
-  history: {
-    existing_tenant_added: 'Added with {{advanceHeld}} advance, {{outstandingAmount}} outstanding',
-    advance_held_corrected: 'Advance held corrected from {{previousAmount}} to {{amount}}',
-    opening_due_corrected: 'Earlier dues corrected from {{previousAmount}} to {{amount}}',
-  },
 };
 
 export const imports = {

@@ -18,7 +18,7 @@ export const payments = {
   receivedWithAdvance: 'Received in {{month}}: {{amount}} + {{advance}} advance',
   dues: 'Dues',
   advance: 'Advance',
-  charge: 'Charge',
+  earlierDues: 'Earlier dues',
   monthRent: '{{month}} rent',
   dueCount_one: '{{count}} due',
   dueCount_other: '{{count}} dues',

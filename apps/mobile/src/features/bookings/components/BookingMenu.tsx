@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/overlays/ActionMenu';
 import { useBookingNotice } from '@/features/notices/hooks/noticeQueries';
+import { useScope } from '@/session/scope';
 
 import { isCurrentBooking, isStaying } from '../bookingFilters';
 
 export function BookingMenu({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
+  const canCorrectLedger = useScope().hasPermission('correct_ledger', booking.propertyId);
   const notice = useBookingNotice(booking);
   const formParams = `propertyId=${booking.propertyId}&bookingId=${booking.id}`;
 
@@ -20,6 +22,13 @@ export function BookingMenu({ booking }: { booking: BookingResponse }) {
           label: t('bookings.edit'),
           icon: 'create-outline',
           onPress: () => router.navigate(`/bookings/${booking.id}/edit`),
+        },
+        {
+          label: t('existingTenants.correct'),
+          hint: t('existingTenants.correctHint'),
+          icon: 'calculator-outline',
+          isHidden: !booking.isExistingTenant || !isCurrentBooking(booking) || !canCorrectLedger,
+          onPress: () => router.navigate(`/bookings/${booking.id}/opening-balances`),
         },
         {
           label: t('payments.addCharge'),
