@@ -11,6 +11,7 @@ from dev.demo_data.context import DemoContext
 from dev.demo_data.electricity import load_meter_readings
 from dev.demo_data.expenses import load_expenses
 from dev.demo_data.inventory import load_rooms, mark_beds_synced
+from dev.demo_data.notices import load_notices
 from dev.demo_data.notifications import age_notifications
 from dev.demo_data.properties import load_properties
 from dev.demo_data.tasks import load_tasks
@@ -33,6 +34,7 @@ LOADERS: list[Callable[[DemoContext], None]] = [
     load_visits,
     load_meter_readings,
     load_expenses,
+    load_notices,
     # These stay last, since any loader can notify or change a bed.
     age_notifications,
     mark_beds_synced,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layout/Flex';
 import { QueryList } from '@/components/lists/QueryList';
 import { NoMatchState, StateMessage } from '@/components/states/StateMessage';
+import { NoticesEntryCard } from '@/features/notices/components/NoticesEntryCard';
 import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
 import { VisitsEntryCard } from '@/features/visits/components/VisitsEntryCard';
 import { useScope } from '@/session/scope';
@@ -43,6 +44,7 @@ export function TenantsScreen() {
           <Column>
             <Row gap="sm" align="stretch">
               <VisitsEntryCard />
+              <NoticesEntryCard />
             </Row>
             <BookingFilterBar
               filters={filters}

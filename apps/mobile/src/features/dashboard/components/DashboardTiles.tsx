@@ -47,6 +47,13 @@ export function DashboardTiles({ dashboard }: { dashboard: DashboardResponse }) 
         tone="warning"
         href="/operations/tickets?kind=all"
       />
+      <DashboardTile
+        label={t('notices.pending', { count: dashboard.pendingNoticeCount })}
+        value={dashboard.pendingNoticeCount}
+        icon="exit-outline"
+        tone="warning"
+        href="/tenants/notices?filter=submitted"
+      />
     </EqualColumns>
   );
 }
