@@ -35,6 +35,9 @@ class OwnerOrMarketplaceAuth(AuthBase):
         return create_access_token(user_id=owner_id, role=None, secret=self._jwt_secret)
 
 
-schemathesis.auth.set_from_requests(
-    OwnerOrMarketplaceAuth(load_settings(Settings), property_id=os.environ["FUZZED_PROPERTY_ID"])
-)
+AUTH = OwnerOrMarketplaceAuth(load_settings(Settings), property_id=os.environ["FUZZED_PROPERTY_ID"])
+
+
+@schemathesis.hook("before_call")
+def add_auth(_context: object, _case: object, request_options: dict[str, object]) -> None:
+    request_options["auth"] = AUTH

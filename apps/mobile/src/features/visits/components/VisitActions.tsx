@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { confirmAction } from '@/components/overlays/confirmAction';
-import { showOutcomeToast } from '@/components/overlays/toastStore';
+import { hideToast, showOutcomeToast } from '@/components/overlays/toastStore';
 
 import { useAcceptVisitMutation, useCloseVisitMutation } from '../hooks/visitQueries';
 import { OutcomeSheet } from './OutcomeSheet';
@@ -26,6 +26,8 @@ export function VisitActions({ visit, mainVariant }: VisitActionsProps) {
   const closeSheet = () => setActiveSheet(null);
 
   async function offerBooking() {
+    // The toast would cover the sheet's message.
+    hideToast();
     const isConfirmed = await confirmAction({
       title: t('visits.bookTitle'),
       message: t('visits.bookMessage', { name: visit.visitorName }),

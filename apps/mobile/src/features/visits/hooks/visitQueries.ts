@@ -10,6 +10,7 @@ import {
   type VisitCreate,
   type VisitOutcome,
   type VisitReschedule,
+  type VisitResponse,
 } from '@roostdesk/contracts';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
@@ -52,9 +53,16 @@ export function useVisitQuery(id: string) {
     ...getVisitOptions({ path: { id } }),
     meta: { topics: ['visits'] },
   });
-  const listQuery = useInfiniteQuery({ ...getVisitsOptions(propertyId), enabled: false });
-  return withListFallback(visitQuery, listQuery, (visits) =>
-    visits.find((visit) => visit.id === id),
+  const openQuery = useInfiniteQuery({ ...getVisitsOptions(propertyId), enabled: false });
+  const closedQuery = useInfiniteQuery({
+    ...getVisitsOptions(propertyId, 'closed'),
+    enabled: false,
+  });
+  const findVisit = (visits: VisitResponse[]) => visits.find((visit) => visit.id === id);
+  return withListFallback(
+    withListFallback(visitQuery, openQuery, findVisit),
+    closedQuery,
+    findVisit,
   );
 }
 
