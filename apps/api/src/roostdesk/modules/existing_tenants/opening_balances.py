@@ -1,5 +1,6 @@
 """Reads and corrects the advance held and the outstanding amount of an existing tenant."""
 
+from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import and_, select, update
@@ -18,13 +19,14 @@ from roostdesk.modules.billing.payments import apply_payment
 from roostdesk.modules.billing.totals import sum_amounts
 from roostdesk.modules.bookings.errors import BookingEndedError
 from roostdesk.modules.existing_tenants.errors import NotExistingTenantError
+from roostdesk.modules.existing_tenants.rows import calculate_opening_due_date
 from roostdesk.modules.existing_tenants.schemas import (
     OpeningBalancesResponse,
     OpeningBalancesUpdate,
 )
-from roostdesk.modules.existing_tenants.service import build_advance_due, build_opening_due
 
 IS_OPENING_PAYMENT = and_(Payment.mode == PaymentMode.OPENING_BALANCE, Payment.voided_at.is_(None))
+# Every other due of this kind is a charge, which requires a description.
 IS_OPENING_DUE = and_(Due.kind == DueKind.OTHER, Due.description.is_(None))
 CORRECTION_VOID_REASON = "Advance held was corrected"
 
@@ -72,9 +74,7 @@ def _set_advance_held(session: Session, *, actor: Actor, booking: Booking, amoun
         select(Due).where(Due.booking_id == booking.id, Due.kind == DueKind.ADVANCE)
     )
     if due is None:
-        due = build_advance_due(booking, amount=ZERO_AMOUNT)
-        session.add(due)
-        session.flush()
+        due = _create_empty_due(session, booking, DueKind.ADVANCE, booking.check_in_date)
 
     voided_amounts = session.scalars(
         update(Payment)
@@ -98,12 +98,28 @@ def _set_advance_held(session: Session, *, actor: Actor, booking: Booking, amoun
 def _set_outstanding_amount(session: Session, *, booking: Booking, amount: Decimal) -> None:
     due = session.scalar(select(Due).where(Due.booking_id == booking.id, IS_OPENING_DUE))
     if due is None:
-        property_ = get_record(session, Property, booking.property_id)
-        session.add(build_opening_due(booking, property_, amount=amount))
-        return
+        due_date = calculate_opening_due_date(
+            check_in_date=booking.check_in_date,
+            first_billing_period=booking.first_billing_period,
+            rent_due_day=get_record(session, Property, booking.property_id).rent_due_day,
+        )
+        due = _create_empty_due(session, booking, DueKind.OTHER, due_date)
     settled_amount = due.paid_amount + due.waived_amount
     if amount < settled_amount:
         raise AmountBelowPaidError(
             field_name="outstandingAmount", amount=format_rupees(settled_amount)
         )
     due.amount = amount
+
+
+def _create_empty_due(session: Session, booking: Booking, kind: DueKind, due_date: date) -> Due:
+    due = Due(
+        property_id=booking.property_id,
+        booking_id=booking.id,
+        kind=kind,
+        due_date=due_date,
+        amount=ZERO_AMOUNT,
+    )
+    session.add(due)
+    session.flush()
+    return due

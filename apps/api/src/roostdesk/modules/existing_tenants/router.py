@@ -8,12 +8,13 @@ from roostdesk.modules.access.service import get_authorized_record, get_record
 from roostdesk.modules.bookings.queries import get_booking
 from roostdesk.modules.bookings.schemas import BookingResponse
 from roostdesk.modules.existing_tenants import opening_balances
+from roostdesk.modules.existing_tenants.rows import ExistingTenant
 from roostdesk.modules.existing_tenants.schemas import (
     ExistingTenantCreate,
     OpeningBalancesResponse,
     OpeningBalancesUpdate,
 )
-from roostdesk.modules.existing_tenants.service import ExistingTenant, add_existing_tenants
+from roostdesk.modules.existing_tenants.service import add_existing_tenants
 from roostdesk.modules.idempotency.route import IdempotentRoute
 
 router = APIRouter(tags=["bookings"], route_class=IdempotentRoute)
@@ -35,14 +36,14 @@ def add_existing_tenant(
         advance_held=payload.advance_held,
         outstanding_amount=payload.outstanding_amount,
     )
-    [booking] = add_existing_tenants(
+    [booking_id] = add_existing_tenants(
         session,
         actor=actor,
         property_=get_record(session, Property, bed.property_id),
         tenant_by_bed={bed: tenant},
         first_billing_period=payload.first_billing_period,
     )
-    return get_booking(session, booking_id=booking.id)
+    return get_booking(session, booking_id=booking_id)
 
 
 @router.get("/bookings/{id}/opening-balances")

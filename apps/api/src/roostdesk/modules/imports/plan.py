@@ -11,7 +11,7 @@ from uuid import UUID, uuid4
 from roostdesk.core.errors import ApiError
 from roostdesk.models import Bed, BedStatus, Room
 from roostdesk.models.inventory import MAX_BEDS_PER_ROOM
-from roostdesk.modules.existing_tenants.service import ExistingTenant
+from roostdesk.modules.existing_tenants.rows import ExistingTenant
 from roostdesk.modules.imports.columns import Column
 from roostdesk.modules.imports.errors import BedTakenError
 from roostdesk.modules.imports.register import Register, RegisterRow

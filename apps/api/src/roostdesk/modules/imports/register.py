@@ -11,7 +11,8 @@ from openpyxl.cell.cell import ERROR_CODES
 
 from roostdesk.core.errors import ApiError, TextTooLongError
 from roostdesk.core.money import ZERO_AMOUNT
-from roostdesk.modules.existing_tenants.service import ExistingTenant, validate_check_in_date
+from roostdesk.modules.existing_tenants.rows import ExistingTenant
+from roostdesk.modules.existing_tenants.service import validate_check_in_date
 from roostdesk.modules.imports import cells, errors
 from roostdesk.modules.imports.columns import REQUIRED_COLUMNS, Column, find_column
 from roostdesk.modules.imports.dates import parse_date

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import { setTestClock } from '@/testing/clock';
+import { createPage } from '@/testing/fakeApi';
+import { buildBooking } from '@/testing/fixtures/bookings';
+import { buildRoom } from '@/testing/fixtures/rooms';
+import { renderApp } from '@/testing/renderApp';
+import { fillField, pickDate, pressButton, pressOption, selectOption } from '@/testing/userActions';
+
+setTestClock('2027-01-09T04:00:00Z');
+
+async function openExistingTenantForm() {
+  const app = await renderApp({
+    path: '/bookings/new',
+    routes: { 'GET /rooms': createPage([buildRoom()]), 'POST /bookings/existing': buildBooking() },
+  });
+  await fillField('Tenant name', 'Siddharth Menon');
+  await pressOption('Already staying');
+  return app;
+}
+
+async function fillExistingTenantForm() {
+  const app = await openExistingTenantForm();
+  await fillField('Phone', '90000 00002');
+  await selectOption('Bed', 'Room 101 A');
+  await pickDate('Check-in date', '2025-06-11');
+  await fillField('Advance held', '18,000');
+  return app;
+}
+
+it('saves a tenant who is already staying, with a blank amount as zero', async () => {
+  const { api } = await fillExistingTenantForm();
+  await pressOption('No, bill January rent too');
+  await pressButton('Add tenant');
+
+  await screen.findByText('Tenant added');
+  expect(api.getRequests('POST /bookings/existing')[0]?.body).toEqual({
+    bedId: 'bed-a',
+    tenantName: 'Siddharth Menon',
+    tenantPhone: '9000000002',
+    checkInDate: '2025-06-11',
+    rent: '9000.00',
+    advanceHeld: '18000.00',
+    outstandingAmount: '0.00',
+    firstBillingPeriod: '2027-01',
+  });
+});
+
+it('requires a choice of the first month to bill', async () => {
+  await fillExistingTenantForm();
+  await pressButton('Add tenant');
+
+  expect(await screen.findByText('Choose one')).toBeOnTheScreen();
+});
+
+it('keeps the input when switching back to a new tenant', async () => {
+  await fillExistingTenantForm();
+  await pressOption('New tenant');
+
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('90000 00002');
+});
+
+it('asks before discarding input typed before the switch', async () => {
+  await openExistingTenantForm();
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('corrects one opening balance and keeps the other', async () => {
+  const balances = { advanceHeld: '18000.00', outstandingAmount: '4500.00' };
+  const { api } = await renderApp({
+    path: '/bookings/booking-1/opening-balances',
+    routes: {
+      'GET /bookings/booking-1/opening-balances': balances,
+      'PATCH /bookings/booking-1/opening-balances': balances,
+    },
+  });
+  await fillField('Outstanding', '500');
+  await pressButton('Save changes');
+
+  await screen.findByText('Opening balances corrected');
+  expect(api.getRequests('PATCH /bookings/booking-1/opening-balances')).toMatchObject([
+    { body: { advanceHeld: '18000.00', outstandingAmount: '500.00' } },
+  ]);
+});
