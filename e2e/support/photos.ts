@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from '../../dev/scripts/environment';
-import { pressButton } from './userActions';
+import { getButton, pressButton } from './userActions';
 
 export const PHOTO_CONTENT = readFileSync(
   path.join(REPOSITORY_DIRECTORY, 'apps/mobile/assets/icon.png'),
@@ -21,4 +21,5 @@ export async function addPhoto(
     pressButton(page, buttonName),
   ]);
   await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await getButton(page, buttonName).waitFor({ state: 'hidden' });
 }

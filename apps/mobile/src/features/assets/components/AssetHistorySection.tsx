@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
 import { QueryContent } from '@/components/states/QueryView';
+import { TaskStatusBadge } from '@/features/tasks/components/TaskBadges';
 import { TicketStatusBadge } from '@/features/tickets/components/TicketStatusBadge';
 import { formatRelativeDate, formatShortDate } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
@@ -59,6 +60,7 @@ function AssetHistoryRow({ entry }: { entry: AssetHistoryPage['items'][number] }
           title={entry.title}
           subtitle={joinDetails(isOpen ? dueDate : date, firstName)}
           leading={<IconTile icon="construct-outline" />}
+          trailing={<TaskStatusBadge status={entry.status} />}
           onPress={() => router.navigate(`/tasks/${entry.id}`)}
         />
       );

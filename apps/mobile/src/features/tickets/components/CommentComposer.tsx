@@ -51,17 +51,19 @@ export function CommentComposer({ ticket: { id, title, kind }, onQueued }: Comme
     <>
       {error ? <Banner tone="danger" message={error} /> : null}
       <Row gap="sm">
-        <TextInput
-          multiline
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={palette.placeholderText}
-          value={value}
-          onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[boxStyle, styles.input]}
-        />
+        <Row fill style={boxStyle}>
+          <TextInput
+            multiline
+            aria-label={label}
+            placeholder={label}
+            placeholderTextColor={palette.placeholderText}
+            value={value}
+            onChangeText={onChange}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={styles.input}
+          />
+        </Row>
         <IconButton
           icon="send"
           variant="primary"
@@ -78,9 +80,10 @@ const useStyles = makeStyles(({ palette }) => ({
   input: {
     ...typography.body,
     flex: 1,
+    minWidth: 0,
     maxHeight: MAX_INPUT_HEIGHT,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
     color: palette.text,
   },
 }));

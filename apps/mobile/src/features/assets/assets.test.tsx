@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { createPage, failWithStatus } from '@/testing/fakeApi';
+import { PICKED_PHOTO_ID } from '@/testing/fakePhotos';
+import { buildAsset } from '@/testing/fixtures/tickets';
+import { renderApp, setOnline } from '@/testing/renderApp';
+import { fillField, pressButton } from '@/testing/userActions';
+
+async function saveAssetWithPhoto() {
+  await fillField('Name', 'Lift 1');
+  await pressButton('Gallery');
+  await pressButton('Save asset');
+}
+
+it('prompts for the first asset', async () => {
+  await renderApp({ path: '/operations/assets', routes: { 'GET /assets': createPage([]) } });
+
+  expect(await screen.findByText('No assets yet')).toBeOnTheScreen();
+});
+
+it('opens a listed asset offline', async () => {
+  const assets = [buildAsset({ purchaseDate: '2024-03-01' })];
+  await renderApp({ path: '/operations/assets', routes: { 'GET /assets': createPage(assets) } });
+  await screen.findByText('Lifts');
+  await setOnline(false);
+  await pressButton(/Lift 1/);
+
+  expect(await screen.findByText('1 Mar 2024')).toBeOnTheScreen();
+});
+
+it('saves an asset with its uploaded photo', async () => {
+  const { api } = await renderApp({
+    path: '/assets/new',
+    routes: { 'POST /photos': {}, 'POST /assets': buildAsset() },
+  });
+  await saveAssetWithPhoto();
+  await screen.findByText('Lift 1 added');
+
+  expect(api.getRequests('POST /assets')).toMatchObject([{ body: { photoId: PICKED_PHOTO_ID } }]);
+});
+
+it('keeps the input when the photo is refused', async () => {
+  const refusal = failWithStatus(413, { reason: 'This photo is too large.', fieldName: 'file' });
+  await renderApp({ path: '/assets/new', routes: { 'POST /photos': refusal } });
+  await saveAssetWithPhoto();
+
+  expect(await screen.findByText('This photo is too large.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lift 1');
+});
+
+it('leaves an untouched condition out of an edit', async () => {
+  const { api } = await renderApp({
+    path: '/assets/asset-1/edit',
+    routes: { 'GET /assets/asset-1': buildAsset() },
+  });
+  await fillField('Name', 'Lift A');
+  await pressButton('Save changes');
+
+  expect(api.getRequests('PATCH /assets/asset-1')[0]?.body).not.toHaveProperty('condition');
+});
+
+it('removes an asset after confirmation', async () => {
+  await renderApp({
+    path: '/assets/asset-1',
+    routes: { 'GET /assets/asset-1': buildAsset(), 'DELETE /assets/asset-1': {} },
+  });
+  await pressButton('More actions');
+  await pressButton(/Remove asset/);
+  await screen.findByText('Remove Lift 1?');
+  await pressButton('Remove asset');
+
+  expect(await screen.findByText('Lift 1 removed')).toBeOnTheScreen();
+});

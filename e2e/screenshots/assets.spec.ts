@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+import { createOwnerWithProperty, pressButton } from '../support';
+import { defineScenes } from './support/scenes';
+
+const path = '/operations/assets';
+
+function openLift({ page }: { page: Page }) {
+  return pressButton(page, /Lift 1/);
+}
+
+defineScenes([
+  { name: 'assets', role: 'manager', path },
+  { name: 'assets-empty', arrange: createOwnerWithProperty, path },
+  { name: 'assets-loading', role: 'manager', path, loading: '/assets' },
+  { name: 'asset-new', role: 'manager', path: '/assets/new' },
+  { name: 'asset-detail', role: 'manager', path, steps: openLift },
+  {
+    name: 'asset-edit',
+    role: 'manager',
+    path,
+    steps: async ({ page, t }) => {
+      await openLift({ page });
+      await pressButton(page, t('common.moreActions'));
+      await pressButton(page, t('assets.edit'));
+    },
+  },
+]);
