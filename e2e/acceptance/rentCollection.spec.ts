@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 import type { DueResponse } from '@roostdesk/contracts';
 import decodeQr from 'jsqr';
@@ -16,16 +14,16 @@ import {
   selectOption,
   test,
 } from '../support';
-import { createOccupiedRoom, createTenantWithRentDue } from '../support/rentCollection';
+import {
+  createOccupiedRoom,
+  createTenantWithRentDue,
+  readSharedHtml,
+} from '../support/rentCollection';
 
-/** Presses "Share PDF", and opens the document that the preview downloads in a new page. */
 async function openSharedDocument(page: Page): Promise<Page> {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Share PDF'),
-  ]);
+  const html = await readSharedHtml(page, 'Share PDF');
   const documentPage = await page.context().newPage();
-  await documentPage.setContent(await readFile(await download.path(), 'utf8'));
+  await documentPage.setContent(html);
   return documentPage;
 }
 

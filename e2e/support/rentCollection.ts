@@ -1,8 +1,12 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
 import type { DueResponse, PaymentResponse } from '@roostdesk/contracts';
 
 import { callApi, listItems } from './api';
 import { getIndiaDate } from './dates';
 import { createBooking, createOwnerWithProperty, createOwnerWithRoom, createRoom } from './records';
+import { pressButton } from './userActions';
 
 /** A booking whose advance is paid and whose rent of 9,000 is not, in a property with a UPI ID. */
 export async function createTenantWithRentDue(tenantName = 'Aarav Sharma') {
@@ -36,4 +40,13 @@ export async function createOccupiedRoom() {
     propertyId,
     path: `/meter-readings/new?propertyId=${propertyId}&roomId=${room.id}`,
   };
+}
+
+/** Presses a button that shares a PDF, and returns the HTML that the preview downloads for it. */
+export async function readSharedHtml(page: Page, buttonName: string): Promise<string> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return readFile(await download.path(), 'utf8');
 }

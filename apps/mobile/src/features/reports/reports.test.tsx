@@ -8,8 +8,8 @@ import { pressButton, pressOption } from '@/testing/userActions';
 
 setTestClock('2027-01-09T04:00:00Z');
 
-function renderReports(routes: RouteStubs = {}) {
-  return renderApp({
+async function renderReports(routes: RouteStubs = {}) {
+  const app = await renderApp({
     path: '/more/reports',
     routes: {
       'GET /reports/overview': buildOverviewReport(),
@@ -17,6 +17,8 @@ function renderReports(routes: RouteStubs = {}) {
       ...routes,
     },
   });
+  await screen.findByText(/Income less expenses|Could not load this month/);
+  return app;
 }
 
 it('shows the exact figures of a pressed bar', async () => {

@@ -25,7 +25,7 @@ export const reports = {
     nextDay: 'Next day',
     total: 'Total',
     includesAdvance: 'Includes {{amount}} of advances.',
-    modeAmount: '{{mode}}\u00a0{{amount}}',
+    modeAmount: '{{mode}} {{amount}}',
     empty: 'No payments were received.',
   },
   occupancy: {
@@ -42,6 +42,7 @@ export const reports = {
     advanceKept: 'Advances kept on cancellation',
     rentReturned: 'Rent returned',
     income: 'Income',
+    breakdown: 'What the income is made of',
     expenses: 'Expenses',
     profit: 'Profit',
     loss: 'Loss',

@@ -1,5 +1,6 @@
 import type { BookingResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { CallButton } from '@/components/controls/CallButton';
 import { Avatar } from '@/components/display/Avatar';
@@ -17,13 +18,17 @@ import { joinDetails } from '@/utils/text';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 
+/** On a narrower screen, the name needs the avatar's space. */
+const MIN_WIDTH_FOR_AVATAR = 356;
+
 export function TenantCard({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Card>
       <Row>
-        <Avatar name={booking.tenantName} isLarge />
+        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={booking.tenantName} isLarge />}
         <Column gap="xs" fill>
           <Text variant="title">{booking.tenantName}</Text>
           <Row gap="xs" wrap>

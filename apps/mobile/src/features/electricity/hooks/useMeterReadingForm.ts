@@ -104,7 +104,8 @@ export function useMeterReadingForm(meter: MeterResponse, suggestedRate: string 
 
   const resetShares = () => setValue('shareByBookingId', buildEqualShares(meter, costPaise));
   const resetOutdatedShares = useEffectEvent(resetShares);
-  useEffect(() => resetOutdatedShares(), [costPaise, meter.tenants]);
+  const tenantsKey = meter.tenants.map(({ bookingId }) => bookingId).join();
+  useEffect(() => resetOutdatedShares(), [costPaise, tenantsKey]);
 
   const sharedPaise = meter.tenants.reduce(
     (total, { bookingId }) => total + (parseAmount(shareByBookingId[bookingId] ?? '') ?? 0),

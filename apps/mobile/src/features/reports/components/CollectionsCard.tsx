@@ -20,7 +20,6 @@ import { useScope } from '@/session/scope';
 import { formatDate, formatRelativeDate } from '@/utils/dateFormat';
 import { getCurrentPeriod, getToday, shiftDate, shiftPeriod } from '@/utils/dates';
 import { formatAmount, toPaise } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
 import { useCollectionReportQuery } from '../hooks/reportQueries';
 import { ReportCard } from './ReportCard';
@@ -129,9 +128,13 @@ function CollectionTotals({ report }: { report: CollectionReportResponse }) {
           <Avatar name={name} />
           <Column gap="none" fill>
             <SummaryLine label={name} value={formatAmount(amount)} color="text" />
-            <Text variant="small" color="secondaryText">
-              {joinDetails(...modes.map(formatModeTotal))}
-            </Text>
+            <Row gap="none" wrap style={{ columnGap: spacing.md }}>
+              {modes.map((total) => (
+                <Text key={total.mode} variant="small" color="secondaryText">
+                  {formatModeTotal(total)}
+                </Text>
+              ))}
+            </Row>
           </Column>
         </Row>
       ))}

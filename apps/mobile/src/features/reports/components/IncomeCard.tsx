@@ -45,9 +45,14 @@ export function IncomeCard({ income }: { income: IncomeReport }) {
           color={netPaise < 0 ? 'danger' : 'success'}
         />
       </Card>
-      {incomeParts.map(({ label, paise }) => (
-        <SummaryLine key={label} label={label} value={formatPaise(paise)} />
-      ))}
+      {incomeParts.length > 1 && (
+        <>
+          <Text variant="smallStrong">{t('reports.income.breakdown')}</Text>
+          {incomeParts.map(({ label, paise }) => (
+            <SummaryLine key={label} label={label} value={formatPaise(paise)} />
+          ))}
+        </>
+      )}
       <Text variant="caption" color="secondaryText">
         {t('reports.income.note')}
       </Text>
