@@ -70,12 +70,13 @@ def add_former_tenant(
     context: DemoContext, bed: Bed, tenant_name: str, deduction: DeductionItem
 ) -> None:
     owner = context.get_actor(OWNER_EMAIL)
-    exit_date = context.get_date(-12)
+    notice_date, exit_date = context.get_date(-42), context.get_date(-12)
     booking = book_bed(
         context, actor=owner, bed=bed, tenant_name=tenant_name, check_in_date=context.get_date(-110)
     )
+    pay_dues_until(context, booking, notice_date)
     notice = submit_notice(
-        context, booking, notice_date=context.get_date(-42), exit_date=exit_date, is_approved=True
+        context, booking, notice_date=notice_date, exit_date=exit_date, is_approved=True
     )
     payload = ExitComplete(
         checklist=ExitChecklist(keys_returned=True, room_inspected=True, belongings_removed=True),
@@ -83,12 +84,18 @@ def add_former_tenant(
         expected_refund=max(booking.advance - deduction.amount, ZERO_AMOUNT),
         refund_mode=ReceivedPaymentMode.UPI,
     )
+    pay_dues_until(context, booking, exit_date)
     with context.set_clock(exit_date):
-        generate_rent_dues(context.session, booking_ids=[booking.id])
-        dues = lock_dues(context.session, Due.booking_id == booking.id)
-        for due in sorted(dues, key=lambda due: (due.due_date, due.kind)):
-            record_planned_payment(context, owner, PlannedPayment(due, due.amount, due.due_date))
         complete_exit(context.session, actor=owner, booking=booking, notice=notice, payload=payload)
+
+
+def pay_dues_until(context: DemoContext, booking: Booking, day: date) -> None:
+    manager = context.get_actor(MANAGER_EMAIL)
+    with context.set_clock(day):
+        generate_rent_dues(context.session, booking_ids=[booking.id])
+    dues = lock_dues(context.session, Due.booking_id == booking.id, Due.paid_amount == 0)
+    for due in sorted(dues, key=lambda due: (due.due_date, due.kind)):
+        record_planned_payment(context, manager, PlannedPayment(due, due.amount, due.due_date))
 
 
 def add_cancelled_booking(context: DemoContext, bed: Bed) -> None:

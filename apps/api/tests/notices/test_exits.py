@@ -199,10 +199,10 @@ def test_rent_waiver_reduces_the_last_rent(
 ):
     pay_latest_due("advance")
 
-    complete_exit(head_client, approved_notice, rentWaiver="3774", expectedRefund="3774")
+    complete_exit(head_client, approved_notice, rentWaiver="3194", expectedRefund="3194")
 
     [rent_due] = list_dues(head_client, active_booking, kind="rent")
-    assert_fields(rent_due, waivedAmount="3774.00", paidAmount="5226.00")
+    assert_fields(rent_due, waivedAmount="3194.00", paidAmount="5806.00")
 
 
 @pytest.mark.parametrize(

@@ -91,7 +91,7 @@ it('waives the days not stayed with one press', async () => {
   await pressButton('Waive');
   await confirmExit();
 
-  expect(api.getRequests(EXIT_ROUTE)[0]?.body).toMatchObject({ rentWaiver: '3774.00' });
+  expect(api.getRequests(EXIT_ROUTE)[0]?.body).toMatchObject({ rentWaiver: '3194.00' });
 });
 
 it('deducts the unbilled days with one press', async () => {

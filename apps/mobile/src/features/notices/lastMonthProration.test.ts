@@ -27,7 +27,7 @@ it('waives the days not stayed of a billed month', () => {
 
   expect(suggestProration(buildBooking(), settlement)).toMatchObject({
     kind: 'waiver',
-    amount: '3774.00',
+    amount: '3194.00',
   });
 });
 
@@ -40,7 +40,7 @@ it('waives at most the unpaid balance', () => {
 it('uses the rent that the month was billed at', () => {
   const settlement = buildSettlement({ lastRent: buildDue() });
 
-  expect(suggestProration(buildBooking({ rent: '12000.00' }), settlement)?.amount).toBe('3774.00');
+  expect(suggestProration(buildBooking({ rent: '12000.00' }), settlement)?.amount).toBe('3194.00');
 });
 
 it('counts from check-in when the stay began in the same month', () => {

@@ -2,7 +2,7 @@ export const notices = {
   title: 'Notices & exits',
   loadFailed: 'Could not load notices',
   emptyTitle: 'Nobody is leaving',
-  emptyMessage: 'Record a notice when a tenant plans to move out.',
+  emptyMessage: 'Record a notice when a tenant gives one.',
   pending_one: 'Pending notice',
   pending_other: 'Pending notices',
   toApproveCount: '{{count}} to approve',

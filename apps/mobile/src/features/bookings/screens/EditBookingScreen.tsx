@@ -1,5 +1,4 @@
 import type { BookingResponse } from '@roostdesk/contracts';
-import { useLocalSearchParams } from 'expo-router';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,6 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { AmountField, PhoneField, TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
-import { QueryGate } from '@/components/states/QueryGate';
 import { formatBedName } from '@/features/rooms/bedDisplay';
 import { amountSchema } from '@/utils/fieldSchemas';
 import { toAmountInput, toDecimal, toPaise } from '@/utils/money';
@@ -16,21 +14,16 @@ import { goBack } from '@/utils/navigation';
 import { isCurrentBooking } from '../bookingFilters';
 import { bookingSchema, calculateFirstRent, tenantSchema } from '../bookingSchema';
 import { BookingFields } from '../components/BookingFields';
-import { useBookingQuery, useUpdateBookingMutation } from '../hooks/bookingQueries';
+import { BookingGate } from '../components/BookingGate';
+import { useUpdateBookingMutation } from '../hooks/bookingQueries';
 
 const checkedInBookingSchema = tenantSchema.extend({ rent: amountSchema });
 
 export function EditBookingScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const bookingQuery = useBookingQuery(id);
 
   return (
-    <QueryGate
-      query={bookingQuery}
-      title={t('bookings.edit')}
-      errorTitle={t('bookings.detailLoadFailed')}
-    >
+    <BookingGate title={t('bookings.edit')}>
       {(booking) =>
         booking.status === 'reserved' ? (
           <ReservedBookingForm booking={booking} />
@@ -38,7 +31,7 @@ export function EditBookingScreen() {
           <CheckedInBookingForm booking={booking} />
         )
       }
-    </QueryGate>
+    </BookingGate>
   );
 }
 

@@ -16,6 +16,8 @@ import { spacing } from '@/design-system';
 import { amountSchema, createTextSchema } from '@/utils/fieldSchemas';
 import { formatAmount } from '@/utils/money';
 
+const MAX_ITEM_COUNT = 20;
+
 const deductionSchema = z.object({ description: createTextSchema(200), amount: amountSchema });
 
 interface DeductionsSectionProps {
@@ -27,11 +29,12 @@ interface DeductionsSectionProps {
 export function DeductionsSection({ items, onAdd, onRemove }: DeductionsSectionProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const addAction = { label: t('common.add'), onPress: () => setIsSheetOpen(true) };
 
   return (
     <Section
       title={t('exits.deductions')}
-      action={{ label: t('common.add'), onPress: () => setIsSheetOpen(true) }}
+      action={items.length < MAX_ITEM_COUNT ? addAction : undefined}
     >
       <RowGroup>
         {items.map(({ description, amount }, index) => (

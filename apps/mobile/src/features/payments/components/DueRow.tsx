@@ -21,7 +21,7 @@ export function DueRow({ due, onPress }: { due: DueResponse; onPress(): void }) 
   const { t } = useTranslation();
   const amount = formatAmount(due.amount);
   const subtitle = joinDetails(
-    due.status === 'partial'
+    due.status !== 'paid' && toPaise(due.paidAmount) > 0
       ? t('payments.partlyPaid', { paid: formatAmount(due.paidAmount), amount })
       : amount,
     toPaise(due.waivedAmount) > 0 &&

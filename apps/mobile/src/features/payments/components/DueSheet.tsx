@@ -52,7 +52,7 @@ export function DueSheet({ due, payer, onClose }: DueSheetProps) {
       onClose={onClose}
       footer={
         payablePaise > 0 && (
-          <EqualColumns>
+          <EqualColumns minWidth={156}>
             {hasPermission('correct_ledger', due.propertyId) && (
               <Button
                 label={t('corrections.waive')}
