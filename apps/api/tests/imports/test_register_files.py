@@ -64,6 +64,18 @@ def test_variant_reads_like_the_clean_file(variant):
     assert read_rows(CONTENT_BY_VARIANT[variant]) == [expected_row]
 
 
+def test_lone_rupee_sign_is_decoded_as_utf_8():
+    lines = [
+        "Room No;Bed;Name;Mobile;Joining date;Rent;Deposit;Pending;Remarks",
+        "101;A;Rohan Iyer;+91 90000 00001;03/04/2024;₹9,000;18,000;4,500;",
+        "101;B;Kabir Singh;9000000002;25-Nov-24;9000;9,000;-;Night shift",
+        "201;A;Imran Khan;9000000003;1.12.2023;12500;15000;9000;",
+        "201;B;Vacant;;;12500;;;",
+    ]
+
+    assert "₹9,000" in read_table("\r\n".join(lines).encode()).rows[0].cells
+
+
 def test_row_number_counts_title_and_empty_rows():
     content = build_csv([["Tenants"], [], OWN_HEADER, [], build_row(rent="")])
 

@@ -1,6 +1,7 @@
 """Finds the register in a .csv or .xlsx file, and returns its cells as text."""
 
 import csv
+import math
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing, suppress
 from dataclasses import dataclass
@@ -31,7 +32,8 @@ MIN_HEADER_MATCH_COUNT = 3
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 CSV_DELIMITERS = ",;\t|"
-CSV_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", "cp1252"]
+# In order of preference. The library's own ranking can read a UTF-8 "₹" as three cp1252 letters.
+CSV_ENCODINGS = ["utf_8", "utf_32", "utf_16", "cp1252"]
 
 
 @dataclass(frozen=True, slots=True)
@@ -59,10 +61,11 @@ def read_table(content: bytes) -> Table:
 
 
 def _read_csv(content: bytes) -> Table:
-    decoded = from_bytes(content, cp_isolation=CSV_ENCODINGS).best()
-    if decoded is None:
+    matches = from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=math.inf)
+    match = min(matches, key=lambda match: CSV_ENCODINGS.index(match.encoding), default=None)
+    if match is None or "\x00" in str(match):
         raise errors.FileError
-    text = str(decoded)
+    text = str(match)
     # The delimiter is the one that splits some row into known column names.
     for delimiter in CSV_DELIMITERS:
         with suppress(csv.Error):
