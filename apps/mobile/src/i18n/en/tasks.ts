@@ -62,6 +62,7 @@ export const tasks = {
   start: 'Start',
   markDone: 'Mark done',
   skip: 'Skip',
+  seeWhy: 'See why',
   skipTitle: 'Skip task',
   skipHint: 'For example: the room was locked',
   note: 'Note (optional)',

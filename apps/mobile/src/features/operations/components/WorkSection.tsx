@@ -6,6 +6,10 @@ import { RowGroup } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { NavigationRow } from '@/components/lists/NavigationRow';
 import { MODULE_ICONS } from '@/features/tasks/taskTypes';
+import { joinDetails } from '@/utils/text';
+
+/** On a narrower screen the badge would break a module's one-word title. */
+const MIN_WIDTH_FOR_BADGE = 360;
 
 export function WorkSection({ dashboard }: { dashboard: DashboardResponse | undefined }) {
   const { t } = useTranslation();
@@ -51,19 +55,19 @@ interface TaskModuleRowProps {
 
 function TaskModuleRow({ module, taskCount, overdueCount = 0 }: TaskModuleRowProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = width >= MIN_WIDTH_FOR_BADGE * fontScale;
+  const overdueText = overdueCount > 0 && t('operations.overdueCount', { count: overdueCount });
 
   return (
     <NavigationRow
       icon={MODULE_ICONS[module]}
       title={t(`tasks.modules.${module}`)}
-      subtitle={
-        taskCount === undefined ? undefined : t('operations.toDoCount', { count: taskCount })
-      }
-      trailing={
-        overdueCount > 0 && (
-          <Badge tone="danger" label={t('operations.overdueCount', { count: overdueCount })} />
-        )
-      }
+      subtitle={joinDetails(
+        taskCount !== undefined && t('operations.toDoCount', { count: taskCount }),
+        !hasBadge && overdueText,
+      )}
+      trailing={hasBadge && overdueText ? <Badge tone="danger" label={overdueText} /> : null}
       href={`/operations/${module}`}
     />
   );

@@ -53,7 +53,7 @@ function ReviewButton() {
 
   return (
     <Button
-      label={t('outbox.review')}
+      label={t('tasks.seeWhy')}
       variant="outline"
       onPress={() => router.navigate('/unsent-changes')}
     />
