@@ -3,6 +3,8 @@
 A transaction takes its locks in this order, and rows of one table in order of id:
 
     idempotency key, property, room, booking, bed, due, payment, receipt number
+
+For tasks, the order is: idempotency key, room, asset, membership, task series, task, photo.
 """
 
 from typing import Any, TypeAlias
