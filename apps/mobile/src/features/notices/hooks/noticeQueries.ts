@@ -78,7 +78,7 @@ export function useSettlementQuery(id: string, query?: GetSettlementData['query'
     gcTime: 0,
     staleTime: 0,
     placeholderData: keepPreviousData,
-    meta: { topics: ['tenancy', 'ledger'] },
+    meta: { topics: ['tenancy', 'ledger'], isMemoryOnly: true },
   });
 }
 
