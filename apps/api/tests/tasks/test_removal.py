@@ -1,4 +1,4 @@
-from tests.support.http import assert_error, call_concurrently, list_items
+from tests.support.http import assert_error, call_concurrently, get_json, list_items
 from tests.support.tasks import (
     complete_task,
     create_task,
@@ -6,6 +6,7 @@ from tests.support.tasks import (
     list_series_tasks,
     post_completion,
 )
+from tests.support.tickets import create_ticket
 
 
 def delete_series(client, task, scope):
@@ -93,6 +94,14 @@ def test_removing_a_member_unassigns_only_open_tasks(owner_client, staff_client,
 
     names = [task["assigneeName"] for task in list_series_tasks(owner_client, daily_task)]
     assert names == [None, "Suresh"]
+
+
+def test_removing_a_member_unassigns_their_open_tickets(owner_client, staff_client, property_):
+    ticket = create_ticket(owner_client, property_, assigneeId=str(staff_client.user.id))
+
+    remove_member(owner_client, staff_client)
+
+    assert get_json(owner_client, f"/tickets/{ticket['id']}")["assigneeId"] is None
 
 
 def test_repeats_do_not_return_to_a_removed_member(owner_client, staff_client, daily_task):

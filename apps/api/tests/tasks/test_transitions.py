@@ -1,12 +1,12 @@
 from datetime import datetime
 
 import pytest
-from tests.support.photos import upload_photo
 
 from roostdesk.core.clock import get_now
 from roostdesk.models import Role
 from tests.support.clock import set_today
 from tests.support.http import assert_error, assert_fields, list_items, parse_response
+from tests.support.photos import upload_photo
 from tests.support.tasks import complete_task, create_task, get_task, post_completion, skip_task
 
 

@@ -2,19 +2,20 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import Field
 
-from roostdesk.core.fields import BoundedDate, Name, Reason, Text, require_supported_date
+from roostdesk.core.fields import (
+    BoundedDate,
+    BoundedTimestamp,
+    Name,
+    Reason,
+    Text,
+)
 from roostdesk.core.pagination import Page
 from roostdesk.core.schemas import Schema
 from roostdesk.models import Recurrence, TaskModule, TaskStatus
 
 MAX_ROOMS_PER_BATCH = 500
-
-
-def require_supported_timestamp(timestamp: datetime) -> datetime:
-    require_supported_date(timestamp.date())
-    return timestamp
 
 
 class TaskSchedule(Schema):
@@ -51,9 +52,7 @@ class TaskCompletion(Schema):
 
     note: Annotated[Text, Field(max_length=1000)] | None = None
     photo_id: UUID | None = None
-    completed_at: Annotated[AwareDatetime, AfterValidator(require_supported_timestamp)] | None = (
-        None
-    )
+    completed_at: BoundedTimestamp | None = None
 
 
 class TaskSkip(Schema):

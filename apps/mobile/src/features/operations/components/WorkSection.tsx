@@ -1,5 +1,6 @@
 import type { DashboardResponse, TaskModule } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/display/Badge';
 import { RowGroup } from '@/components/layout/Card';

@@ -16,12 +16,16 @@ import { getTaskTypeIcon } from '../taskTypes';
 import { TaskBadge } from './TaskBadges';
 import { TaskIcon } from './TaskIcon';
 
-function useAssignmentLabel({ propertyName, assigneeName }: LocalTask | TaskRepeatResponse) {
+/** An asset's name goes in the details, since it would push the type out of the title. */
+function useRowText(task: LocalTask | TaskRepeatResponse): { title: string; details: string } {
   const { t } = useTranslation();
-  return joinDetails(
-    useScope().isAllProperties && propertyName,
-    assigneeName ? getFirstName(assigneeName) : t('work.unassigned'),
-  );
+  const { isAllProperties } = useScope();
+  const assignee = task.assigneeName ? getFirstName(task.assigneeName) : t('work.unassigned');
+
+  return {
+    title: formatTaskName({ ...task, assetName: null }),
+    details: joinDetails(isAllProperties && task.propertyName, task.assetName, assignee),
+  };
 }
 
 function formatCompletionTime(completedAt: string, dueDate: string): string {
@@ -32,8 +36,9 @@ function formatCompletionTime(completedAt: string, dueDate: string): string {
 
 export function TaskRow({ task }: { task: LocalTask }) {
   const { t } = useTranslation();
+  const { title, details } = useRowText(task);
   const subtitle = joinDetails(
-    useAssignmentLabel(task),
+    details,
     task.completedAt
       ? formatCompletionTime(task.completedAt, task.dueDate)
       : t(`tasks.recurrences.${task.recurrence}`),
@@ -42,7 +47,7 @@ export function TaskRow({ task }: { task: LocalTask }) {
 
   return (
     <ListRow
-      title={formatTaskName(task)}
+      title={title}
       subtitle={subtitle}
       leading={<TaskIcon task={task} />}
       trailing={<TaskBadge task={task} />}
@@ -53,12 +58,12 @@ export function TaskRow({ task }: { task: LocalTask }) {
 
 export function RepeatRow({ repeat }: { repeat: TaskRepeatResponse }) {
   const { t } = useTranslation();
-  const subtitle = useAssignmentLabel(repeat);
+  const { title, details } = useRowText(repeat);
 
   return (
     <ListRow
-      title={formatTaskName(repeat)}
-      subtitle={subtitle}
+      title={title}
+      subtitle={details}
       leading={<IconTile icon={getTaskTypeIcon(repeat)} tone="neutral" />}
       trailing={
         <Badge tone="neutral" icon="repeat" label={t(`tasks.recurrences.${repeat.recurrence}`)} />
