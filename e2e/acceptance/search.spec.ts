@@ -34,7 +34,7 @@ test('offline, a tenant found by phone number can be given a payment', async ({ 
 
   await pressButton(page, 'Search');
   await fillField(page, INPUT_LABEL, '+91 90000-00001');
-  await pressButton(page, /Aarav Sharma.*90000 00001/);
+  await pressButton(page, /Aarav Sharma.*90000\s00001/);
   await pressButton(page, 'Record payment');
   await pressButton(page, 'Record ₹9,000');
   await page.context().setOffline(false);

@@ -1,9 +1,15 @@
-import { fillField, getDemoAccount, getDemoPropertyId, getFirstItemId } from '../support';
+import {
+  fillField,
+  getDemoAccount,
+  getDemoPropertyId,
+  getFirstItemId,
+  pressButton,
+} from '../support';
 import { defineScenes, type Scene } from './support/scenes';
 
 const SEARCH = { role: 'owner', path: '/search' } as const;
 
-function enterText(text: string): Scene['steps'] {
+function enterText(text: string): NonNullable<Scene['steps']> {
   return async ({ page, t }) => {
     await fillField(page, t('search.inputLabel'), text);
     await page.getByText(t('search.promptTitle')).waitFor({ state: 'hidden' });
@@ -16,7 +22,16 @@ defineScenes([
   { name: 'search-rooms', ...SEARCH, property: 'all', steps: enterText('101') },
   { name: 'search-work', ...SEARCH, steps: enterText('lift') },
   { name: 'search-no-match', ...SEARCH, steps: enterText('zebra') },
-  { name: 'search-offline', ...SEARCH, offline: true, steps: enterText('ro') },
+  {
+    name: 'search-offline',
+    role: 'owner',
+    path: '/tenants',
+    offline: true,
+    steps: async (context) => {
+      await pressButton(context.page, context.t('common.search'));
+      await enterText('ro')(context);
+    },
+  },
   { name: 'search-failed', ...SEARCH, failing: '/search', steps: enterText('ro') },
   {
     name: 'room-detail',

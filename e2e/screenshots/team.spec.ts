@@ -1,4 +1,4 @@
-import { createOwnerWithProperty, getButton, getDemoAccount, pressButton } from '../support';
+import { createOwnerWithProperty, getDemoAccount, pressButton } from '../support';
 import { defineScenes } from './support/scenes';
 
 const TEAM = { role: 'owner', path: '/more/team' } as const;
@@ -47,7 +47,7 @@ defineScenes([
     name: 'property-transfer',
     role: 'owner',
     path: '/properties/edit',
-    steps: ({ page, t }) => getButton(page, new RegExp(t('properties.transfer'))).click(),
+    steps: ({ page, t }) => pressButton(page, new RegExp(t('properties.transfer'))),
   },
   {
     name: 'property-delete',

@@ -70,6 +70,10 @@ export function SearchResults({ text }: { text: string }) {
   );
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 function ResultGroup({ group, rows }: { group: ResultRow['group']; rows: ResultRow[] }) {
   const { t } = useTranslation();
   const { isAllProperties } = useScope();
@@ -81,7 +85,10 @@ function ResultGroup({ group, rows }: { group: ResultRow['group']; rows: ResultR
           <ListRow
             key={record.id}
             title={title}
-            subtitle={joinDetails(isAllProperties && record.propertyName, ...details)}
+            subtitle={joinDetails(
+              isAllProperties && record.propertyName,
+              ...details.map(preventLineBreaks),
+            )}
             leading={leading}
             trailing={trailing}
             onPress={() => {

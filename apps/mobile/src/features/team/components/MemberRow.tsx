@@ -9,7 +9,7 @@ import { joinDetails } from '@/utils/text';
 import type { Member } from '../members';
 import { MemberAvatar } from './MemberAvatar';
 
-const MAX_NAMED_PROPERTY_COUNT = 3;
+const MAX_NAMED_PROPERTY_COUNT = 2;
 
 export function MemberRow({ member }: { member: Member }) {
   const { t } = useTranslation();
