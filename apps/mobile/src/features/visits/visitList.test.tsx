@@ -73,7 +73,7 @@ it('opens another tab and a detail while offline', async () => {
   await screen.findByText('Karan Malhotra');
   await setOnline(false);
   await pressOption('Accepted 1');
-  await pressButton(/Ritesh Saxena.+marketplace/);
+  await pressButton('Ritesh Saxena');
 
   expect(await screen.findByText('90000 00007')).toBeOnTheScreen();
 });
