@@ -18,6 +18,7 @@ import {
   addMember,
   createStaffWithTask,
   disconnectApp,
+  reconnectApp,
   waitForStoredQueries,
 } from '../support/offline';
 
@@ -56,7 +57,7 @@ async function expectBothSaved(page: Page, owner: Account) {
 
 async function expireSessionAndReconnect(page: Page, account: Account) {
   await callApi(account, 'POST', '/auth/logout');
-  await page.context().setOffline(false);
+  await reconnectApp(page);
   await expect(page.getByText(/Your session has ended/)).toBeVisible();
 }
 
@@ -68,7 +69,7 @@ async function signInToProperty(page: Page, { user }: Account) {
 test('a task and a ticket are Pending offline, and saved after reconnecting', async ({ page }) => {
   const { owner } = await queueTaskAndTicket(page);
 
-  await page.context().setOffline(false);
+  await reconnectApp(page);
 
   await expectBothSaved(page, owner);
 });
@@ -78,7 +79,7 @@ test('pending changes survive a restart while offline', async ({ page }) => {
 
   await page.goto('/');
   await expectBothPending(page);
-  await page.context().setOffline(false);
+  await reconnectApp(page);
 
   await expectBothSaved(page, owner);
 });

@@ -14,7 +14,7 @@ async function showPushBanner({ page }: { page: Page }) {
   await page.reload();
 }
 
-/** An unknown kind makes the inbox throw while it renders. */
+/** An entry without its fields makes the inbox throw while it renders. */
 async function crashInbox({ page }: { page: Page }) {
   await page.addInitScript(() => Object.assign(console, { error: console.info }));
   await page.route(/:\d+\/notifications$/, (route) =>
@@ -22,7 +22,7 @@ async function crashInbox({ page }: { page: Page }) {
       ? route.continue()
       : route.fulfill({
           headers: { 'Access-Control-Allow-Origin': '*' },
-          json: { items: [{ id: '', kind: 'unknown' }], nextCursor: null },
+          json: { items: [{ id: '', kind: 'visit_requested' }], nextCursor: null },
         }),
   );
   await page.reload();
@@ -35,6 +35,7 @@ defineScenes([
   { name: 'notifications-loading', role: 'owner', path, loading: path },
   { name: 'notifications-failed', role: 'owner', path, failing: path },
   { name: 'notifications-offline', role: 'manager', path, offline: true },
+  { name: 'notifications-bell', role: 'owner', path: '/more' },
   { name: 'notifications-banner', role: 'owner', steps: showPushBanner },
   {
     name: 'screen-crashed',

@@ -4,20 +4,27 @@ import type { Role, TaskResponse } from '@roostdesk/contracts';
 import { type Account, createAccount } from './accounts';
 import { callApi } from './api';
 import { getIndiaDate } from './dates';
-import { PREVIEW_URL } from './environment';
+import { API_BASE_URL } from './environment';
 import { expect } from './fixtures';
 import { createOwnerWithRoom } from './records';
 
-/** Goes offline but keeps serving the bundle, which a phone has installed, so a reload works. */
+const API_URL_PATTERN = `${API_BASE_URL}/**`;
+
+function setBrowserOnline(isOnline: boolean): void {
+  Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+  window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+}
+
+/** Unlike `setOffline`, this still serves the bundle. Each later page load starts offline. */
 export async function disconnectApp(page: Page): Promise<void> {
-  await page.route(`${PREVIEW_URL}/**`, async (route) => {
-    const response = await fetch(route.request().url());
-    await route.fulfill({
-      contentType: response.headers.get('content-type') ?? undefined,
-      body: Buffer.from(await response.arrayBuffer()),
-    });
-  });
-  await page.context().setOffline(true);
+  await page.route(API_URL_PATTERN, (route) => route.abort('internetdisconnected'));
+  await page.addInitScript(setBrowserOnline, false);
+  await page.evaluate(setBrowserOnline, false);
+}
+
+export async function reconnectApp(page: Page): Promise<void> {
+  await page.unroute(API_URL_PATTERN);
+  await page.evaluate(setBrowserOnline, true);
 }
 
 /** Waits until the stored cache has a result of each API operation in `operationIds`. */

@@ -18,6 +18,11 @@ export const KIND_APPEARANCES: Record<NotificationKind, { icon: IconName; tone: 
   notice_submitted: { icon: 'exit-outline', tone: 'warning' },
 };
 
+/** A newer server can send a kind that this version of the app cannot show. */
+export function hasKnownKind({ kind }: PushMessage): boolean {
+  return kind in KIND_APPEARANCES;
+}
+
 export function getNotificationHref({ kind, recordId }: PushMessage): Href {
   switch (kind) {
     case 'visit_requested':

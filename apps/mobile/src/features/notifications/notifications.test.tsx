@@ -96,6 +96,17 @@ it('leads from an empty inbox to the settings', async () => {
   expect(await screen.findByText('Notify me about')).toBeOnTheScreen();
 });
 
+it('skips a kind that this version does not know', async () => {
+  const page = createPage([
+    { ...NOTIFICATION, id: 'notification-2', kind: 'unknown' },
+    NOTIFICATION,
+  ]);
+
+  await renderWithNotification('/notifications', { 'GET /notifications': page });
+
+  expect(await screen.findAllByText('Cedar Court · 9:30 am')).toHaveLength(1);
+});
+
 it('shows a failed load', async () => {
   await renderWithNotification('/notifications', { 'GET /notifications': failWithStatus(503) });
 

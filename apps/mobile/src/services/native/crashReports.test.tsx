@@ -28,7 +28,7 @@ const SPELLINGS = [
   '९८७६५ ४३२१०',
 ];
 
-const mockSendEnvelope = jest.fn(async (_envelope: unknown) => ({}));
+const mockSendEnvelope = jest.fn().mockResolvedValue({});
 
 // The real SDK runs, and only its transport is replaced.
 jest.mock('@sentry/react-native', () => {

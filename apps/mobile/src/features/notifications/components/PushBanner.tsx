@@ -15,7 +15,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useScope } from '@/session/scope';
 
 import { useOpenNotification } from '../hooks/useOpenNotification';
-import { KIND_APPEARANCES } from '../notificationDisplay';
+import { hasKnownKind, KIND_APPEARANCES } from '../notificationDisplay';
 
 const BANNER_DURATION_MS = 5000;
 
@@ -30,7 +30,7 @@ export function PushBanner() {
   const [message, setMessage] = useState<PushMessage | null>(null);
 
   useEffect(() => {
-    const unsubscribe = push.onMessage(setMessage);
+    const unsubscribe = push.onMessage((pushed) => hasKnownKind(pushed) && setMessage(pushed));
     void push.register();
     return unsubscribe;
   }, [push]);

@@ -16,6 +16,7 @@ import {
   useUnreadCount,
 } from '../hooks/notificationQueries';
 import { useOpenNotification } from '../hooks/useOpenNotification';
+import { hasKnownKind } from '../notificationDisplay';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function NotificationsScreen() {
     >
       <QueryList
         query={notificationsQuery}
-        items={notificationsQuery.data}
+        items={notificationsQuery.data?.filter(hasKnownKind)}
         getKey={({ id }) => id}
         getSectionTitle={({ createdAt }) => formatRelativeDate(toIndiaDate(createdAt))}
         renderItem={(item) => (
