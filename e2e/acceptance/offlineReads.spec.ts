@@ -59,8 +59,14 @@ async function expectCachedScreens(page: Page, paths: string[]) {
   }
 }
 
-test("a manager's unopened screens work after a cold start offline", async ({ page }) => {
+test("a manager's unopened details work after a cold start offline", async ({ page }) => {
   const detailPaths = await prefetchAs(page, 'manager', MANAGER_QUERIES, MANAGER_FILTERS);
+
+  await expectCachedScreens(page, detailPaths);
+});
+
+test("a manager's unopened lists work after a cold start offline", async ({ page }) => {
+  await prefetchAs(page, 'manager', MANAGER_QUERIES, {});
 
   await expectCachedScreens(page, [
     '/',
@@ -77,7 +83,6 @@ test("a manager's unopened screens work after a cold start offline", async ({ pa
     '/operations/tickets',
     '/notifications',
     '/more/settings',
-    ...detailPaths,
   ]);
 });
 

@@ -18,7 +18,9 @@ import {
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
+import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useScope } from '@/session/scope';
 
 export function getRoomsOptions(propertyId: string | undefined) {
   return createListOptions({
@@ -34,7 +36,13 @@ export function useRoomsQuery(propertyId: string | undefined) {
 }
 
 export function useRoomQuery(id: string) {
-  return useQuery({ ...getRoomOptions({ path: { id } }), meta: { topics: ['tenancy'] } });
+  const { propertyId } = useScope();
+  const roomQuery = useQuery({
+    ...getRoomOptions({ path: { id } }),
+    meta: { topics: ['tenancy'] },
+  });
+  const listQuery = useInfiniteQuery({ ...getRoomsOptions(propertyId), enabled: false });
+  return withListFallback(roomQuery, listQuery, (rooms) => rooms.find((room) => room.id === id));
 }
 
 export function useCreateRoomMutation() {
