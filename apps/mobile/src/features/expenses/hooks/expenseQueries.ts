@@ -39,7 +39,7 @@ export function useExpenseQuery(id: string) {
     // The edit form reads this once, so it is loaded on each visit and never refetched.
     gcTime: 0,
     staleTime: Infinity,
-    meta: { topics: [] },
+    meta: { topics: [], isMemoryOnly: true },
   });
 }
 
