@@ -9,6 +9,7 @@ from dev.demo_data.billing import load_billing
 from dev.demo_data.bookings import load_bookings
 from dev.demo_data.context import DemoContext
 from dev.demo_data.electricity import load_meter_readings
+from dev.demo_data.existing_tenants import load_existing_tenants
 from dev.demo_data.expenses import load_expenses
 from dev.demo_data.inventory import load_rooms, mark_beds_synced
 from dev.demo_data.notices import load_notices
@@ -34,6 +35,7 @@ LOADERS: list[Callable[[DemoContext], None]] = [
     load_visits,
     load_meter_readings,
     load_expenses,
+    load_existing_tenants,
     load_notices,
     # These stay last, since any loader can notify or change a bed.
     age_notifications,
