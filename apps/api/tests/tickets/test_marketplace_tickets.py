@@ -6,7 +6,7 @@ import pytest
 from dev.fake_marketplace.schemas import MarketplaceMode
 from roostdesk.core.clock import get_now
 from roostdesk.models import Ticket
-from roostdesk.modules.marketplace.jobs import retry_ticket_deliveries
+from roostdesk.modules.marketplace.jobs import MAX_RUN_DURATION, retry_ticket_deliveries
 from tests.support.http import (
     assert_error,
     assert_fields,
@@ -78,6 +78,20 @@ def test_retry_delivers_after_recovery(owner_client, resources, marketplace, clo
     retry_ticket_deliveries(resources)
 
     assert get_ticket(owner_client, failed_ticket)["syncState"] == "synced"
+
+
+@pytest.mark.usefixtures("failed_ticket")
+def test_retry_job_stops_at_its_deadline(owner_client, resources, clock, monkeypatch, property_):
+    create_ticket(owner_client, property_, kind="to_marketplace")
+    monkeypatch.setattr(
+        resources.marketplace, "post_message", lambda *_: clock.shift(MAX_RUN_DURATION)
+    )
+    clock.shift(timedelta(minutes=1))
+
+    retry_ticket_deliveries(resources)
+
+    tickets = list_items(owner_client, "/tickets")
+    assert [ticket["syncState"] for ticket in tickets] == ["failed", "synced"]
 
 
 @pytest.mark.parametrize("status", ["in_progress", "resolved", "closed"])

@@ -41,7 +41,7 @@ export const assets = {
   location: 'Location',
   purchased: 'Purchased',
   notSet: 'Not set',
-  scheduleCheck: 'Schedule check',
+  scheduleCheck: 'Schedule',
   history: 'History',
   historyLoadFailed: 'Could not load the history',
   noHistoryTitle: 'No history yet',

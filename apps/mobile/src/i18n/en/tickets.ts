@@ -38,6 +38,7 @@ export const tickets = {
     closed: 'No closed tickets',
   },
   emptyMessage: 'Raise one when something needs attention.',
+  emptyTabMessage: 'Nothing under “{{tab}}” right now.',
   seeAllCount: 'See all {{total}}',
   fields: {
     kind: 'Type',

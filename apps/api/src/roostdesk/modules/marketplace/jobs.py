@@ -24,6 +24,8 @@ logger = logging.getLogger(__name__)
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
 # Exceeds the sum of the HTTP client's connect, write and read timeouts.
 LEASE_DURATION = timedelta(seconds=45)
+# Keeps a marketplace that times out from occupying every worker. The next scheduled run continues.
+MAX_RUN_DURATION = timedelta(seconds=10)
 
 RecordT = TypeVar("RecordT", Bed, Ticket)
 
@@ -77,7 +79,8 @@ def _deliver_records(
     resources: Resources, model: type[RecordT], statement: Select[RecordT]
 ) -> None:
     """Deliver one record at a time until `statement` matches no unleased record."""
-    while True:
+    deadline = get_now() + MAX_RUN_DURATION
+    while get_now() < deadline:
         with resources.session_factory.begin() as session:
             record = _lease_record(session, model, statement)
         if record is None:

@@ -15,6 +15,7 @@ interface TicketListProps extends TicketListState {
   status: TicketFilters['status'];
   onStatusChange(status: TicketFilters['status']): void;
   raiseAction: { label: string; onPress(): void };
+  emptyMessage?: string;
   isGroupedByKind?: boolean;
 }
 
@@ -49,7 +50,7 @@ export function TicketList(props: TicketListProps) {
         <StateMessage
           icon="chatbox-ellipses-outline"
           title={t(`tickets.emptyTitles.${status}`)}
-          message={t('tickets.emptyMessage')}
+          message={props.emptyMessage ?? t('tickets.emptyMessage')}
           action={{ ...raiseAction, icon: 'add' }}
         />
       }

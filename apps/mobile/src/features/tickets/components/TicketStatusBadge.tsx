@@ -5,7 +5,7 @@ import { Badge } from '@/components/display/Badge';
 import type { Tone } from '@/design-system';
 
 const STATUS_TONES: Record<TicketStatus, Tone> = {
-  open: 'warning',
+  open: 'neutral',
   in_progress: 'info',
   resolved: 'success',
   closed: 'neutral',

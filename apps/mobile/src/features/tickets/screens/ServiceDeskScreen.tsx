@@ -43,6 +43,7 @@ export function ServiceDeskScreen() {
         status={status}
         onStatusChange={setStatus}
         raiseAction={raiseAction}
+        emptyMessage={kind && t('tickets.emptyTabMessage', { tab: t(`tickets.kinds.${kind}`) })}
         isGroupedByKind={!kind && !isAllProperties && status === 'current'}
       />
     </ScreenLayout>
