@@ -33,7 +33,7 @@ it('saves a tenant who is already staying, with a blank amount as zero', async (
   await pressOption('No, bill January rent too');
   await pressButton('Add tenant');
 
-  await screen.findByText('Tenant added');
+  await screen.findByText('Booking');
   expect(api.getRequests('POST /bookings/existing')[0]?.body).toEqual({
     bedId: 'bed-a',
     tenantName: 'Siddharth Menon',
@@ -44,6 +44,14 @@ it('saves a tenant who is already staying, with a blank amount as zero', async (
     outstandingAmount: '0.00',
     firstBillingPeriod: '2027-01',
   });
+});
+
+it('confirms the save with a toast', async () => {
+  await fillExistingTenantForm();
+  await pressOption('Yes, or it is already paid');
+  await pressButton('Add tenant');
+
+  expect(await screen.findByText('Tenant added')).toBeOnTheScreen();
 });
 
 it('requires a choice of the first month to bill', async () => {
