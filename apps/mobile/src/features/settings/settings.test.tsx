@@ -14,6 +14,12 @@ async function renderSettings(options: Parameters<typeof renderApp>[0] = {}) {
   return app;
 }
 
+/** The native switch names its state `value` on iOS and `on` on Android. */
+function isVisitsSwitchOn() {
+  const { props } = screen.getByLabelText('Visit requests');
+  return props.value ?? props.on;
+}
+
 function turnOffVisits() {
   return fireEventAsync(screen.getByLabelText('Visit requests'), 'valueChange', false);
 }
@@ -29,7 +35,7 @@ it('saves only the changed switch', async () => {
 
   await turnOffVisits();
 
-  await waitFor(() => expect(screen.getByLabelText('Visit requests')).not.toBeChecked());
+  await waitFor(() => expect(isVisitsSwitchOn()).toBe(false));
   expect(api.getRequests('PATCH /me')[0]?.body).toEqual({
     notificationSwitches: { visits: false },
   });
@@ -41,7 +47,7 @@ it('restores a switch that could not be saved', async () => {
   await turnOffVisits();
 
   await screen.findByText(/Could not reach the server/);
-  await waitFor(() => expect(screen.getByLabelText('Visit requests')).toBeChecked());
+  await waitFor(() => expect(isVisitsSwitchOn()).toBe(true));
 });
 
 it('shows staff no switch about tenants', async () => {
