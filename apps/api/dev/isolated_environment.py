@@ -24,14 +24,21 @@ class IsolatedEnvironment:
 @contextmanager
 def create_isolated_environment(*, purpose: str) -> Iterator[IsolatedEnvironment]:
     """Yield a migrated database, a directory and fake servers, which are all removed at exit."""
+    with create_temporary_database(DevSettings().database_url, purpose=purpose) as database_url:
+        migrate_database(database_url)
+        with create_environment(database_url) as environment:
+            yield environment
+
+
+@contextmanager
+def create_environment(database_url: str) -> Iterator[IsolatedEnvironment]:
+    """Yield a temporary directory and fake servers for the existing database `database_url`."""
     secrets = DevSecrets()
     with (
-        create_temporary_database(DevSettings().database_url, purpose=purpose) as database_url,
         TemporaryDirectory(prefix="roostdesk-") as directory_name,
         FakeMailServer() as mail_server,
         FakeMarketplaceServer(secret=secrets.marketplace_secret) as marketplace,
     ):
-        migrate_database(database_url)
         data_directory = Path(directory_name)
         variables = build_server_environment(
             database_url=database_url,
