@@ -28,6 +28,12 @@ defineScenes([
     steps: ({ page, t }) => pickDate(page, t('notices.exitDate'), getIndiaDate(10)),
   },
   { name: 'notice-detail', arrange: openDemoRecord('/notices', 'status=submitted') },
+  { name: 'notice-approved', arrange: openDemoRecord('/notices', 'status=approved') },
+  {
+    name: 'notice-rejection',
+    arrange: openDemoRecord('/notices', 'status=submitted'),
+    steps: ({ page, t }) => pressButton(page, t('notices.reject')),
+  },
   { name: 'notice-edit', arrange: openDemoRecord('/notices', 'status=approved', '/edit') },
   { name: 'exit-form', arrange: arrangeExit, steps: fillExitForm },
   {

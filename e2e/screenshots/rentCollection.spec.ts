@@ -50,6 +50,8 @@ defineScenes([
   },
   { name: 'electricity', role: 'owner', path: '/payments/electricity' },
   { name: 'electricity-empty', arrange: createOwnerWithProperty, path: '/payments/electricity' },
+  { name: 'electricity-loading', role: 'owner', path: '/payments/electricity', loading: '/meters' },
+  { name: 'electricity-failed', role: 'owner', path: '/payments/electricity', failing: '/meters' },
   { name: 'electricity-form', arrange: createOccupiedRoom, steps: enterReading },
   {
     name: 'electricity-form-mismatch',
