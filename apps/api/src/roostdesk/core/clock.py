@@ -1,6 +1,6 @@
 """The only source of the current time. SQL receives it as a parameter and never calls now()."""
 
-from datetime import UTC, date, datetime, timedelta, timezone
+from datetime import UTC, date, datetime, time, timedelta, timezone
 
 from dateutil.relativedelta import relativedelta
 
@@ -14,6 +14,14 @@ def get_now() -> datetime:
 def get_today() -> date:
     """Return the date in India, whatever the time zone of the host."""
     return get_now().astimezone(INDIA_TIMEZONE).date()
+
+
+def get_day_bounds(day: date) -> tuple[datetime, datetime]:
+    """Return the first and the last microsecond of `day` in India."""
+    return (
+        datetime.combine(day, time.min, INDIA_TIMEZONE),
+        datetime.combine(day, time.max, INDIA_TIMEZONE),
+    )
 
 
 def format_period(day: date) -> str:

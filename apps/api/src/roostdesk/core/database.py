@@ -4,9 +4,9 @@ A transaction takes its locks in this order, and rows of one table in order of i
 
     idempotency key, property, room, booking, bed, due, payment, receipt number
 
-For tasks and tickets, the order after room is: asset, membership, task series, task or ticket.
+For tasks and tickets, the order after room is:
 
-For tasks, the order is: idempotency key, room, asset, membership, task series, task, photo.
+    asset, membership, task series, task or ticket, photo
 """
 
 from typing import Any, TypeAlias

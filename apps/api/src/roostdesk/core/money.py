@@ -1,8 +1,13 @@
 import re
+from collections.abc import Iterable
 from decimal import Decimal
 
 ZERO_AMOUNT = Decimal("0.00")
 MAX_AMOUNT = Decimal("10000000.00")
+
+
+def add_amounts(amounts: Iterable[Decimal]) -> Decimal:
+    return sum(amounts, ZERO_AMOUNT)
 
 
 def format_rupees(amount: Decimal) -> str:

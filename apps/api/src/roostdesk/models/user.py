@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, Text
+from sqlalchemy import BigInteger, Identity, Index, Text, func
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from roostdesk.core.clock import get_now
 from roostdesk.models.base import Base, Record
@@ -13,10 +13,11 @@ class User(Record):
     __tablename__ = "users"
 
     email: Mapped[str] = mapped_column(unique=True)
-    name: Mapped[str | None]
+    name: Mapped[str | None] = mapped_column()
     disabled_notification_switches: Mapped[list[str]] = mapped_column(
         ARRAY(Text), default=list, server_default="{}"
     )
+    display_name: Mapped[str] = column_property(func.coalesce(name, email), deferred=True)
 
 
 class SignInCode(Base):

@@ -61,3 +61,7 @@ def get_permissions(role: Role, *, manager_can_complete_exit: bool) -> frozenset
     if role is Role.MANAGER and manager_can_complete_exit:
         return MANAGER_PERMISSIONS | {Permission.COMPLETE_EXIT}
     return PERMISSIONS_BY_ROLE[role]
+
+
+def list_roles_with_permission(permission: Permission) -> list[Role]:
+    return [role for role, permissions in PERMISSIONS_BY_ROLE.items() if permission in permissions]

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.pagination import PageParams, fetch_page
@@ -17,7 +17,7 @@ def list_booking_history(
             AuditEvent.action,
             AuditEvent.details,
             AuditEvent.created_at,
-            func.coalesce(User.name, User.email).label("actor_name"),
+            User.display_name.label("actor_name"),
         )
         .outerjoin(User, User.id == AuditEvent.actor_id)
         .where(AuditEvent.booking_id == booking_id)

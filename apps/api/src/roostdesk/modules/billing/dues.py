@@ -54,8 +54,8 @@ def update_check_in_dues(
     advance_due = due_by_key[DueKind.ADVANCE, None]
     rent_due = due_by_key[DueKind.RENT, booking.first_billing_period]
 
-    _set_due_amount(advance_due, booking.advance, field_name="advance")
-    _set_due_amount(rent_due, first_rent_amount or rent_due.amount, field_name="rent")
+    set_due_amount(advance_due, booking.advance, field_name="advance")
+    set_due_amount(rent_due, first_rent_amount or rent_due.amount, field_name="rent")
     advance_due.due_date = rent_due.due_date = booking.check_in_date
     booking.first_billing_period = rent_due.period = format_period(booking.check_in_date)
 
@@ -85,7 +85,7 @@ def create_charge(
     return due
 
 
-def _set_due_amount(due: Due, amount: Decimal, *, field_name: str) -> None:
+def set_due_amount(due: Due, amount: Decimal, *, field_name: str) -> None:
     settled_amount = due.paid_amount + due.waived_amount
     if amount < settled_amount:
         raise errors.AmountBelowPaidError(

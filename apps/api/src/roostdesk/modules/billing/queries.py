@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Date, and_, bindparam, func, select
+from sqlalchemy import Date, and_, bindparam, select
 from sqlalchemy.orm import Session, aliased
 
 from roostdesk.core.clock import get_today
@@ -24,8 +24,8 @@ PAYMENT_SELECT = (
         Payment.__table__,
         Due.period.label("due_period"),
         Due.description.label("due_description"),
-        func.coalesce(User.name, User.email).label("recorded_by_name"),
-        func.coalesce(VoidingUser.name, VoidingUser.email).label("voided_by_name"),
+        User.display_name.label("recorded_by_name"),
+        VoidingUser.display_name.label("voided_by_name"),
     )
     .select_from(Payment)
     .join(Due, Due.id == Payment.due_id)

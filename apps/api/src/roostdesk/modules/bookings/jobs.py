@@ -1,8 +1,6 @@
-from datetime import datetime, time
-
 from sqlalchemy import or_, select
 
-from roostdesk.core.clock import INDIA_TIMEZONE, get_today
+from roostdesk.core.clock import get_day_bounds, get_today
 from roostdesk.models import Booking, BookingStatus
 from roostdesk.modules.bookings.service import check_in_booking
 from roostdesk.resources import Resources
@@ -14,7 +12,7 @@ def check_in_due_bookings(resources: Resources) -> None:
     A booking that was created on its check_in_date stays reserved until the next day.
     """
     today = get_today()
-    start_of_today = datetime.combine(today, time.min, INDIA_TIMEZONE)
+    start_of_today, _ = get_day_bounds(today)
     statement = (
         select(Booking)
         .where(

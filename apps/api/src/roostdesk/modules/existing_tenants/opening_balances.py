@@ -8,13 +8,12 @@ from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now
 from roostdesk.core.database import fetch_aggregates
-from roostdesk.core.money import ZERO_AMOUNT, format_rupees
+from roostdesk.core.money import ZERO_AMOUNT
 from roostdesk.models import Booking, Due, DueKind, Payment, PaymentMode, Property
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.service import get_record
 from roostdesk.modules.audit.service import record_audit_event
-from roostdesk.modules.billing.dues import lock_dues
-from roostdesk.modules.billing.errors import AmountBelowPaidError
+from roostdesk.modules.billing.dues import lock_dues, set_due_amount
 from roostdesk.modules.billing.payments import apply_payment
 from roostdesk.modules.billing.totals import sum_amounts
 from roostdesk.modules.bookings.errors import BookingEndedError
@@ -104,12 +103,7 @@ def _set_outstanding_amount(session: Session, *, booking: Booking, amount: Decim
             rent_due_day=get_record(session, Property, booking.property_id).rent_due_day,
         )
         due = _create_empty_due(session, booking, DueKind.OTHER, due_date)
-    settled_amount = due.paid_amount + due.waived_amount
-    if amount < settled_amount:
-        raise AmountBelowPaidError(
-            field_name="outstandingAmount", amount=format_rupees(settled_amount)
-        )
-    due.amount = amount
+    set_due_amount(due, amount, field_name="outstandingAmount")
 
 
 def _create_empty_due(session: Session, booking: Booking, kind: DueKind, due_date: date) -> Due:

@@ -14,7 +14,7 @@ EXPENSE_SELECT = (
     select(
         Expense.__table__,
         Property.name.label("property_name"),
-        func.coalesce(User.name, User.email).label("recorded_by_name"),
+        User.display_name.label("recorded_by_name"),
     )
     .select_from(Expense)
     .join(Property, Property.id == Expense.property_id)

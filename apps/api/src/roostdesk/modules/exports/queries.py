@@ -117,7 +117,7 @@ def build_payment_export(scope: ExportScope) -> Export:
         build_amount_column("Book entry", ~is_voided, is_system),
         build_amount_column("Voided", is_voided),
         ExportColumn("Reference", Payment.reference, width=NAME_WIDTH),
-        ExportColumn("Recorded by", func.coalesce(User.name, User.email), width=NAME_WIDTH),
+        ExportColumn("Recorded by", User.display_name, width=NAME_WIDTH),
         ExportColumn("Void reason", Payment.void_reason, width=NAME_WIDTH),
     ]
     return Export("Payments", columns, statement)

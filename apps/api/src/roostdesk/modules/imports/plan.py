@@ -5,18 +5,15 @@ from collections import defaultdict
 from collections.abc import Container, Sequence
 from dataclasses import dataclass, field
 from datetime import date
-from string import ascii_uppercase
 from uuid import UUID, uuid4
 
 from roostdesk.core.errors import ApiError
 from roostdesk.models import Bed, BedStatus, Room
-from roostdesk.models.inventory import MAX_BEDS_PER_ROOM
 from roostdesk.modules.existing_tenants.rows import ExistingTenant
 from roostdesk.modules.imports.columns import Column
 from roostdesk.modules.imports.errors import BedTakenError
 from roostdesk.modules.imports.register import Register, RegisterRow
-from roostdesk.modules.inventory.batch import build_bed
-from roostdesk.modules.inventory.errors import RoomFullError
+from roostdesk.modules.inventory.beds import build_bed, choose_bed_label
 
 # "204" and "B-204" are on floor 2.
 ROOM_FLOOR_PATTERN = re.compile(r"\D*(\d{1,2})\d\d\D*")
@@ -101,11 +98,7 @@ def _assign_bed(
             raise BedTakenError(bed=f"{room.number} {bed.label}")
         return bed
 
-    if len(room_beds) >= MAX_BEDS_PER_ROOM:
-        raise RoomFullError(maximum=MAX_BEDS_PER_ROOM)
-    label = row.bed_label or next(
-        letter for letter in ascii_uppercase if letter.lower() not in bed_by_label
-    )
+    label = choose_bed_label(row.bed_label, used_labels=bed_by_label)
     bed = build_bed(room, label=label, monthly_rent=row.rent)
     room_beds.append(bed)
     plan.new_beds.append(bed)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.money import ZERO_AMOUNT
+from roostdesk.core.money import add_amounts
 from roostdesk.models import Bed, Booking, BookingStatus, Property, Room
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.service import get_record
@@ -88,9 +88,9 @@ def _build_response(register: Register, plan: ImportPlan) -> TenantImportRespons
         created_room_count=len(plan.new_rooms),
         created_bed_count=len(plan.new_beds),
         skipped_row_count=plan.skipped_row_count,
-        monthly_rent_amount=sum((tenant.rent for tenant in tenants), ZERO_AMOUNT),
-        advance_held_amount=sum((tenant.advance_held for tenant in tenants), ZERO_AMOUNT),
-        outstanding_amount=sum((tenant.outstanding_amount for tenant in tenants), ZERO_AMOUNT),
+        monthly_rent_amount=add_amounts(tenant.rent for tenant in tenants),
+        advance_held_amount=add_amounts(tenant.advance_held for tenant in tenants),
+        outstanding_amount=add_amounts(tenant.outstanding_amount for tenant in tenants),
         sample_tenants=[
             ImportedTenantResponse(
                 tenant_name=tenant.name,

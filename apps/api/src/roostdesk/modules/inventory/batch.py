@@ -1,19 +1,17 @@
 """Creates many rooms and beds with a few statements."""
 
 from collections.abc import Sequence
-from decimal import Decimal
 from string import ascii_uppercase
 from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.clock import get_now
-from roostdesk.models import Bed, BedStatus, Property, Room
+from roostdesk.models import Bed, Property, Room
 from roostdesk.modules.access.service import get_record
+from roostdesk.modules.inventory.beds import add_beds, build_bed
 from roostdesk.modules.inventory.errors import DuplicateRoomNumberError
 from roostdesk.modules.inventory.schemas import RoomBatchCreate
-from roostdesk.modules.marketplace.service import queue_bed_sync
 
 
 def create_room_batch(session: Session, *, payload: RoomBatchCreate) -> list[Room]:
@@ -41,23 +39,8 @@ def create_room_batch(session: Session, *, payload: RoomBatchCreate) -> list[Roo
     return rooms
 
 
-def build_bed(room: Room, *, label: str, monthly_rent: Decimal) -> Bed:
-    """Build a vacant bed whose defaults are already set, so that it is usable before a flush."""
-    return Bed(
-        id=uuid4(),
-        property_id=room.property_id,
-        room_id=room.id,
-        label=label,
-        status=BedStatus.VACANT,
-        monthly_rent=monthly_rent,
-        updated_at=get_now(),
-    )
-
-
 def add_rooms_and_beds(session: Session, *, rooms: Sequence[Room], beds: Sequence[Bed]) -> None:
     """Leave `beds` unflushed, so that a status which the caller sets next costs no UPDATE."""
     session.add_all(rooms)
     session.flush()
-    session.add_all(beds)
-    for bed in beds:
-        queue_bed_sync(session, bed=bed)
+    add_beds(session, beds=beds)

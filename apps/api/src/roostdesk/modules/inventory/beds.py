@@ -1,11 +1,11 @@
 """Rules for beds. The caller locks each `bed` and `room` that it passes."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from decimal import Decimal
 from string import ascii_uppercase
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now
@@ -25,30 +25,47 @@ def set_bed_status(
     queue_bed_sync(session, bed=bed)
 
 
-def insert_beds(
-    session: Session, *, room: Room, labels: Sequence[str], monthly_rent: Decimal
-) -> list[Bed]:
-    beds = [
-        Bed(property_id=room.property_id, room_id=room.id, label=label, monthly_rent=monthly_rent)
-        for label in labels
-    ]
+def build_bed(room: Room, *, label: str, monthly_rent: Decimal) -> Bed:
+    """Build a vacant bed whose defaults are already set, so that it is usable before a flush."""
+    return Bed(
+        id=uuid4(),
+        property_id=room.property_id,
+        room_id=room.id,
+        label=label,
+        status=BedStatus.VACANT,
+        monthly_rent=monthly_rent,
+        updated_at=get_now(),
+    )
+
+
+def add_beds(session: Session, *, beds: Sequence[Bed]) -> None:
     session.add_all(beds)
-    session.flush()
     for bed in beds:
         queue_bed_sync(session, bed=bed)
-    return beds
+
+
+def lock_beds(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Bed]:
+    """Load and lock the unarchived beds that match `conditions`, in order of id."""
+    statement = select(Bed).where(Bed.archived_at.is_(None), *conditions).order_by(Bed.id)
+    return session.scalars(statement.with_for_update(key_share=True)).all()
+
+
+def choose_bed_label(requested_label: str | None, *, used_labels: Collection[str]) -> str:
+    """Return the label of a new bed in a room whose beds have the lower-case `used_labels`."""
+    if len(used_labels) >= MAX_BEDS_PER_ROOM:
+        raise errors.RoomFullError(maximum=MAX_BEDS_PER_ROOM)
+    if requested_label is None:
+        return next(letter for letter in ascii_uppercase if letter.lower() not in used_labels)
+    if requested_label.lower() in used_labels:
+        raise errors.DuplicateBedLabelError(label=requested_label)
+    return requested_label
 
 
 def create_bed(session: Session, *, room: Room, payload: BedCreate) -> Bed:
-    used_labels = _list_labels(session, room_id=room.id)
-    if len(used_labels) >= MAX_BEDS_PER_ROOM:
-        raise errors.RoomFullError(maximum=MAX_BEDS_PER_ROOM)
-    label = payload.label or next(
-        letter for letter in ascii_uppercase if letter.lower() not in used_labels
-    )
-    if label.lower() in used_labels:
-        raise errors.DuplicateBedLabelError(label=label)
-    return insert_beds(session, room=room, labels=[label], monthly_rent=payload.monthly_rent)[0]
+    label = choose_bed_label(payload.label, used_labels=_list_labels(session, room_id=room.id))
+    bed = build_bed(room, label=label, monthly_rent=payload.monthly_rent)
+    add_beds(session, beds=[bed])
+    return bed
 
 
 def update_bed(session: Session, *, bed: Bed, payload: BedUpdate) -> None:

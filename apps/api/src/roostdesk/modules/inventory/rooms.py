@@ -1,32 +1,32 @@
 """Rules for rooms. The caller locks each `room` that it passes."""
 
-from string import ascii_uppercase
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now
-from roostdesk.models import Bed, Property, Room
-from roostdesk.modules.access.service import get_record
+from roostdesk.models import Bed, Room
 from roostdesk.modules.inventory import errors
-from roostdesk.modules.inventory.beds import archive_bed, insert_beds, is_bed_in_use
-from roostdesk.modules.inventory.schemas import RoomCreate, RoomUpdate
+from roostdesk.modules.inventory.batch import create_room_batch
+from roostdesk.modules.inventory.beds import archive_bed, is_bed_in_use, lock_beds
+from roostdesk.modules.inventory.schemas import (
+    RoomBatchCreate,
+    RoomBatchItem,
+    RoomCreate,
+    RoomUpdate,
+)
 from roostdesk.modules.tasks.removal import cancel_room_tasks
 
 
 def create_room(session: Session, *, payload: RoomCreate) -> Room:
-    # The lock serializes the check of the number, and excludes archiving of the property.
-    property_ = get_record(session, Property, payload.property_id, for_update=True)
-    if _find_room_id(session, property_id=property_.id, number=payload.number):
-        raise errors.DuplicateRoomNumberError(number=payload.number)
-
-    room = Room(property_id=property_.id, number=payload.number, floor=payload.floor)
-    session.add(room)
-    session.flush()
-    labels = list(ascii_uppercase[: payload.sharing])
-    insert_beds(session, room=room, labels=labels, monthly_rent=payload.monthly_rent)
-    return room
+    batch = RoomBatchCreate(
+        property_id=payload.property_id,
+        rooms=[RoomBatchItem(number=payload.number, floor=payload.floor)],
+        sharing=payload.sharing,
+        monthly_rent=payload.monthly_rent,
+    )
+    return create_room_batch(session, payload=batch)[0]
 
 
 def update_room(session: Session, *, room: Room, payload: RoomUpdate) -> None:
@@ -40,12 +40,7 @@ def update_room(session: Session, *, room: Room, payload: RoomUpdate) -> None:
 
 
 def remove_room(session: Session, *, room: Room) -> None:
-    beds = session.scalars(
-        select(Bed)
-        .where(Bed.room_id == room.id, Bed.archived_at.is_(None))
-        .order_by(Bed.id)
-        .with_for_update(key_share=True)
-    ).all()
+    beds = lock_beds(session, Bed.room_id == room.id)
     if any(is_bed_in_use(bed) for bed in beds):
         raise errors.RoomInUseError
     for bed in beds:

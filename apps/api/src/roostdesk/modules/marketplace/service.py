@@ -17,7 +17,7 @@ MIN_VERSION_INCREMENT = timedelta(milliseconds=1)
 
 
 def queue_bed_sync(session: Session, *, bed: Bed) -> None:
-    """Queue the changed state of `bed`, which the caller has locked or has just flushed."""
+    """Queue the changed state of `bed`, which the caller has locked or has just added."""
     bed.updated_at = max(get_now(), bed.updated_at + MIN_VERSION_INCREMENT)
     bed.sync_attempt_count = 0
     _schedule_attempt(session, bed)

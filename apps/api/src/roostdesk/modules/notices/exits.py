@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_today
 from roostdesk.core.errors import RequiredValueError
-from roostdesk.core.money import ZERO_AMOUNT, format_rupees
+from roostdesk.core.money import ZERO_AMOUNT, add_amounts, format_rupees
 from roostdesk.models import (
     Bed,
     BedStatus,
@@ -30,7 +30,6 @@ from roostdesk.modules.inventory.beds import set_bed_status
 from roostdesk.modules.notices import errors, service
 from roostdesk.modules.notices.schemas import DeductionItem, ExitComplete, SettlementResponse
 from roostdesk.modules.notices.settlement import (
-    add_amounts,
     calculate_settlement,
     is_last_rent,
     is_waived_at_exit,

@@ -23,8 +23,8 @@ NOTICE_SELECT = (
         Property.name.label("property_name"),
         Room.number.label("room_number"),
         Bed.label.label("bed_label"),
-        func.coalesce(ApprovingUser.name, ApprovingUser.email).label("approved_by_name"),
-        func.coalesce(CompletingUser.name, CompletingUser.email).label("completed_by_name"),
+        ApprovingUser.display_name.label("approved_by_name"),
+        CompletingUser.display_name.label("completed_by_name"),
     )
     .select_from(Notice)
     .join(Booking, Booking.id == Notice.booking_id)

@@ -1,12 +1,12 @@
 """The arithmetic of an exit. Nothing here reads the database or changes its arguments."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 
 from roostdesk.core.clock import format_period
 from roostdesk.core.errors import NumberTooLargeError
-from roostdesk.core.money import MAX_AMOUNT, ZERO_AMOUNT, format_rupees
+from roostdesk.core.money import MAX_AMOUNT, ZERO_AMOUNT, add_amounts, format_rupees
 from roostdesk.models import Due, DueKind
 from roostdesk.modules.billing.dues import is_rent_due_after
 from roostdesk.modules.notices import errors
@@ -48,7 +48,3 @@ def is_waived_at_exit(due: Due, exited_on: date) -> bool:
 
 def is_last_rent(due: Due, exited_on: date) -> bool:
     return due.kind is DueKind.RENT and due.period == format_period(exited_on)
-
-
-def add_amounts(amounts: Iterable[Decimal]) -> Decimal:
-    return sum(amounts, ZERO_AMOUNT)

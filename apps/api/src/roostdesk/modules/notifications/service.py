@@ -13,7 +13,7 @@ from roostdesk.core.clock import get_now
 from roostdesk.models import Membership, MembershipStatus, Notification, NotificationKind, User
 from roostdesk.models.base import PropertyRecord
 from roostdesk.modules.access.actor import Actor
-from roostdesk.modules.access.permissions import PERMISSIONS_BY_ROLE
+from roostdesk.modules.access.permissions import list_roles_with_permission
 from roostdesk.modules.notifications.kinds import KIND_DEFINITIONS, NotificationSwitch
 
 
@@ -36,11 +36,6 @@ def notify_members(
         raise ValueError(f"params of {kind} must be {definition.param_names}, got {tuple(params)}")
 
     now = get_now()
-    roles = [
-        role
-        for role, permissions in PERMISSIONS_BY_ROLE.items()
-        if definition.permission in permissions
-    ]
     json_params = {to_camel(name): str(to_jsonable_python(value)) for name, value in params.items()}
     mail_at = case((_is_switch_on(NotificationSwitch.EMAIL), now))
     rows = (
@@ -58,7 +53,7 @@ def notify_members(
         .where(
             Membership.property_id == subject.property_id,
             Membership.status == MembershipStatus.ACTIVE,
-            Membership.role.in_(roles),
+            Membership.role.in_(list_roles_with_permission(definition.permission)),
             _is_switch_on(definition.switch),
         )
     )

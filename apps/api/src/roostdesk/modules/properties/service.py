@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 from roostdesk.core.clock import get_now
 from roostdesk.models import Bed, Membership, MembershipStatus, Property, Role, Room
 from roostdesk.modules.access.actor import Actor
-from roostdesk.modules.inventory.beds import archive_bed, is_bed_in_use
+from roostdesk.modules.inventory.beds import archive_bed, is_bed_in_use, lock_beds
 from roostdesk.modules.memberships.service import record_membership_event
 from roostdesk.modules.properties.errors import PropertyInUseError
 from roostdesk.modules.properties.schemas import PropertyCreate, PropertyUpdate
@@ -45,12 +45,7 @@ def archive_property(session: Session, *, property_: Property) -> None:
         .order_by(Room.id)
         .with_for_update(key_share=True)
     )
-    beds = session.scalars(
-        select(Bed)
-        .where(Bed.property_id == property_.id, Bed.archived_at.is_(None))
-        .order_by(Bed.id)
-        .with_for_update(key_share=True)
-    ).all()
+    beds = lock_beds(session, Bed.property_id == property_.id)
     if any(is_bed_in_use(bed) for bed in beds):
         raise PropertyInUseError
 

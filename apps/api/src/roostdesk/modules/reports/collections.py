@@ -8,11 +8,10 @@ from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func
 from sqlalchemy.orm import Session
 
 from roostdesk.core.database import fetch_rows
-from roostdesk.core.money import ZERO_AMOUNT
+from roostdesk.core.money import add_amounts
 from roostdesk.models import Payment, User
 from roostdesk.modules.billing.totals import RECEIVED_TOTALS_SELECT
 from roostdesk.modules.reports.errors import InvalidDateRangeError
@@ -24,7 +23,7 @@ TotalRows = list[dict[str, Any]]
 
 COLLECTIONS_SELECT = (
     RECEIVED_TOTALS_SELECT.add_columns(
-        User.id.label("user_id"), func.coalesce(User.name, User.email).label("name"), Payment.mode
+        User.id.label("user_id"), User.display_name.label("name"), Payment.mode
     )
     .join_from(Payment, User, User.id == Payment.recorded_by)
     .group_by(User.id, Payment.mode)
@@ -45,7 +44,7 @@ def get_collection_report(
     )
     return CollectionReportResponse(
         total_amount=_sum_received(rows),
-        advance_amount=sum((row["advance_received_amount"] for row in rows), ZERO_AMOUNT),
+        advance_amount=add_amounts(row["advance_received_amount"] for row in rows),
         modes=_sum_by_mode(rows),
         collectors=_sum_by_collector(rows),
     )
@@ -73,8 +72,7 @@ def _sum_by_mode(rows: TotalRows) -> list[ModeTotal]:
 
 
 def _sum_received(rows: TotalRows) -> Decimal:
-    amounts = (row["received_amount"] + row["advance_received_amount"] for row in rows)
-    return sum(amounts, ZERO_AMOUNT)
+    return add_amounts(row["received_amount"] + row["advance_received_amount"] for row in rows)
 
 
 def _group_rows(rows: TotalRows, column_name: str) -> dict[Any, TotalRows]:

@@ -1,13 +1,12 @@
 """Income, visits and tasks of one month. Each _select_ function yields one row."""
 
 from collections.abc import Sequence
-from datetime import datetime, time
 from uuid import UUID
 
 from sqlalchemy import Date, cast, func, select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.clock import INDIA_TIMEZONE, get_period_bounds, get_today
+from roostdesk.core.clock import INDIA_TIMEZONE, get_day_bounds, get_period_bounds, get_today
 from roostdesk.core.database import RowSelect, fetch_aggregates
 from roostdesk.models import (
     Booking,
@@ -83,10 +82,7 @@ def _select_visit_counts(property_ids: Sequence[UUID], period: str) -> RowSelect
     ]
     return select(*counts).where(
         Visit.property_id.in_(property_ids),
-        Visit.scheduled_at.between(
-            datetime.combine(first_day, time.min, INDIA_TIMEZONE),
-            datetime.combine(last_day, time.max, INDIA_TIMEZONE),
-        ),
+        Visit.scheduled_at.between(get_day_bounds(first_day)[0], get_day_bounds(last_day)[1]),
     )
 
 

@@ -15,7 +15,6 @@ from roostdesk.modules.tasks import queries
 from roostdesk.modules.tasks.filters import TaskFilters, build_day_condition
 from roostdesk.modules.tasks.recurrence import is_series_date
 from roostdesk.modules.tasks.schemas import TaskPage, TaskProgressResponse, TaskRepeatPage
-from roostdesk.modules.work.queries import USER_NAME
 
 OPEN_TASK_JOIN = and_(Task.series_id == TaskSeries.id, Task.is_open)
 REPEAT_SELECT = (
@@ -26,7 +25,7 @@ REPEAT_SELECT = (
 PROGRESS_SELECT = (
     select(
         User.id.label("assignee_id"),
-        USER_NAME.label("assignee_name"),
+        User.display_name.label("assignee_name"),
         func.count().filter(Task.is_open).label("open_count"),
         func.count().filter(Task.status == TaskStatus.DONE).label("done_count"),
         func.count().filter(Task.status == TaskStatus.SKIPPED).label("skipped_count"),

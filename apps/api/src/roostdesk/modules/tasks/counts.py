@@ -7,14 +7,13 @@ from sqlalchemy import Label, func, or_, select
 
 from roostdesk.core.database import RowSelect
 from roostdesk.models import Membership, Task, TaskModule
-from roostdesk.modules.access.permissions import PERMISSIONS_BY_ROLE, Permission
+from roostdesk.modules.access.permissions import (
+    Permission,
+    list_roles_with_permission,
+)
 from roostdesk.modules.tasks.filters import TODAY, build_pending_condition
 
-MANAGING_ROLES = [
-    role
-    for role, permissions in PERMISSIONS_BY_ROLE.items()
-    if Permission.MANAGE_WORK in permissions
-]
+MANAGING_ROLES = list_roles_with_permission(Permission.MANAGE_WORK)
 
 
 def select_task_counts(property_ids: Sequence[UUID]) -> RowSelect:

@@ -1,17 +1,16 @@
 """SQL conditions that the task lists and counts share."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
 from sqlalchemy import ColumnElement, Date, and_, bindparam, or_
 
-from roostdesk.core.clock import INDIA_TIMEZONE, get_today
+from roostdesk.core.clock import get_day_bounds, get_today
 from roostdesk.models import Task, TaskModule
 from roostdesk.models.task import TaskTemplate
-from roostdesk.modules.tasks.recurrence import ONE_DAY
 
 # Evaluated on each execution, so a statement that is built once can use it.
 TODAY = bindparam("task_today", callable_=get_today, type_=Date)
@@ -52,21 +51,12 @@ def build_pending_condition() -> ColumnElement[bool]:
 
 def build_day_condition(day: date) -> ColumnElement[bool]:
     """Match the tasks that are due or were finished on `day`. Today also has the overdue ones."""
-    condition = or_(
-        Task.due_date == day,
-        and_(
-            Task.completed_at >= _get_day_start(day),
-            Task.completed_at < _get_day_start(day + ONE_DAY),
-        ),
-    )
+    condition = or_(Task.due_date == day, Task.completed_at.between(*get_day_bounds(day)))
     return or_(condition, build_pending_condition()) if day == get_today() else condition
 
 
 def build_current_condition() -> ColumnElement[bool]:
     """Match the tasks of today and of every later day."""
     today = get_today()
-    return or_(Task.is_open, Task.due_date >= today, Task.completed_at >= _get_day_start(today))
-
-
-def _get_day_start(day: date) -> datetime:
-    return datetime.combine(day, time.min, INDIA_TIMEZONE)
+    start_of_today, _ = get_day_bounds(today)
+    return or_(Task.is_open, Task.due_date >= today, Task.completed_at >= start_of_today)

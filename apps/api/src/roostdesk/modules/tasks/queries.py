@@ -21,7 +21,6 @@ from roostdesk.models.task import TaskTemplate
 from roostdesk.modules.photos.queries import select_photo_url
 from roostdesk.modules.tasks.filters import TODAY, TaskFilters, build_current_condition
 from roostdesk.modules.tasks.schemas import TaskPage, TaskResponse
-from roostdesk.modules.work.queries import USER_NAME
 
 OPEN_STATUSES = frozenset({TaskStatus.SCHEDULED, TaskStatus.STARTED})
 
@@ -47,7 +46,7 @@ def select_related_names(model: type[TaskTemplate]) -> RowSelect:
             Property.name.label("property_name"),
             Room.number.label("room_number"),
             Asset.name.label("asset_name"),
-            USER_NAME.label("assignee_name"),
+            User.display_name.label("assignee_name"),
         )
         .select_from(model)
         .join(Property, Property.id == model.property_id)
@@ -62,7 +61,7 @@ TASK_SELECT = (
     select_related_names(Task)
     .add_columns(
         Task.__table__,
-        CompletingUser.name.label("completed_by_name"),
+        CompletingUser.display_name.label("completed_by_name"),
         and_(Task.is_open, Task.due_date < TODAY).label("is_overdue"),
         select_photo_url(Task.photo_id),
     )

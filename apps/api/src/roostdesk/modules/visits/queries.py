@@ -1,11 +1,11 @@
 from collections.abc import Sequence
-from datetime import date, datetime, time
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.clock import INDIA_TIMEZONE, get_today
+from roostdesk.core.clock import get_day_bounds, get_today
 from roostdesk.core.database import RowSelect
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import Property, Visit, VisitStatus
@@ -60,7 +60,4 @@ def select_visit_counts(property_ids: Sequence[UUID]) -> RowSelect:
 
 
 def _is_scheduled_on(day: date) -> ColumnElement[bool]:
-    return Visit.scheduled_at.between(
-        datetime.combine(day, time.min, INDIA_TIMEZONE),
-        datetime.combine(day, time.max, INDIA_TIMEZONE),
-    )
+    return Visit.scheduled_at.between(*get_day_bounds(day))

@@ -9,11 +9,9 @@ from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.permissions import Permission
 from roostdesk.modules.work.schemas import WorkOptionsResponse
 
-USER_NAME = func.coalesce(User.name, User.email)
-
 
 def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
-    return select(USER_NAME).where(User.id == user_id).scalar_subquery()
+    return select(User.display_name).where(User.id == user_id).scalar_subquery()
 
 
 def get_work_options(session: Session, *, actor: Actor, property_id: UUID) -> WorkOptionsResponse:
@@ -29,10 +27,10 @@ def get_work_options(session: Session, *, actor: Actor, property_id: UUID) -> Wo
         .order_by(func.lower(Asset.name))
     )
     assignees = (
-        select(User.id, USER_NAME.label("name"), Membership.role)
+        select(User.id, User.display_name.label("name"), Membership.role)
         .join(Membership, Membership.user_id == User.id)
         .where(Membership.property_id == property_id, Membership.status == MembershipStatus.ACTIVE)
-        .order_by(Membership.role != Role.STAFF, func.lower(USER_NAME))
+        .order_by(Membership.role != Role.STAFF, func.lower(User.display_name))
     )
     if not actor.has_permission(Permission.MANAGE_WORK, property_id):
         assignees = assignees.where(User.id == actor.user_id)
