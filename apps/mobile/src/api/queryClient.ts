@@ -19,8 +19,12 @@ export function createQueryClient(): QueryClient {
         refetchInterval: ({ state: { error } }) =>
           error && !isRefusal(normalizeError(error)) ? ERROR_REFETCH_INTERVAL_MS : false,
       },
-      // Offline, a form must fail visibly and keep its input. Only the outbox queues writes.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: {
+        // Offline, a form must fail visibly and keep its input. Only the outbox queues writes.
+        networkMode: 'always',
+        // A finite gcTime polls on a timer for as long as a closed screen's mutation is pending.
+        gcTime: Infinity,
+      },
     },
   });
 }
