@@ -3,6 +3,19 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#2563EB';
 const APPLICATION_ID = 'com.roostdesk.app';
 
+const IOS_PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'Roostdesk uses the camera for photos of tasks, tickets and assets.',
+    NSPhotoLibraryUsageDescription:
+      'Roostdesk adds the photos you choose to tasks, tickets and assets.',
+  },
+  hi: {
+    NSCameraUsageDescription: 'Roostdesk कैमरे से काम, शिकायतों और सामान की फ़ोटो लेता है।',
+    NSPhotoLibraryUsageDescription:
+      'Roostdesk आपकी चुनी फ़ोटो को काम, शिकायतों और सामान के साथ जोड़ता है।',
+  },
+};
+
 const apiBaseUrl = process.env.API_BASE_URL;
 if (!apiBaseUrl) {
   throw new Error(
@@ -28,7 +41,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  locales: { en: { ios: IOS_PERMISSION_TEXTS.en }, hi: { ios: IOS_PERMISSION_TEXTS.hi } },
+  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
     package: APPLICATION_ID,
     // A backup would copy cached tenant data off the phone and restore an outdated outbox.
@@ -41,14 +55,14 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Roostdesk uses the camera for photos of tasks, tickets and assets.',
-        photosPermission: 'Roostdesk adds the photos you choose to tasks, tickets and assets.',
+        cameraPermission: IOS_PERMISSION_TEXTS.en.NSCameraUsageDescription,
+        photosPermission: IOS_PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     'expo-sqlite',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

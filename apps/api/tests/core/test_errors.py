@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from roostdesk.core.errors import ApiError
+from roostdesk.core.errors import list_error_classes
 from tests.support.bookings import post_booking
 from tests.support.http import assert_error
 from tests.support.properties import PROPERTY_PAYLOAD, post_property
@@ -11,14 +11,8 @@ from tests.support.properties import PROPERTY_PAYLOAD, post_property
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
-def list_error_classes(base_class):
-    for error_class in base_class.__subclasses__():
-        yield error_class
-        yield from list_error_classes(error_class)
-
-
 def test_error_codes_are_unique():
-    codes = [error_class.code for error_class in list_error_classes(ApiError)]
+    codes = [error_class.code for error_class in list_error_classes()]
 
     assert sorted(codes) == sorted(set(codes))
 

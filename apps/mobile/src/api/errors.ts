@@ -1,6 +1,8 @@
 import { isAxiosError } from 'axios';
 import { t } from 'i18next';
 
+import { translateServerError } from '@/i18n/translateServerError';
+
 /** A failed request in serializable form, so that the outbox can store it. */
 export interface ApiFailure {
   /** The HTTP status, or null when no response arrived. */
@@ -36,7 +38,9 @@ export function getFailureMessage(failure: ApiFailure): string {
   if (failure.status === 403) {
     return t('errors.forbidden');
   }
-  return failure.reason ?? t('errors.unexpected');
+  return (
+    translateServerError(failure.code, failure.params) ?? failure.reason ?? t('errors.unexpected')
+  );
 }
 
 export function getErrorMessage(error: unknown): string {

@@ -1,9 +1,11 @@
+import { getLocales } from 'expo-localization';
 import { ExpoRoot } from 'expo-router';
 import { useState } from 'react';
 
 import { connectQueryManagers } from '@/api/connectivity';
 import { configureHttpClient } from '@/api/httpClient';
 import { initializeI18n } from '@/i18n/initializeI18n';
+import { resolveLanguage } from '@/i18n/languages';
 import { deleteStoredCache } from '@/offline/cachePersistence';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
@@ -26,7 +28,7 @@ function initializeApp(services: Services): Stores {
     void deleteStoredCache(services.cacheStorage);
     void services.photos.clearDownloads();
   }
-  initializeI18n();
+  initializeI18n(resolveLanguage(preferencesStore.getState().language, getLocales()));
   configureHttpClient(services.apiBaseUrl, sessionStore);
   connectQueryManagers(services);
   return { sessionStore, preferencesStore };

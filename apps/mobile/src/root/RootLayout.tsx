@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { renderWithErrorBoundary } from '@/components/states/ScreenErrorBoundary';
 import { fontAssets } from '@/design-system';
 import { AppThemeProvider } from '@/design-system/AppThemeProvider';
+import { useLanguageSync } from '@/i18n/useLanguageSync';
 import { useSessionStore } from '@/session/stores';
 
 void SplashScreen.preventAutoHideAsync();
@@ -17,6 +18,7 @@ export function RootLayout() {
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const isReady = areFontsLoaded || fontError !== null;
+  useLanguageSync();
 
   useEffect(() => {
     if (isReady) {

@@ -30,4 +30,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
-initializeI18n();
+initializeI18n('en');

@@ -6,6 +6,13 @@ import i18next, { t } from 'i18next';
 
 import { countDaysBetween, getToday, toIndiaDate, toWallTime } from './dates';
 
+const DAY_PERIODS = [
+  { name: 'lateNight', endTime: '04:00' },
+  { name: 'morning', endTime: '12:00' },
+  { name: 'afternoon', endTime: '16:00' },
+  { name: 'evening', endTime: '20:00' },
+] as const;
+
 /** Formats a date, period or wall time with a date-fns `pattern`, in the app's language. */
 export function formatWithPattern(value: string, pattern: string): string {
   return format(parseISO(value), pattern, { locale: i18next.language === 'hi' ? hi : enUS });
@@ -55,10 +62,12 @@ export function formatShortMonth(period: string): string {
   return formatWithPattern(period, 'MMM');
 }
 
-/** "4:30 pm" */
+/** "4:30 pm", or "शाम 4:30" in Hindi, which names the period of the day. */
 export function formatTime(timestamp: string | number): string {
+  const timeOfDay = toWallTime(timestamp).slice(11);
+  const dayPeriod = DAY_PERIODS.find(({ endTime }) => timeOfDay < endTime)?.name ?? 'night';
   // A fixed date keeps the time out of a daylight saving gap in the phone's own zone.
-  return formatWithPattern(`2000-01-01T${toWallTime(timestamp).slice(11)}`, 'h:mm aaa');
+  return t(`times.${dayPeriod}`, { time: formatWithPattern(`2000-01-01T${timeOfDay}`, 'h:mm') });
 }
 
 /** "Today, 4:30 pm" */

@@ -1,5 +1,6 @@
 """Typed errors. Each subclass of ApiError, here or in a module's errors.py, has a unique code."""
 
+from collections.abc import Iterator
 from typing import ClassVar
 
 
@@ -19,6 +20,13 @@ class ApiError(Exception):
         self.field_name = field_name or self.field_name
         self.params = {name: str(value) for name, value in params.items()}
         super().__init__(self.reason.format(**self.params))
+
+
+def list_error_classes(base_class: type[ApiError] = ApiError) -> Iterator[type[ApiError]]:
+    """Yield every imported subclass of `base_class`, at any depth."""
+    for error_class in base_class.__subclasses__():
+        yield error_class
+        yield from list_error_classes(error_class)
 
 
 class UnauthorizedError(ApiError):

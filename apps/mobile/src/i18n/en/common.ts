@@ -37,6 +37,14 @@ export const common = {
   yesterday: 'Yesterday',
 };
 
+export const times = {
+  lateNight: '{{time}} am',
+  morning: '{{time}} am',
+  afternoon: '{{time}} pm',
+  evening: '{{time}} pm',
+  night: '{{time}} pm',
+};
+
 export const errors = {
   cannotCall: 'This phone cannot make calls. The number is {{phoneNumber}}.',
   forbidden: 'Your role does not allow this.',

@@ -1,6 +1,8 @@
 export const settings = {
   title: 'Settings',
-  hint: 'Notifications, saved data and sign-out',
+  hint: 'Language, notifications and sign-out',
+  language: 'Language',
+  languages: { phone: 'Phone’s language', en: 'English', hi: 'हिन्दी' },
   notificationsSection: 'Notify me about',
   loadFailed: 'Could not load your notification choices',
   switches: {

@@ -5,6 +5,7 @@ import { Banner } from '@/components/display/Banner';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { EmailField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
+import { LanguageControl } from '@/features/settings/components/LanguageControl';
 import { useSessionStore } from '@/session/stores';
 import { emailSchema } from '@/utils/fieldSchemas';
 
@@ -43,6 +44,7 @@ export function EmailStep({
         onDone={form.submitForm}
       />
       <FormFooter form={form} submitLabel={t('auth.sendCode')} />
+      <LanguageControl />
     </AuthLayout>
   );
 }

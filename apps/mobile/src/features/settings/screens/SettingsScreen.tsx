@@ -10,6 +10,7 @@ import { SignOutRow } from '@/features/auth/components/SignOutRow';
 import { useSession } from '@/session/stores';
 
 import { CacheResetRow } from '../components/CacheResetRow';
+import { LanguageControl } from '../components/LanguageControl';
 import { NotificationSwitches } from '../components/NotificationSwitches';
 import { useProfileQuery } from '../hooks/settingsQueries';
 
@@ -21,6 +22,9 @@ export function SettingsScreen() {
   return (
     <ScreenLayout title={t('settings.title')} subtitle={user.email}>
       <RefreshableContent query={profileQuery}>
+        <Section title={t('settings.language')}>
+          <LanguageControl />
+        </Section>
         <Section title={t('settings.notificationsSection')}>
           <QueryContent query={profileQuery} errorTitle={t('settings.loadFailed')} isInline>
             {({ notificationSwitches }) => <NotificationSwitches values={notificationSwitches} />}

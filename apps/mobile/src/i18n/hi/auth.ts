@@ -1,0 +1,28 @@
+import type * as en from '../en';
+
+export const auth: typeof en.auth = {
+  welcomeTitle: 'Roostdesk में आपका स्वागत है',
+  welcomeMessage: 'आपके PG, हॉस्टल या को-लिविंग के बेड, किराया और रोज़ का काम, सब एक जगह।',
+  email: 'ईमेल',
+  emailHint: 'हम आपको एक कोड भेजेंगे। पासवर्ड की ज़रूरत नहीं।',
+  sendCode: 'कोड भेजें',
+  sessionExpired: 'आपका सेशन खत्म हो गया। फिर से साइन इन करें। बिना भेजे बदलाव सुरक्षित हैं।',
+  codeTitle: 'अपना ईमेल देखें',
+  codeMessage: 'इस पते पर भेजा गया 6 अंकों का कोड डालें:',
+  code: '6 अंकों का कोड',
+  codeIncomplete: 'पूरे 6 अंक डालें',
+  signIn: 'साइन इन करें',
+  changeEmail: 'ईमेल बदलें',
+  resendIn: 'नया कोड 0:{{seconds}} बाद',
+  resendCode: 'कोड फिर भेजें',
+  nameTitle: 'आपका नाम क्या है?',
+  nameMessage: 'आपकी टीम को पेमेंट, काम और कमेंट पर यही नाम दिखेगा।',
+  name: 'आपका नाम',
+  nameSaved: 'नाम सेव हो गया',
+  profile: 'प्रोफ़ाइल',
+  signOut: 'साइन आउट करें',
+  signOutTitle: 'साइन आउट करें?',
+  signOutMessage: 'दोबारा साइन इन करने के लिए ईमेल पर नया कोड मँगाना होगा।',
+  signOutUnsent_one: '{{count}} बदलाव भेजा नहीं गया है। आपके दोबारा साइन इन करने तक वह इसी फ़ोन में रहेगा।',
+  signOutUnsent_other: '{{count}} बदलाव भेजे नहीं गए हैं। आपके दोबारा साइन इन करने तक वे इसी फ़ोन में रहेंगे।',
+};

@@ -1,0 +1,12 @@
+import type * as en from '../en';
+
+export const work: typeof en.work = {
+  room: 'कमरा',
+  roomNumber: 'कमरा {{number}}',
+  asset: 'सामान',
+  assignTo: 'किसे सौंपें',
+  assignedTo: 'किसे सौंपा',
+  unassigned: 'किसी को नहीं',
+  none: 'कोई नहीं',
+  optionsLoadFailed: 'यह लिस्ट लोड नहीं हुई।',
+};
