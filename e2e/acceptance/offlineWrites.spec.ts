@@ -14,13 +14,8 @@ import {
   signInThroughApp,
   test,
 } from '../support';
-import {
-  addMember,
-  createStaffWithTask,
-  disconnectApp,
-  reconnectApp,
-  waitForStoredQueries,
-} from '../support/offline';
+import { addMember, createStaffWithTask } from '../support/members';
+import { disconnectApp, reconnectApp, waitForStoredQueries } from '../support/offline';
 
 /** Offline, a staff member marks a task done and raises a ticket. */
 async function queueTaskAndTicket(page: Page) {

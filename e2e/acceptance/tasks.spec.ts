@@ -18,7 +18,7 @@ import {
   pressOption,
   test,
 } from '../support';
-import { addMember } from '../support/offline';
+import { addMember } from '../support/members';
 import { addPhoto } from '../support/photos';
 
 /** Opens the Dashboard of a staff member who has daily cleaning of room 101. */

@@ -11,20 +11,9 @@ import {
   pressButton,
   pressOption,
   selectOption,
-  sendVisitRequest,
   test,
 } from '../support';
-
-async function createOwnerWithVisitRequest() {
-  const owner = await createOwnerWithRoom();
-  await sendVisitRequest({
-    propertyId: owner.propertyId,
-    visitorName: 'Karan Malhotra',
-    visitorPhone: '9000000007',
-    scheduledAt: `${getIndiaDate(2)}T16:30:00+05:30`,
-  });
-  return owner;
-}
+import { createOwnerWithVisitRequest } from '../support/visits';
 
 test('a request is accepted in two taps from the Dashboard', async ({ page }) => {
   const { account, propertyId } = await createOwnerWithVisitRequest();

@@ -1,5 +1,6 @@
 import { callApi, pressButton } from '../support';
-import { createStaffWithTask, disconnectApp, reconnectApp } from '../support/offline';
+import { createStaffWithTask } from '../support/members';
+import { disconnectApp, reconnectApp } from '../support/offline';
 import { defineScenes } from './support/scenes';
 
 let setup: Awaited<ReturnType<typeof createStaffWithTask>>;
