@@ -2,6 +2,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { getToday } from './dates';
 import { formatPaise, MAX_AMOUNT_PAISE, parseAmount, toDecimal } from './money';
 import { parsePhoneNumber } from './phone';
 import { normalizeDigits } from './text';
@@ -79,3 +80,7 @@ export const personNameSchema = createTextSchema(80);
 export const reasonSchema = createTextSchema(200);
 
 export const selectionSchema = z.string().min(1, { error: () => t('validation.selection') });
+
+export const nonFutureDateSchema = z
+  .string()
+  .refine((date) => date <= getToday(), { error: () => t('validation.futureDate') });
