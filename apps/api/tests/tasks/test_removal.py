@@ -1,8 +1,19 @@
-from tests.support.http import assert_error, call_concurrently, get_json, list_items
+import pytest
+
+from tests.support.http import (
+    assert_error,
+    assert_fields,
+    call_concurrently,
+    get_json,
+    list_items,
+    parse_response,
+)
+from tests.support.inventory import create_room
 from tests.support.tasks import (
     complete_task,
     create_task,
     get_latest_task,
+    get_task,
     list_series_tasks,
     post_completion,
 )
@@ -77,6 +88,29 @@ def test_removing_a_room_cancels_its_open_tasks(owner_client, room, daily_task):
     owner_client.delete(f"/rooms/{room['id']}")
 
     assert list_series_statuses(owner_client, daily_task) == ["done"]
+
+
+@pytest.fixture
+def moved_task(owner_client, property_, daily_task):
+    """`daily_task` moved to room 102, while its series stays in room 101."""
+    payload = {"roomId": create_room(owner_client, property_, number="102")["id"]}
+    return parse_response(owner_client.patch(f"/tasks/{daily_task['id']}", json=payload))
+
+
+def test_removing_the_room_of_a_series_makes_its_moved_task_the_last(
+    owner_client, room, moved_task
+):
+    owner_client.delete(f"/rooms/{room['id']}")
+
+    complete_task(owner_client, moved_task)
+
+    assert list_series_statuses(owner_client, moved_task) == ["done"]
+
+
+def test_removing_the_room_of_a_moved_task_returns_it_to_its_series(owner_client, moved_task):
+    owner_client.delete(f"/rooms/{moved_task['roomId']}")
+
+    assert_fields(get_task(owner_client, moved_task), roomNumber="101", recurrence="daily")
 
 
 def test_removing_an_asset_cancels_its_open_tasks(owner_client, property_, asset):

@@ -3,8 +3,9 @@ from datetime import datetime
 import pytest
 
 from roostdesk.core.clock import get_now
-from roostdesk.models import Role
+from roostdesk.models import Role, User
 from tests.support.clock import set_today
+from tests.support.database import update_record
 from tests.support.http import assert_error, assert_fields, list_items, parse_response
 from tests.support.photos import upload_photo
 from tests.support.tasks import complete_task, create_task, get_task, post_completion, skip_task
@@ -111,3 +112,9 @@ def test_photo_is_served_only_to_those_who_see_its_task(
 
     assert staff_client.get(photo_url).status_code == 200
     assert create_member_client("Ramesh", Role.STAFF).get(photo_url).status_code == 403
+
+
+def test_completion_by_a_user_without_a_name_shows_their_email(staff_client, resources, daily_task):
+    update_record(resources, User, staff_client.user.id, name=None)
+
+    assert complete_task(staff_client, daily_task)["completedByName"] == "suresh@example.com"

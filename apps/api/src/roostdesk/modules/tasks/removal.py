@@ -37,14 +37,38 @@ def delete_series(session: Session, *, series: TaskSeries) -> None:
 
 
 def cancel_room_tasks(session: Session, *, property_id: UUID, room_id: UUID) -> None:
-    _cancel_tasks(session, property_id=property_id, room_id=room_id)
+    _cancel_tasks(session, property_id=property_id, column_name="room_id", record_id=room_id)
 
 
 def cancel_asset_tasks(session: Session, *, property_id: UUID, asset_id: UUID) -> None:
-    _cancel_tasks(session, property_id=property_id, asset_id=asset_id)
+    _cancel_tasks(session, property_id=property_id, column_name="asset_id", record_id=asset_id)
 
 
-def _cancel_tasks(session: Session, **criteria: UUID) -> None:
-    """Stop the series, and delete the open tasks, whose columns equal `criteria`."""
-    session.execute(update(TaskSeries).filter_by(**criteria).values(recurrence=Recurrence.NONE))
+def _cancel_tasks(
+    session: Session, *, property_id: UUID, column_name: str, record_id: UUID
+) -> None:
+    """Stop the series, and delete the open tasks, whose `column_name` is `record_id`.
+
+    An open task that was edited alone can differ from its series in that column. If only the
+    series matches, the task becomes its last. If only the task matches, it takes the series' value.
+    """
+    criteria = {"property_id": property_id, column_name: record_id}
+    stopped_series_ids = session.scalars(
+        update(TaskSeries)
+        .filter_by(**criteria)
+        .values({"recurrence": Recurrence.NONE, column_name: None})
+        .returning(TaskSeries.id)
+    ).all()
+    repeating_task_update = update(Task).where(Task.is_open, Task.recurrence != Recurrence.NONE)
+    session.execute(
+        repeating_task_update.where(Task.series_id.in_(stopped_series_ids)).values(
+            recurrence=Recurrence.NONE
+        )
+    )
+    series_value = select(getattr(TaskSeries, column_name)).where(TaskSeries.id == Task.series_id)
+    session.execute(
+        repeating_task_update.filter_by(**criteria).values(
+            {column_name: series_value.scalar_subquery()}
+        )
+    )
     session.execute(delete(Task).filter_by(**criteria).where(Task.is_open))
