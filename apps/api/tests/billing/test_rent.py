@@ -7,6 +7,7 @@ from tests.support.bookings import create_booking, patch_booking
 from tests.support.clock import set_today
 from tests.support.database import update_record
 from tests.support.http import call_concurrently
+from tests.support.properties import patch_property
 
 
 def run_billing(resources):
@@ -73,3 +74,13 @@ def test_changed_rent_applies_to_later_months(owner_client, resources, clock, ac
 
     rent_dues = list_dues(owner_client, active_booking, kind="rent")
     assert [due["amount"] for due in rent_dues] == ["9000.00", "9500.00"]
+
+
+def test_new_rent_due_day_does_not_apply_to_months_already_due(
+    owner_client, clock, property_, active_booking
+):
+    set_today(clock, "2027-02-06")
+
+    patch_property(owner_client, property_, rentDueDay=25)
+
+    assert list_rent_due_dates(owner_client, active_booking) == ["2027-01-03", "2027-02-05"]

@@ -56,7 +56,7 @@ def update_property(
     actor.require_permission(Permission.EDIT_PROPERTY, property_id)
     if payload.manager_can_complete_exit not in (None, property_.manager_can_complete_exit):
         actor.require_permission(Permission.OWN_PROPERTY, property_id)
-    service.update_property(property_, payload=payload)
+    service.update_property(session, property_=property_, payload=payload)
     return queries.get_property(session, user_id=actor.user_id, property_id=property_id)
 
 

@@ -2,8 +2,9 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now
-from roostdesk.models import Bed, Membership, MembershipStatus, Property, Role, Room
+from roostdesk.models import Bed, Booking, Membership, MembershipStatus, Property, Role, Room
 from roostdesk.modules.access.actor import Actor
+from roostdesk.modules.billing.rent import generate_rent_dues
 from roostdesk.modules.inventory.beds import archive_bed, is_bed_in_use, lock_beds
 from roostdesk.modules.memberships.service import record_membership_event
 from roostdesk.modules.properties.errors import PropertyInUseError
@@ -30,7 +31,13 @@ def create_property(session: Session, *, actor: Actor, payload: PropertyCreate) 
     return property_
 
 
-def update_property(property_: Property, *, payload: PropertyUpdate) -> None:
+def update_property(session: Session, *, property_: Property, payload: PropertyUpdate) -> None:
+    if payload.rent_due_day not in (None, property_.rent_due_day):
+        # Months whose previous rent_due_day has passed are billed at that day.
+        booking_ids = session.scalars(
+            select(Booking.id).where(Booking.property_id == property_.id, Booking.is_current)
+        ).all()
+        generate_rent_dues(session, booking_ids=booking_ids)
     for name, value in payload.model_dump(exclude_unset=True).items():
         if value is not None or name == "upi_id":
             setattr(property_, name, value)
