@@ -24,7 +24,7 @@ from roostdesk.modules.reports.router import router as reports_router
 from roostdesk.modules.search.router import router as search_router
 from roostdesk.modules.tasks.calendar_router import router as task_calendar_router
 from roostdesk.modules.tasks.router import router as tasks_router
-from roostdesk.modules.tickets.router import reply_router as ticket_replies_router
+from roostdesk.modules.tickets.marketplace_router import router as ticket_replies_router
 from roostdesk.modules.tickets.router import router as tickets_router
 from roostdesk.modules.visits.marketplace_router import router as visit_requests_router
 from roostdesk.modules.visits.router import router as visits_router

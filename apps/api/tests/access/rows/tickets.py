@@ -1,6 +1,7 @@
 from roostdesk.models import Role
 from tests.support.access import AccessRow, build_property_query
-from tests.support.tickets import TICKET_PAYLOAD, create_ticket
+from tests.support.http import parse_response
+from tests.support.tickets import TICKET_PAYLOAD, create_ticket, post_comment
 
 
 def build_creation(**overrides):
@@ -19,6 +20,15 @@ def select_assigned_ticket(json=None):
     return build_arguments
 
 
+def select_unassigned_ticket_comment(owner_client, ticket):
+    return {"id": parse_response(post_comment(owner_client, ticket), 201)["id"]}
+
+
+def select_assigned_ticket_comment(owner_client, staff_client, property_):
+    ticket = create_ticket(owner_client, property_, assigneeId=str(staff_client.user.id))
+    return {"id": parse_response(post_comment(owner_client, ticket), 201)["id"]}
+
+
 ROWS = [
     AccessRow("list_tickets", Role.STAFF, build_property_query),
     AccessRow("create_ticket", Role.STAFF, build_creation(kind="tenant")),
@@ -31,6 +41,8 @@ ROWS = [
     AccessRow("change_ticket_status", Role.MANAGER, select_unassigned_ticket({"status": "closed"})),
     AccessRow("list_comments", Role.STAFF, select_assigned_ticket()),
     AccessRow("list_comments", Role.MANAGER, select_unassigned_ticket()),
+    AccessRow("get_comment", Role.STAFF, select_assigned_ticket_comment),
+    AccessRow("get_comment", Role.MANAGER, select_unassigned_ticket_comment),
     AccessRow("create_comment", Role.STAFF, select_assigned_ticket({"body": "On my way"})),
     AccessRow("create_comment", Role.MANAGER, select_unassigned_ticket({"body": "On my way"})),
 ]

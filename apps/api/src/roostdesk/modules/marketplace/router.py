@@ -1,8 +1,10 @@
 from fastapi import APIRouter
 
 from roostdesk.dependencies import IdPath, PropertyIdQuery, SessionDep
+from roostdesk.models import Property
 from roostdesk.modules.access.dependencies import ActorDep
 from roostdesk.modules.access.permissions import Permission
+from roostdesk.modules.access.service import get_record
 from roostdesk.modules.idempotency.route import IdempotentRoute
 from roostdesk.modules.marketplace import queries, service
 from roostdesk.modules.marketplace.schemas import SyncStatusResponse
@@ -22,6 +24,7 @@ def get_sync_status(
 @router.post("/properties/{id}/retry-sync")
 def retry_sync(actor: ActorDep, session: SessionDep, property_id: IdPath) -> SyncStatusResponse:
     """Send the property's failed beds again now."""
+    get_record(session, Property, property_id)
     actor.require_permission(Permission.MANAGE_INVENTORY, property_id)
     service.retry_failed_syncs(session, property_id=property_id)
     return queries.get_sync_status(session, property_ids=[property_id])

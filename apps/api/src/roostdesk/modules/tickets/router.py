@@ -1,15 +1,14 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 
 from roostdesk.core.pagination import PageParamsDep
 from roostdesk.dependencies import IdPath, PropertyIdQuery, SessionDep
-from roostdesk.models import Ticket, TicketKind, TicketStatus
+from roostdesk.models import Comment, Ticket, TicketKind, TicketStatus
 from roostdesk.modules.access.dependencies import ActorDep
 from roostdesk.modules.access.permissions import Permission
-from roostdesk.modules.access.service import get_authorized_record
+from roostdesk.modules.access.service import get_authorized_record, get_record
 from roostdesk.modules.idempotency.route import IdempotentRoute
-from roostdesk.modules.marketplace.inbound import verify_marketplace_signature
 from roostdesk.modules.tickets import comments, queries, service
 from roostdesk.modules.tickets.schemas import (
     CommentCreate,
@@ -17,7 +16,6 @@ from roostdesk.modules.tickets.schemas import (
     CommentResponse,
     TicketCreate,
     TicketPage,
-    TicketReply,
     TicketResponse,
     TicketStatusChange,
     TicketUpdate,
@@ -25,7 +23,6 @@ from roostdesk.modules.tickets.schemas import (
 from roostdesk.modules.work.visibility import build_visibility_condition, get_visible_record
 
 router = APIRouter(tags=["tickets"], route_class=IdempotentRoute)
-reply_router = APIRouter(tags=["marketplace"], dependencies=[Depends(verify_marketplace_signature)])
 
 
 @router.get("/tickets")
@@ -102,8 +99,7 @@ def create_comment(
     return queries.get_comment(session, comment_id=comment.id)
 
 
-@reply_router.post("/marketplace/ticket-replies", status_code=201)
-def receive_ticket_reply(session: SessionDep, payload: TicketReply) -> CommentResponse:
-    """Add a reply and set the ticket's status. A repeated externalId returns the first result."""
-    comment = comments.record_marketplace_reply(session, payload=payload)
-    return queries.get_comment(session, comment_id=comment.id)
+@router.get("/comments/{id}")
+def get_comment(actor: ActorDep, session: SessionDep, comment_id: IdPath) -> CommentResponse:
+    get_visible_record(session, Ticket, get_record(session, Comment, comment_id).ticket_id, actor)
+    return queries.get_comment(session, comment_id=comment_id)
