@@ -5,8 +5,9 @@ import pytest
 
 from dev.fake_marketplace.schemas import MarketplaceMode
 from roostdesk.core.clock import get_now
+from roostdesk.core.deadline import MAX_RUN_DURATION
 from roostdesk.models import Ticket
-from roostdesk.modules.marketplace.jobs import MAX_RUN_DURATION, retry_ticket_deliveries
+from roostdesk.modules.marketplace.jobs import retry_ticket_deliveries
 from tests.support.http import (
     assert_error,
     assert_fields,

@@ -37,7 +37,11 @@ async def request_code(
         )
     try:
         await to_thread.run_sync(
-            codes.send_code, resources.mailer, payload.email, code, limiter=resources.mail_limiter
+            codes.send_code,
+            resources.mailer,
+            payload.email,
+            code,
+            limiter=resources.sign_in_mail_limiter,
         )
     except MailUnavailableError:
         # An unsent code must not replace the previous one or count toward the rate limits.

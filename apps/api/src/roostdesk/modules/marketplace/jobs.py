@@ -14,6 +14,7 @@ from sqlalchemy import Select, or_, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now
+from roostdesk.core.deadline import RunDeadline
 from roostdesk.integrations.marketplace import MarketplaceDeliveryError
 from roostdesk.models import Bed, SyncState, Ticket
 from roostdesk.modules.marketplace.messages import OutboundMessage, build_message
@@ -24,8 +25,6 @@ logger = logging.getLogger(__name__)
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
 # Exceeds the sum of the HTTP client's connect, write and read timeouts.
 LEASE_DURATION = timedelta(seconds=45)
-# Keeps a marketplace that times out from occupying every worker. The next scheduled run continues.
-MAX_RUN_DURATION = timedelta(seconds=10)
 
 RecordT = TypeVar("RecordT", Bed, Ticket)
 
@@ -79,8 +78,8 @@ def _deliver_records(
     resources: Resources, model: type[RecordT], statement: Select[RecordT]
 ) -> None:
     """Deliver one record at a time until `statement` matches no unleased record."""
-    deadline = get_now() + MAX_RUN_DURATION
-    while get_now() < deadline:
+    deadline = RunDeadline()
+    while not deadline.has_expired():
         with resources.session_factory.begin() as session:
             record = _lease_record(session, model, statement)
         if record is None:

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from roostdesk.core.clock import get_now
 from roostdesk.models import Bed, SyncState
 from roostdesk.modules.marketplace.jobs import sync_bed
-from roostdesk.resources import add_after_commit_job
+from roostdesk.resources import JobQueue, add_after_commit_job
 
 # A receiver that parses updatedAt at millisecond precision still sees it increase.
 MIN_VERSION_INCREMENT = timedelta(milliseconds=1)
@@ -38,4 +38,4 @@ def retry_failed_syncs(session: Session, *, property_id: UUID) -> None:
 def _schedule_attempt(session: Session, bed: Bed) -> None:
     bed.sync_state = SyncState.PENDING
     bed.next_attempt_at = get_now()
-    add_after_commit_job(session, partial(sync_bed, bed_id=bed.id))
+    add_after_commit_job(session, JobQueue.MARKETPLACE, partial(sync_bed, bed_id=bed.id))

@@ -15,7 +15,7 @@ from roostdesk.modules.memberships import errors, queries
 from roostdesk.modules.memberships.jobs import MAIL_RETENTION, send_invite_mail
 from roostdesk.modules.memberships.schemas import MembershipCreate, MembershipResponse
 from roostdesk.modules.memberships.service import record_membership_event
-from roostdesk.resources import add_after_commit_job
+from roostdesk.resources import JobQueue, add_after_commit_job
 
 MAX_DAILY_MAILS_PER_SENDER = 200
 MAX_DAILY_MAILS_PER_RECIPIENT = 10
@@ -122,7 +122,7 @@ def _queue_mail(session: Session, *, actor: Actor, invites: Sequence[MembershipR
     )
     session.add(mail)
     session.flush()
-    add_after_commit_job(session, partial(send_invite_mail, mail_id=mail.id))
+    add_after_commit_job(session, JobQueue.MAIL, partial(send_invite_mail, mail_id=mail.id))
 
 
 def _enforce_rate_limits(session: Session, *, actor: Actor, recipient: str) -> None:

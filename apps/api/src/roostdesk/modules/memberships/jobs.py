@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from roostdesk.core.clock import get_now
+from roostdesk.core.deadline import RunDeadline
 from roostdesk.core.errors import MailUnavailableError
 from roostdesk.models import InviteMail
 from roostdesk.resources import Resources
@@ -43,5 +44,8 @@ def retry_invite_mails(resources: Resources) -> None:
         mail_ids = session.scalars(
             select(InviteMail.id).where(InviteMail.next_attempt_at <= now)
         ).all()
+    deadline = RunDeadline()
     for mail_id in mail_ids:
+        if deadline.has_expired():
+            return
         send_invite_mail(resources, mail_id=mail_id)

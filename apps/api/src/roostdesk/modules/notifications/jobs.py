@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import delete, select, update
 
 from roostdesk.core.clock import get_now
+from roostdesk.core.deadline import RunDeadline
 from roostdesk.core.errors import MailUnavailableError
 from roostdesk.models import Notification, Property
 from roostdesk.modules.access.service import load_actor
@@ -19,7 +20,11 @@ RETENTION_PERIOD = timedelta(days=90)
 def send_notification_mail(resources: Resources) -> None:
     """Send each mail that was due when the job started. No lock is held during an SMTP call."""
     started_at = get_now()
-    while notification := _lease_notification(resources, due_at=started_at):
+    deadline = RunDeadline()
+    while not deadline.has_expired():
+        notification = _lease_notification(resources, due_at=started_at)
+        if notification is None:
+            return
         # After a failure, the lease's expiry is the time of the next attempt.
         with suppress(MailUnavailableError):
             _send_mail_if_current(resources, notification)

@@ -26,7 +26,7 @@ from roostdesk.modules.photos.service import attach_photo
 from roostdesk.modules.tickets import errors
 from roostdesk.modules.tickets.schemas import TicketCreate, TicketStatusChange
 from roostdesk.modules.work.references import lock_membership, validate_references
-from roostdesk.resources import add_after_commit_job
+from roostdesk.resources import JobQueue, add_after_commit_job
 
 
 def create_ticket(session: Session, *, actor: Actor, payload: TicketCreate) -> Ticket:
@@ -51,7 +51,9 @@ def create_ticket(session: Session, *, actor: Actor, payload: TicketCreate) -> T
     session.add(ticket)
     session.flush()
     if ticket.sync_state is SyncState.PENDING:
-        add_after_commit_job(session, partial(deliver_ticket, ticket_id=ticket.id))
+        add_after_commit_job(
+            session, JobQueue.MARKETPLACE, partial(deliver_ticket, ticket_id=ticket.id)
+        )
     _notify_assignee(session, actor, ticket)
     return ticket
 
