@@ -21,6 +21,26 @@ const BARREL_IMPORTS = [
   '@expo-google-fonts/inter',
 ].map((name) => ({ name, message: 'Import the subpath to keep the bundle small.' }));
 
+// i18next/no-literal-string skips everything inside a call, such as map(), or inside a prop that
+// holds no text, such as footer. These selectors also match there, and outside JSX.
+const HAS_LETTER = '/[A-Za-zऀ-ॿ]/';
+const IS_TEXT_NAME = '/(label|title|message|placeholder|hint)$/i';
+const TEXT_PARENT = `:matches(${[
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${IS_TEXT_NAME}]`,
+  `JSXAttribute[name.name=${IS_TEXT_NAME}] > JSXExpressionContainer`,
+  `Property[key.name=${IS_TEXT_NAME}]`,
+  'CallExpression[callee.name=/^show(Success|Error)Toast$/]',
+].join(', ')})`;
+const TEXT_BRANCH = `${TEXT_PARENT} > :matches(ConditionalExpression, LogicalExpression)`;
+const LITERAL_TEXT_SYNTAX = [
+  `JSXText[value=${HAS_LETTER}]`,
+  ...[TEXT_PARENT, TEXT_BRANCH].flatMap((parent) => [
+    `${parent} > Literal[value=${HAS_LETTER}]`,
+    `${parent} > TemplateLiteral > TemplateElement[value.cooked=${HAS_LETTER}]`,
+  ]),
+].map((selector) => ({ selector, message: 'Move this text to src/i18n and read it with t().' }));
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -63,6 +83,11 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['apps/mobile/{app,src}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'apps/mobile/src/i18n/**'],
+    rules: { 'no-restricted-syntax': ['error', ...LITERAL_TEXT_SYNTAX] },
   },
   {
     files: ['apps/mobile/src/**/*.{ts,tsx}'],
