@@ -24,6 +24,17 @@ export function getFilterStatuses({ status }: BookingFilters): BookingStatus[] {
   return status === 'current' ? CURRENT_STATUSES : [status];
 }
 
+/** True for the current bookings of one property. The server filters and pages any other list. */
+export function isListLoadedWhole(
+  propertyId: string | undefined,
+  filters: BookingFilters,
+): boolean {
+  return (
+    propertyId !== undefined &&
+    getFilterStatuses(filters).every((status) => CURRENT_STATUSES.includes(status))
+  );
+}
+
 export function filterBookings(
   bookings: BookingResponse[],
   filters: BookingFilters,

@@ -144,9 +144,12 @@ export function describeHistoryEvent({ action, details }: AuditEventResponse): H
 }
 
 /** The screen of the payment or notice that the event is about. */
-export function getHistoryEventHref({ details }: AuditEventResponse): Href | undefined {
+export function getHistoryEventHref(
+  { details }: AuditEventResponse,
+  bookingId: string,
+): Href | undefined {
   if (details.paymentId) {
-    return `/payments/${details.paymentId}`;
+    return `/payments/${details.paymentId}?bookingId=${bookingId}`;
   }
   return details.noticeId ? `/notices/${details.noticeId}` : undefined;
 }

@@ -2,7 +2,7 @@ import type { DueResponse } from '@roostdesk/contracts';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
-import { shiftPeriod, toPeriod } from '@/utils/dates';
+import { shiftPeriod } from '@/utils/dates';
 import { PAISE_PER_RUPEE } from '@/utils/money';
 
 /** Counts the days from `date` to the end of its month, both included. */
@@ -11,14 +11,18 @@ export function countRemainingDays(date: string): number {
   return getDaysInMonth(day) - day.getDate() + 1;
 }
 
-/** Returns the rent for `dayCount` days of the month of `date`, in paise, rounded to the rupee. */
+/** Returns the rent for `dayCount` days of the month of `date`, in paise. A part month is whole rupees. */
 export function prorateRent(rentPaise: number, dayCount: number, date: string): number {
-  const rupees = (rentPaise * dayCount) / (getDaysInMonth(parseISO(date)) * PAISE_PER_RUPEE);
+  const monthDayCount = getDaysInMonth(parseISO(date));
+  if (dayCount === monthDayCount) {
+    return rentPaise;
+  }
+  const rupees = (rentPaise * dayCount) / (monthDayCount * PAISE_PER_RUPEE);
   return Math.round(rupees) * PAISE_PER_RUPEE;
 }
 
-export function getSecondRentDate(checkInDate: string, rentDueDay: number): string {
-  return `${shiftPeriod(toPeriod(checkInDate), 1)}-${String(rentDueDay).padStart(2, '0')}`;
+export function getRentDueDate(period: string, rentDueDay: number): string {
+  return `${period}-${String(rentDueDay).padStart(2, '0')}`;
 }
 
 /** Returns the first month from `firstBillingPeriod` that has no rent among `dues`. */

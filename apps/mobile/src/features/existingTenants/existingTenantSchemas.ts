@@ -15,3 +15,5 @@ export const existingTenantSchema = bookingSchema
     checkInDate: selectionSchema,
     firstBillingPeriod: selectionSchema,
   });
+
+export type ExistingTenantFormInput = z.input<typeof existingTenantSchema>;

@@ -1,8 +1,11 @@
-import { t } from 'i18next';
 import { z } from 'zod';
 
-import { getToday } from '@/utils/dates';
-import { amountSchema, createOptionalTextSchema, selectionSchema } from '@/utils/fieldSchemas';
+import {
+  amountSchema,
+  createOptionalTextSchema,
+  nonFutureDateSchema,
+  selectionSchema,
+} from '@/utils/fieldSchemas';
 
 export const EXPENSE_CATEGORIES = [
   'food',
@@ -19,9 +22,7 @@ export const EXPENSE_CATEGORIES = [
 export const expenseSchema = z.object({
   amount: amountSchema,
   category: selectionSchema.pipe(z.enum(EXPENSE_CATEGORIES)),
-  spentOn: z
-    .string()
-    .refine((date) => date <= getToday(), { error: () => t('validation.futureDate') }),
+  spentOn: nonFutureDateSchema,
   description: createOptionalTextSchema(200),
 });
 

@@ -4,7 +4,7 @@ import { setTestClock } from '@/testing/clock';
 import { createPage, failWithStatus, type RouteStubs } from '@/testing/fakeApi';
 import { buildExpense } from '@/testing/fixtures/expenses';
 import { renderApp } from '@/testing/renderApp';
-import { fillField, pressButton, selectOption } from '@/testing/userActions';
+import { fillField, pickDate, pressButton, selectOption } from '@/testing/userActions';
 
 setTestClock('2027-01-09T04:00:00Z');
 
@@ -47,6 +47,18 @@ it('adds an expense dated today', async () => {
     spentOn: '2027-01-09',
     description: null,
   });
+});
+
+it('shows the month of an expense that is saved with an earlier date', async () => {
+  await renderExpenses({ 'POST /expenses': { ...buildExpense(), spentOn: '2026-12-30' } });
+  await pressButton('Add expense');
+  await fillField('Amount', '1200');
+  await selectOption('Category', 'Salaries');
+  await pickDate('Date', '2026-12-30');
+
+  await pressButton('Save expense');
+
+  expect(await screen.findByText('December 2026')).toBeOnTheScreen();
 });
 
 it('requires a category', async () => {

@@ -6,7 +6,7 @@ import { createPage, failWithStatus, stallResponse } from '@/testing/fakeApi';
 import { buildBooking } from '@/testing/fixtures/bookings';
 import { buildDue } from '@/testing/fixtures/ledger';
 import { buildNotice, buildSettlement } from '@/testing/fixtures/notices';
-import { renderApp } from '@/testing/renderApp';
+import { renderApp, setOnline } from '@/testing/renderApp';
 import { fillField, pickDate, pressButton } from '@/testing/userActions';
 
 const SETTLEMENT_ROUTE = 'GET /notices/notice-1/settlement';
@@ -60,6 +60,15 @@ it('cannot be submitted while the settlement is being recalculated', async () =>
   await addDeduction();
 
   expect(screen.getByRole('button', { name: 'Complete exit' })).toBeDisabled();
+});
+
+it('shows no outdated refund for a deduction that is added offline', async () => {
+  await openExitForm();
+  await setOnline(false);
+
+  await addDeduction();
+
+  expect(screen.queryByLabelText(/^Refund to tenant/)).toBeNull();
 });
 
 it('shows what is still owed when the advance is too small', async () => {

@@ -1,12 +1,9 @@
-import type { DeductionItem, NoticeResponse, SettlementResponse } from '@roostdesk/contracts';
+import type { DeductionItem, NoticeResponse } from '@roostdesk/contracts';
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { confirmAction } from '@/components/overlays/confirmAction';
-import { formatBedName } from '@/features/rooms/bedDisplay';
 import { formatMonth } from '@/utils/dateFormat';
 import { getToday, toPeriod } from '@/utils/dates';
-import { formatAmount, toPaise } from '@/utils/money';
 
 import type { Proration } from './lastMonthProration';
 
@@ -54,29 +51,4 @@ export function listDeductions(values: ExitFormValues): DeductionItem[] {
     month: formatMonth(toPeriod(proration.exitedOn)),
   });
   return [...values.enteredDeductions, { description, amount: proration.amount }];
-}
-
-export function confirmExit(
-  notice: NoticeResponse,
-  { checklist }: ExitFormValues,
-  { refund, outstandingAmount }: SettlementResponse,
-): Promise<boolean> {
-  const bed = formatBedName(notice);
-  const paragraphs: string[] = [
-    toPaise(outstandingAmount) > 0
-      ? t('exits.confirmDebt', { bed, amount: formatAmount(outstandingAmount) })
-      : t('exits.confirmRefund', { bed, amount: formatAmount(refund) }),
-  ];
-  const uncheckedLabels = CHECKLIST_ITEMS.filter((item) => !checklist[item]).map((item) =>
-    t(`exits.checklistItems.${item}`),
-  );
-  if (uncheckedLabels.length > 0) {
-    paragraphs.push(t('exits.confirmUnchecked', { items: uncheckedLabels.join(', ') }));
-  }
-  return confirmAction({
-    title: t('exits.confirmTitle', { name: notice.tenantName }),
-    message: paragraphs.join('\n\n'),
-    confirmLabel: t('exits.confirm'),
-    isDestructive: false,
-  });
 }

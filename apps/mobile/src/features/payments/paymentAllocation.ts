@@ -1,4 +1,4 @@
-import type { DueResponse, PaymentCreate } from '@roostdesk/contracts';
+import type { DueResponse, PaymentCreate, UnpaidDueResponse } from '@roostdesk/contracts';
 
 import { toPaise } from '@/utils/money';
 
@@ -7,28 +7,29 @@ import { sumPayments } from './paymentEntity';
 /** The payment target that spreads one amount across every payable due. */
 export const ALL_DUES = 'all';
 
+/** A due from a row of the balance list has none of the optional amounts. */
+type UnpaidDue = UnpaidDueResponse &
+  Partial<Pick<DueResponse, 'amount' | 'paidAmount' | 'waivedAmount'>>;
+
 export interface PayableDue {
-  due: DueResponse;
+  due: UnpaidDue;
   /** Queued on this phone and not yet confirmed by the server. */
   pendingPaise: number;
   payablePaise: number;
 }
 
-export interface Allocation {
-  due: DueResponse;
+interface Allocation {
+  due: UnpaidDue;
   paise: number;
 }
 
-function comparePaymentOrder(first: DueResponse, second: DueResponse): number {
+function comparePaymentOrder(first: UnpaidDue, second: UnpaidDue): number {
   const advanceOrder = Number(first.kind === 'advance') - Number(second.kind === 'advance');
   return advanceOrder || Date.parse(first.dueDate) - Date.parse(second.dueDate);
 }
 
 /** Returns the dues that can still take money, oldest first and the advance last. */
-export function getPayableDues(
-  dues: DueResponse[],
-  pendingPayments: PaymentCreate[],
-): PayableDue[] {
+export function getPayableDues(dues: UnpaidDue[], pendingPayments: PaymentCreate[]): PayableDue[] {
   return [...dues]
     .sort(comparePaymentOrder)
     .map((due) => {

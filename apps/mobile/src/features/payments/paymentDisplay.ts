@@ -1,6 +1,9 @@
 import type { PaymentMode, PaymentResponse, ReceivedPaymentMode } from '@roostdesk/contracts';
 import { t } from 'i18next';
 
+import { formatRelativeDate } from '@/utils/dateFormat';
+import { joinDetails } from '@/utils/text';
+
 import { formatDueName } from './dueDisplay';
 
 /** False for the modes that settle a due without money changing hands. */
@@ -10,6 +13,14 @@ export function isReceivedMode(mode: PaymentMode): mode is ReceivedPaymentMode {
 
 export function formatPaymentMode(mode: PaymentMode): string {
   return isReceivedMode(mode) ? t(`payments.modes.${mode}`) : t(`corrections.systemModes.${mode}`);
+}
+
+/** "UPI · 4 Dec". An opening balance has no date, because the day it was paid is unknown. */
+export function formatModeAndDate({ mode, paidOn }: PaymentResponse): string {
+  return joinDetails(
+    formatPaymentMode(mode),
+    mode !== 'opening_balance' && formatRelativeDate(paidOn),
+  );
 }
 
 export function formatPaidDueName(

@@ -1,11 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
 import { createPage, failWithStatus, type RouteStubs } from '@/testing/fakeApi';
 import { buildBalance, buildDue, buildDueSummary } from '@/testing/fixtures/ledger';
+import { readOutboxItems } from '@/testing/fixtures/outbox';
 import { renderApp, setOnline } from '@/testing/renderApp';
-import { fillField, pressButton, pressOption } from '@/testing/userActions';
+import { fillField, pressButton, pressOption, pressTab } from '@/testing/userActions';
 
+const LEDGER_ROUTES = {
+  'GET /balances': createPage([buildBalance()]),
+  'GET /dues': createPage([buildDue()]),
+  'GET /dues/summary': buildDueSummary(),
+};
 const REFUSAL = failWithStatus(422, { reason: 'This is more than the balance of ₹2,500' });
 
 setTestClock('2027-01-09T04:00:00Z');
@@ -13,20 +19,18 @@ setTestClock('2027-01-09T04:00:00Z');
 async function openPaymentSheet(routes: RouteStubs = {}) {
   const app = await renderApp({
     path: '/payments',
-    routes: {
-      'GET /balances': createPage([buildBalance()]),
-      'GET /dues': createPage([buildDue()]),
-      'GET /dues/summary': buildDueSummary(),
-      ...routes,
-    },
+    routes: { ...LEDGER_ROUTES, ...routes },
   });
   await pressButton(/Rohan Iyer/);
   await screen.findByLabelText('Amount');
   return app;
 }
 
-it('records the full balance by default', async () => {
-  const { api } = await openPaymentSheet();
+it('records the full rent in three taps from the Dashboard', async () => {
+  const { api } = await renderApp({ routes: LEDGER_ROUTES });
+
+  await pressTab('Payments');
+  await pressButton(/Rohan Iyer/);
   await pressButton('Record ₹9,000');
 
   expect(api.getRequests('POST /payments/batch')).toMatchObject([
@@ -36,6 +40,18 @@ it('records the full balance by default', async () => {
       },
     },
   ]);
+});
+
+it('queues one payment for a double tap', async () => {
+  const { services } = await openPaymentSheet();
+  const button = screen.getByRole('button', { name: 'Record ₹9,000' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(readOutboxItems(services)).toHaveLength(1);
 });
 
 it('refuses an amount above the balance', async () => {

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 
 import type { IconName } from '@/components/display/Icon';
 import type { Tone } from '@/design-system';
+import { joinDetails } from '@/utils/text';
 
 export const BED_STATUSES = ['vacant', 'reserved', 'occupied', 'blocked'] as const;
 
@@ -36,4 +37,9 @@ export function formatBedCode({ roomNumber, bedLabel }: BedLocation): string {
 /** "Room 101 A" */
 export function formatBedName(location: BedLocation): string {
   return t('rooms.roomName', { number: formatBedCode(location) });
+}
+
+/** "Rohan Iyer · Room 101 A" */
+export function formatTenantAndBed(tenant: BedLocation & { tenantName: string }): string {
+  return joinDetails(tenant.tenantName, formatBedName(tenant));
 }

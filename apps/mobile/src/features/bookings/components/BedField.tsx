@@ -7,7 +7,7 @@ import type { FieldProps } from '@/components/forms/useField';
 import { BED_STATUSES, formatBedName } from '@/features/rooms/bedDisplay';
 import { BedStatusBadge } from '@/features/rooms/components/BedStatusBadge';
 
-interface BedFieldProps<TInput extends FieldValues> extends FieldProps<TInput> {
+export interface BedFieldProps<TInput extends FieldValues> extends FieldProps<TInput> {
   rooms: RoomResponse[];
   onSelect?(bed: BedResponse): void;
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactFields } from '@/components/forms/ContactFields';
 import { DateField } from '@/components/forms/DateField';
-import { AmountField, PhoneField, TextField } from '@/components/forms/TextField';
+import { AmountField } from '@/components/forms/TextField';
 import type { AppForm } from '@/components/forms/useAppForm';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { getToday, shiftDate } from '@/utils/dates';
@@ -21,15 +22,12 @@ export function BookingFields({ form, propertyId, bedField }: BookingFieldsProps
 
   return (
     <>
-      <TextField
+      <ContactFields
         form={form}
-        name="tenantName"
-        label={t('bookings.tenantName')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        nextField="tenantPhone"
+        nameLabel={t('bookings.tenantName')}
+        nameField="tenantName"
+        phoneField="tenantPhone"
       />
-      <PhoneField form={form} name="tenantPhone" label={t('common.phone')} />
       <EqualColumns minWidth={150}>
         {bedField}
         <DateField

@@ -14,12 +14,11 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueuedPaymentsBanner } from '@/features/payments/components/QueuedPaymentsBanner';
 import { useQueuedPayments } from '@/features/payments/hooks/useQueuedPayments';
 import { isReceivedMode } from '@/features/payments/paymentDisplay';
-import { formatBedName } from '@/features/rooms/bedDisplay';
+import { formatBedName, formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { useScope } from '@/session/scope';
 import { amountOrZeroSchema, reasonSchema } from '@/utils/fieldSchemas';
 import { formatAmountInput, formatPaise, parseAmount, sumAmounts, toPaise } from '@/utils/money';
 import { goBack } from '@/utils/navigation';
-import { joinDetails } from '@/utils/text';
 
 import { isStaying } from '../bookingFilters';
 import { useCancelBookingMutation } from '../hooks/bookingQueries';
@@ -66,7 +65,7 @@ export function CancellationForm({ booking, dues, payments }: CancellationFormPr
     <FormScreen
       form={form}
       title={t('cancellations.title')}
-      subtitle={joinDetails(booking.tenantName, formatBedName(booking))}
+      subtitle={formatTenantAndBed(booking)}
       submitLabel={t('cancellations.title')}
       isSubmitDisabled={isForbidden || queuedCount > 0}
       isDestructive

@@ -9,10 +9,11 @@ import { Card } from '@/components/layout/Card';
 import { Divider } from '@/components/layout/Divider';
 import { useScope } from '@/session/scope';
 import { formatMonth, formatShortDate } from '@/utils/dateFormat';
+import { shiftPeriod, toPeriod } from '@/utils/dates';
 import { formatPaise, parseAmount } from '@/utils/money';
 
 import { calculateFirstRent, type BookingFormInput } from '../bookingSchema';
-import { countRemainingDays, getSecondRentDate } from '../rentCalculations';
+import { countRemainingDays, getRentDueDate } from '../rentCalculations';
 
 /** The choice of full or prorated first rent, and what the tenant will owe at check-in. */
 export function CheckInSummary({
@@ -37,6 +38,7 @@ export function CheckInSummary({
   const proratedPaise = calculateFirstRent(rentPaise, { checkInDate, firstRent: 'prorated' });
   const firstRentPaise = calculateFirstRent(rentPaise, { checkInDate, firstRent });
   const month = formatMonth(checkInDate);
+  const nextRentDate = getRentDueDate(shiftPeriod(toPeriod(checkInDate), 1), property.rentDueDay);
 
   return (
     <>
@@ -73,7 +75,7 @@ export function CheckInSummary({
       <Text variant="small" color="secondaryText">
         {t('bookings.nextRent', {
           amount: formatPaise(rentPaise),
-          date: formatShortDate(getSecondRentDate(checkInDate, property.rentDueDay)),
+          date: formatShortDate(nextRentDate),
         })}
       </Text>
     </>

@@ -1,30 +1,21 @@
-import type { BedResponse, PropertyResponse, RoomResponse } from '@roostdesk/contracts';
+import type { PropertyResponse, RoomResponse } from '@roostdesk/contracts';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/display/Banner';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { useAppForm } from '@/components/forms/useAppForm';
-import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueryGate } from '@/components/states/QueryGate';
-import { ExistingTenantForm } from '@/features/existingTenants/components/ExistingTenantForm';
-import {
-  TenantKindControl,
-  type TenantKind,
-} from '@/features/existingTenants/components/TenantKindControl';
+import { ExistingTenantFields } from '@/features/existingTenants/components/ExistingTenantFields';
+import { TenantKindControl } from '@/features/existingTenants/components/TenantKindControl';
 import { useRoomsQuery } from '@/features/rooms/hooks/roomQueries';
-import { getToday } from '@/utils/dates';
-import { toAmountInput, toDecimal, toPaise } from '@/utils/money';
 
-import { bookingSchema, calculateFirstRent, type BookingFormInput } from '../bookingSchema';
-import { useCreateBookingMutation } from '../hooks/bookingQueries';
-import { BedField } from './BedField';
+import { useNewBookingForms, type BookingPrefill } from '../hooks/useNewBookingForms';
 import { BookingFields } from './BookingFields';
+import { VacantBedField } from './VacantBedField';
 
 interface NewBookingFormProps {
   property: PropertyResponse;
-  initialValues: Partial<Pick<BookingFormInput, 'bedId' | 'tenantName' | 'tenantPhone'>>;
+  initialValues: BookingPrefill;
 }
 
 export function NewBookingForm(props: NewBookingFormProps) {
@@ -48,65 +39,17 @@ function LoadedBookingForm({
   rooms,
 }: NewBookingFormProps & { rooms: RoomResponse[] }) {
   const { t } = useTranslation();
-  const createMutation = useCreateBookingMutation();
-  const [tenantKind, setTenantKind] = useState<TenantKind>('new');
-  const { bedId = '', tenantName = '', tenantPhone = '' } = initialValues;
-  const initialBed = rooms.flatMap((room) => room.beds).find(({ id }) => id === bedId);
-  const listedRent = initialBed ? toAmountInput(initialBed.monthlyRent) : '';
+  const { tenantKind, changeTenantKind, newForm, existingForm, submission, applyListedRent } =
+    useNewBookingForms(initialValues, rooms);
+  const bedFieldProps = { name: 'bedId', rooms, onSelect: applyListedRent } as const;
 
-  const form = useAppForm({
-    schema: bookingSchema,
-    defaultValues: {
-      bedId,
-      tenantName,
-      tenantPhone,
-      checkInDate: getToday(),
-      rent: listedRent,
-      advance: listedRent,
-      firstRent: 'full',
-    },
-    saveValues: (values) => {
-      const { firstRent, ...booking } = values;
-      const firstRentAmount = toDecimal(calculateFirstRent(toPaise(values.rent), values));
-      return createMutation.mutateAsync({ ...booking, firstRentAmount });
-    },
-    onSaved: (booking) => {
-      showSuccessToast(t('bookings.saved'));
-      router.replace(`/bookings/${booking.id}`);
-    },
-  });
-
-  function handleBedSelection(bed: BedResponse) {
-    for (const name of ['rent', 'advance'] as const) {
-      // An amount that the user typed is kept.
-      if (!form.getFieldState(name).isDirty) {
-        form.resetField(name, { defaultValue: toAmountInput(bed.monthlyRent) });
-      }
-    }
-    if (bed.status === 'vacant') {
-      form.clearErrors('bedId');
-    } else {
-      form.setError('bedId', { message: t('bookings.bedNotAvailable') });
-    }
-  }
-
-  if (tenantKind === 'existing') {
-    return (
-      <ExistingTenantForm
-        property={property}
-        rooms={rooms}
-        bookingForm={form}
-        onKindChange={setTenantKind}
-      />
-    );
-  }
   return (
     <FormScreen
-      form={form}
+      form={submission}
       title={t('bookings.newBooking')}
       subtitle={property.name}
-      toolbar={<TenantKindControl value={tenantKind} onChange={setTenantKind} />}
-      submitLabel={t('bookings.save')}
+      toolbar={<TenantKindControl value={tenantKind} onChange={changeTenantKind} />}
+      submitLabel={t(tenantKind === 'new' ? 'bookings.save' : 'existingTenants.save')}
     >
       {rooms.length === 0 && (
         <Banner
@@ -119,19 +62,19 @@ function LoadedBookingForm({
           }}
         />
       )}
-      <BookingFields
-        form={form}
-        propertyId={property.id}
-        bedField={
-          <BedField
-            form={form}
-            name="bedId"
-            label={t('common.bed')}
-            rooms={rooms}
-            onSelect={handleBedSelection}
-          />
-        }
-      />
+      {tenantKind === 'new' ? (
+        <BookingFields
+          form={newForm}
+          propertyId={property.id}
+          bedField={<VacantBedField form={newForm} {...bedFieldProps} />}
+        />
+      ) : (
+        <ExistingTenantFields
+          form={existingForm}
+          rentDueDay={property.rentDueDay}
+          bedField={<VacantBedField form={existingForm} {...bedFieldProps} />}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -17,6 +17,7 @@ import { formatPhoneNumber } from '@/utils/phone';
 import { joinDetails } from '@/utils/text';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
+import { CheckInButton } from './CheckInButton';
 
 /** On a narrower screen, the name needs the avatar's space. */
 const MIN_WIDTH_FOR_AVATAR = 356;
@@ -56,6 +57,7 @@ export function TenantCard({ booking }: { booking: BookingResponse }) {
           t('bookings.checkInOn', { date: formatDate(booking.checkInDate) }),
         )}
       </Text>
+      {booking.status === 'reserved' && <CheckInButton booking={booking} />}
     </Card>
   );
 }

@@ -7,6 +7,8 @@ import type { FieldProps } from '@/components/forms/useField';
 import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { joinDetails } from '@/utils/text';
 
+import { sortByTenantName } from '../bookingOrder';
+
 type TenantFieldProps<TInput extends FieldValues> = Omit<FieldProps<TInput>, 'label'> & {
   bookings: BookingResponse[];
 };
@@ -17,12 +19,10 @@ export function TenantField<TInput extends FieldValues>({
   ...fieldProps
 }: TenantFieldProps<TInput>) {
   const { t } = useTranslation();
-  const options = bookings
-    .map((booking) => ({
-      value: booking.id,
-      label: joinDetails(booking.tenantName, formatBedCode(booking)),
-    }))
-    .sort((first, second) => (first.label.toLowerCase() < second.label.toLowerCase() ? -1 : 1));
+  const options = sortByTenantName(bookings).map((booking) => ({
+    value: booking.id,
+    label: joinDetails(booking.tenantName, formatBedCode(booking)),
+  }));
 
   return <SelectField {...fieldProps} label={t('common.tenant')} options={options} />;
 }

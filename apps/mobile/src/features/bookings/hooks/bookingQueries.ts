@@ -22,17 +22,15 @@ import { useApiMutation } from '@/api/useApiMutation';
 import { useScope } from '@/session/scope';
 
 import {
-  CURRENT_STATUSES,
   DEFAULT_FILTERS,
   getFilterStatuses,
+  isListLoadedWhole,
   type BookingFilters,
 } from '../bookingFilters';
 
 /** A property's current bookings are one query, which the caller narrows with `filterBookings`. */
 export function getBookingsOptions(propertyId: string | undefined, filters = DEFAULT_FILTERS) {
-  const isLoadedWhole =
-    propertyId !== undefined &&
-    getFilterStatuses(filters).every((status) => CURRENT_STATUSES.includes(status));
+  const isLoadedWhole = isListLoadedWhole(propertyId, filters);
   const serverFilters = isLoadedWhole ? DEFAULT_FILTERS : filters;
   const query = {
     propertyId,

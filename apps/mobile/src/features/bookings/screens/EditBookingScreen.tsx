@@ -1,15 +1,18 @@
 import type { BookingResponse } from '@roostdesk/contracts';
 import i18next from 'i18next';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactFields } from '@/components/forms/ContactFields';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { AmountField, PhoneField, TextField } from '@/components/forms/TextField';
+import { AmountField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { formatBedName } from '@/features/rooms/bedDisplay';
 import { amountSchema } from '@/utils/fieldSchemas';
 import { toAmountInput, toDecimal, toPaise } from '@/utils/money';
 import { goBack } from '@/utils/navigation';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { isCurrentBooking } from '../bookingFilters';
 import { bookingSchema, calculateFirstRent, tenantSchema } from '../bookingSchema';
@@ -24,14 +27,18 @@ export function EditBookingScreen() {
 
   return (
     <BookingGate title={t('bookings.edit')}>
-      {(booking) =>
-        booking.status === 'reserved' ? (
-          <ReservedBookingForm booking={booking} />
-        ) : (
-          <CheckedInBookingForm booking={booking} />
-        )
-      }
+      {(booking) => <EditBookingForm booking={booking} />}
     </BookingGate>
+  );
+}
+
+function EditBookingForm(props: { booking: BookingResponse }) {
+  // The form edits the booking as it was on opening, so that a live update discards no input.
+  const [booking] = useState(props.booking);
+  return booking.status === 'reserved' ? (
+    <ReservedBookingForm booking={booking} />
+  ) : (
+    <CheckedInBookingForm booking={booking} />
   );
 }
 
@@ -53,13 +60,12 @@ function ReservedBookingForm({ booking }: { booking: BookingResponse }) {
       firstRent: savedFirstRent,
     },
     saveValues: (values) => {
-      const { bedId, firstRent, ...changes } = values;
+      const { firstRent, ...fields } = values;
+      const changes = pickChanges(booking, fields);
       const hasSameRentTerms =
-        firstRent === savedFirstRent &&
-        values.rent === booking.rent &&
-        values.checkInDate === booking.checkInDate;
+        firstRent === savedFirstRent && !changes.rent && !changes.checkInDate;
       const firstRentAmount = hasSameRentTerms
-        ? booking.firstRentAmount
+        ? undefined
         : toDecimal(calculateFirstRent(toPaise(values.rent), values));
       return updateMutation.mutateAsync({ ...changes, firstRentAmount });
     },
@@ -84,7 +90,7 @@ function CheckedInBookingForm({ booking }: { booking: BookingResponse }) {
   const form = useAppForm({
     schema: checkedInBookingSchema,
     defaultValues: { ...booking, rent: toAmountInput(booking.rent) },
-    saveValues: updateMutation.mutateAsync,
+    saveValues: (values) => updateMutation.mutateAsync(pickChanges(booking, values)),
     onSaved: closeSavedForm,
   });
 
@@ -95,15 +101,12 @@ function CheckedInBookingForm({ booking }: { booking: BookingResponse }) {
       subtitle={formatBedName(booking)}
       submitLabel={t('common.saveChanges')}
     >
-      <TextField
+      <ContactFields
         form={form}
-        name="tenantName"
-        label={t('bookings.tenantName')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        nextField="tenantPhone"
+        nameLabel={t('bookings.tenantName')}
+        nameField="tenantName"
+        phoneField="tenantPhone"
       />
-      <PhoneField form={form} name="tenantPhone" label={t('common.phone')} />
       {isCurrentBooking(booking) && (
         <AmountField
           form={form}

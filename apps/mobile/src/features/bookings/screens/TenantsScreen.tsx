@@ -10,7 +10,8 @@ import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
 import { VisitsEntryCard } from '@/features/visits/components/VisitsEntryCard';
 import { useScope } from '@/session/scope';
 
-import { DEFAULT_FILTERS, filterBookings } from '../bookingFilters';
+import { DEFAULT_FILTERS, filterBookings, isListLoadedWhole } from '../bookingFilters';
+import { sortCurrentBookings } from '../bookingOrder';
 import { BookingFilterBar } from '../components/BookingFilterBar';
 import { BookingRow } from '../components/BookingRow';
 import { useBookingsQuery } from '../hooks/bookingQueries';
@@ -22,7 +23,10 @@ export function TenantsScreen() {
   const currentQuery = useBookingsQuery(propertyId);
   const bookingsQuery = useBookingsQuery(propertyId, filters);
 
-  const bookings = filterBookings(bookingsQuery.data ?? [], filters);
+  const matches = filterBookings(bookingsQuery.data ?? [], filters);
+  const bookings = isListLoadedWhole(propertyId, filters)
+    ? sortCurrentBookings(matches, filters)
+    : matches;
   const isFiltered =
     filters.status !== DEFAULT_FILTERS.status || filters.source !== DEFAULT_FILTERS.source;
   const addAction = {

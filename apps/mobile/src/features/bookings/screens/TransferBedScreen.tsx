@@ -11,11 +11,15 @@ import { RowGroup } from '@/components/layout/Card';
 import { ListRow } from '@/components/lists/ListRow';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueryContent } from '@/components/states/QueryView';
-import { formatBedCode, formatBedName, type BedLocation } from '@/features/rooms/bedDisplay';
+import {
+  formatBedCode,
+  formatBedName,
+  formatTenantAndBed,
+  type BedLocation,
+} from '@/features/rooms/bedDisplay';
 import { useRoomsQuery } from '@/features/rooms/hooks/roomQueries';
 import { selectionSchema } from '@/utils/fieldSchemas';
 import { goBack } from '@/utils/navigation';
-import { joinDetails } from '@/utils/text';
 
 import { BedField } from '../components/BedField';
 import { BookingGate } from '../components/BookingGate';
@@ -76,7 +80,7 @@ function TransferForm({ booking }: { booking: BookingResponse }) {
     <FormScreen
       form={form}
       title={t('transfers.title')}
-      subtitle={joinDetails(booking.tenantName, formatBedName(booking))}
+      subtitle={formatTenantAndBed(booking)}
       submitLabel={t(otherBookingId ? 'transfers.swap' : 'transfers.move')}
     >
       <QueryContent query={roomsQuery} errorTitle={t('rooms.loadFailed')} isInline>

@@ -8,8 +8,9 @@ import { FieldFrame } from '@/components/forms/FieldFrame';
 import { useField, type FieldProps } from '@/components/forms/useField';
 import { RowGroup } from '@/components/layout/Card';
 import { ListRow } from '@/components/lists/ListRow';
+import { getRentDueDate } from '@/features/bookings/rentCalculations';
 import { formatMonth, formatShortDate } from '@/utils/dateFormat';
-import { getCurrentPeriod, getToday, shiftDate, shiftPeriod } from '@/utils/dates';
+import { getCurrentPeriod, getToday, shiftPeriod } from '@/utils/dates';
 
 type FirstBillingFieldProps<TInput extends FieldValues> = Omit<FieldProps<TInput>, 'label'> & {
   rentDueDay: number;
@@ -31,7 +32,7 @@ export function FirstBillingField<TInput extends FieldValues>({
   ];
 
   function describeFirstRent(period: string) {
-    const dueDate = shiftDate(`${period}-01`, rentDueDay - 1);
+    const dueDate = getRentDueDate(period, rentDueDay);
     const date = formatShortDate(dueDate);
     return dueDate <= getToday()
       ? t('existingTenants.firstRentNow', { date })

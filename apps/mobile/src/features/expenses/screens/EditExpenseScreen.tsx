@@ -22,6 +22,7 @@ import {
   useExpenseQuery,
   useUpdateExpenseMutation,
 } from '../hooks/expenseQueries';
+import { returnToExpenses } from '../navigation';
 
 export function EditExpenseScreen() {
   const { t } = useTranslation();
@@ -52,9 +53,9 @@ function EditExpenseForm({ expense }: { expense: ExpenseResponse }) {
       description: expense.description ?? '',
     },
     saveValues: updateMutation.mutateAsync,
-    onSaved: () => {
+    onSaved: (savedExpense) => {
       showSuccessToast(t('expenses.updated'));
-      goBack();
+      returnToExpenses(savedExpense);
     },
   });
 

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
@@ -13,10 +12,17 @@ import { ExpenseRow } from '../components/ExpenseRow';
 import { ExpenseSummaryCard } from '../components/ExpenseSummaryCard';
 import { useExpensesQuery } from '../hooks/expenseQueries';
 
+const PERIOD_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])$/;
+
+function setPeriod(month: string): void {
+  router.setParams({ month });
+}
+
 export function ExpensesScreen() {
   const { t } = useTranslation();
   const scopeName = useScopeName();
-  const [period, setPeriod] = useState(getCurrentPeriod);
+  const { month = '' } = useLocalSearchParams<{ month?: string }>();
+  const period = PERIOD_PATTERN.test(month) ? month : getCurrentPeriod();
   const expensesQuery = useExpensesQuery(useScope().propertyId, period);
   const addAction = { label: t('expenses.add'), onPress: () => router.navigate('/expenses/new') };
 

@@ -6,11 +6,11 @@ import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { PropertyPrompt } from '@/features/properties/components/PropertyPrompt';
 import { getToday } from '@/utils/dates';
-import { goBack } from '@/utils/navigation';
 
 import { ExpenseFields } from '../components/ExpenseFields';
 import { expenseSchema } from '../expenseSchema';
 import { useCreateExpenseMutation } from '../hooks/expenseQueries';
+import { returnToExpenses } from '../navigation';
 
 export function NewExpenseScreen() {
   const { t } = useTranslation();
@@ -29,9 +29,9 @@ function NewExpenseForm({ property }: { property: PropertyResponse }) {
     schema: expenseSchema,
     defaultValues: { amount: '', category: '', spentOn: getToday(), description: '' },
     saveValues: (values) => createMutation.mutateAsync({ ...values, propertyId: property.id }),
-    onSaved: () => {
+    onSaved: (expense) => {
       showSuccessToast(t('expenses.added'));
-      goBack();
+      returnToExpenses(expense);
     },
   });
 

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/lists/ListRow';
 import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { formatDate } from '@/utils/dateFormat';
 import { formatAmount } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
 
 import { ImportSummary } from './ImportSummary';
 import { UnusedColumnsBanner } from './UnusedColumnsBanner';
@@ -35,7 +36,7 @@ export function ImportPreview(props: ImportPreviewProps) {
                 <ListRow
                   key={formatBedCode(tenant)}
                   title={tenant.tenantName}
-                  subtitle={`${formatBedCode(tenant)} · ${since}`}
+                  subtitle={joinDetails(formatBedCode(tenant), since)}
                   leading={<Avatar name={tenant.tenantName} />}
                   trailing={<Text variant="bodyStrong">{formatAmount(tenant.rent)}</Text>}
                 />

@@ -11,6 +11,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { StateMessage } from '@/components/states/StateMessage';
 import { formatMonth } from '@/utils/dateFormat';
 import { openTab } from '@/utils/navigation';
+import { joinDetails } from '@/utils/text';
 
 import { useImportMutation } from '../hooks/importRequests';
 import type { ImportInput } from '../importSchema';
@@ -40,7 +41,7 @@ export function ImportReview({ property, input, preview, onEdit }: ImportReviewP
   usePreventRemove(hasErrors || isAwaitingConfirmation, () => onEdit(input));
 
   function renderStep(content: ReactNode, footer?: ReactNode) {
-    const subtitle = `${property.name} · ${input.file.name}`;
+    const subtitle = joinDetails(property.name, input.file.name);
     return (
       <ScreenLayout title={t('imports.title')} subtitle={subtitle} footer={footer}>
         <ScrollContent key={importMutation.status}>{content}</ScrollContent>

@@ -9,6 +9,7 @@ import { Divider } from '@/components/layout/Divider';
 import { Column } from '@/components/layout/Flex';
 import { formatMonth } from '@/utils/dateFormat';
 import { formatAmount } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
 
 interface ImportSummaryProps {
   report: TenantImportResponse;
@@ -36,7 +37,7 @@ export function ImportSummary({ report, firstBillingPeriod, caption }: ImportSum
           <Text variant="display" color="onPrimary">
             {t('imports.tenantCount', { count: report.createdBookingCount })}
           </Text>
-          <Text color="summaryText">{inventoryCounts.join(' · ')}</Text>
+          <Text color="summaryText">{joinDetails(...inventoryCounts)}</Text>
         </Column>
       </Card>
       <Card>

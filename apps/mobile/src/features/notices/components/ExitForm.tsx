@@ -14,20 +14,19 @@ import { Section } from '@/components/layout/Section';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueuedPaymentsBanner } from '@/features/payments/components/QueuedPaymentsBanner';
 import { useQueuedPayments } from '@/features/payments/hooks/useQueuedPayments';
-import { formatBedName } from '@/features/rooms/bedDisplay';
+import { formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { getToday } from '@/utils/dates';
 import { sumAmounts, toDecimal, toPaise } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
+import { confirmExit } from '../confirmExit';
 import {
   CHECKLIST_ITEMS,
-  REFUND_MODES,
-  confirmExit,
   exitSchema,
   getAppliedProration,
   getInitialExitValues,
   getRentWaiver,
   listDeductions,
+  REFUND_MODES,
   type ExitFormValues,
 } from '../exitForm';
 import { useCompleteExitMutation, useSettlementQuery } from '../hooks/noticeQueries';
@@ -95,7 +94,7 @@ export function ExitForm({
     <FormScreen
       form={{ ...form, submitForm: confirmAndSubmit }}
       title={t('exits.complete')}
-      subtitle={joinDetails(notice.tenantName, formatBedName(notice))}
+      subtitle={formatTenantAndBed(notice)}
       submitLabel={t('exits.complete')}
       isSubmitDisabled={!settlement || queuedCount > 0}
     >

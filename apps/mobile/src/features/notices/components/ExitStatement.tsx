@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/display/Badge';
 import { SummaryLine } from '@/components/display/SummaryLine';
 import { Text } from '@/components/display/Text';
+import { TotalBanner } from '@/components/display/TotalBanner';
 import { Card, RowGroup } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
-import { TotalBanner } from '@/features/payments/components/TotalBanner';
 import { formatPaymentMode } from '@/features/payments/paymentDisplay';
 import { formatAmount, toPaise } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { CHECKLIST_ITEMS } from '../exitForm';
-import { SubtractedLine } from './SettlementSection';
+import { SubtractedLine } from './SubtractedLine';
 
 /** The settlement and checklist of a completed exit. Its lines add up to the refund. */
 export function ExitStatement({ notice }: { notice: NoticeResponse }) {

@@ -8,9 +8,8 @@ import { Banner } from '@/components/display/Banner';
 import { ReasonSheet } from '@/components/forms/ReasonSheet';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { showOutcomeToast } from '@/components/overlays/toastStore';
-import { formatBedName } from '@/features/rooms/bedDisplay';
+import { formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { useScope } from '@/session/scope';
-import { joinDetails } from '@/utils/text';
 
 import { useApproveNoticeMutation, useRejectNoticeMutation } from '../hooks/noticeQueries';
 
@@ -64,7 +63,7 @@ function DecisionButtons({ notice }: { notice: NoticeResponse }) {
       {isRejectionOpen && (
         <ReasonSheet
           title={t('notices.rejectTitle')}
-          subtitle={joinDetails(notice.tenantName, formatBedName(notice))}
+          subtitle={formatTenantAndBed(notice)}
           successMessage={t('notices.rejected')}
           isDestructive
           saveReason={rejectMutation.mutateAsync}

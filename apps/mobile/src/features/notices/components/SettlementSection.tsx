@@ -5,12 +5,14 @@ import { getFailureMessage, isRefusal, normalizeError } from '@/api/errors';
 import type { QueryState } from '@/api/queryState';
 import { Banner } from '@/components/display/Banner';
 import { SummaryLine } from '@/components/display/SummaryLine';
+import { TotalBanner } from '@/components/display/TotalBanner';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { QueryContent } from '@/components/states/QueryView';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
-import { TotalBanner } from '@/features/payments/components/TotalBanner';
-import { formatAmount, formatPaise, toPaise } from '@/utils/money';
+import { formatAmount, toPaise } from '@/utils/money';
+
+import { SubtractedLine } from './SubtractedLine';
 
 export function SettlementSection({
   title,
@@ -38,10 +40,6 @@ export function SettlementSection({
       )}
     </Section>
   );
-}
-
-export function SubtractedLine({ label, amount }: { label: string; amount: string }) {
-  return <SummaryLine label={label} value={formatPaise(-toPaise(amount))} />;
 }
 
 function SettlementCard({ settlement }: { settlement: SettlementResponse }) {

@@ -19,6 +19,7 @@ import {
 } from '@roostdesk/contracts';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { useIsOnline } from '@/api/connectivity';
 import { createListOptions } from '@/api/listOptions';
 import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
@@ -72,12 +73,14 @@ export function useBookingNotice(booking: BookingResponse): NoticeResponse | und
 }
 
 export function useSettlementQuery(id: string, query?: GetSettlementData['query']) {
+  const isOnline = useIsOnline();
   return useQuery({
     ...getSettlementOptions({ path: { id }, query }),
     // Each input has its own result, and none may be shown again without asking the server.
     gcTime: 0,
     staleTime: 0,
-    placeholderData: keepPreviousData,
+    // Offline, the figures for the previous input would stay on screen as if they were current.
+    placeholderData: isOnline ? keepPreviousData : undefined,
     meta: { topics: ['tenancy', 'ledger'], isMemoryOnly: true },
   });
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
-import { formatBedName } from '@/features/rooms/bedDisplay';
+import { formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { goBack } from '@/utils/navigation';
-import { joinDetails } from '@/utils/text';
 
 import { NoticeDateFields } from '../components/NoticeDateFields';
 import { NoticeGate } from '../components/NoticeGate';
@@ -44,7 +43,7 @@ function EditNoticeForm({ notice }: { notice: NoticeResponse }) {
     <FormScreen
       form={form}
       title={t('notices.edit')}
-      subtitle={joinDetails(notice.tenantName, formatBedName(notice))}
+      subtitle={formatTenantAndBed(notice)}
       submitLabel={t('common.saveChanges')}
     >
       <NoticeDateFields form={form} noticeDays={notice.noticeDays} />

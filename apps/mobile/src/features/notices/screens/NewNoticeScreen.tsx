@@ -12,7 +12,7 @@ import { PropertyPrompt } from '@/features/properties/components/PropertyPrompt'
 import { getToday, shiftDate } from '@/utils/dates';
 
 import { NoticeDateFields } from '../components/NoticeDateFields';
-import { useCreateNoticeMutation } from '../hooks/noticeQueries';
+import { useCreateNoticeMutation, useNoticesQuery } from '../hooks/noticeQueries';
 import { noticeSchema } from '../noticeSchema';
 
 export function NewNoticeScreen() {
@@ -29,7 +29,11 @@ function NewNoticeForm({ property }: { property: PropertyResponse }) {
   const { t } = useTranslation();
   const { bookingId = '' } = useLocalSearchParams<{ bookingId?: string }>();
   const bookingsQuery = useBookingsQuery(property.id);
-  const activeBookings = bookingsQuery.data?.filter(({ status }) => status === 'active') ?? [];
+  const openNotices = useNoticesQuery(property.id).data ?? [];
+  const eligibleBookings = (bookingsQuery.data ?? []).filter(
+    ({ id, status }) =>
+      status === 'active' && openNotices.every((notice) => notice.bookingId !== id),
+  );
   const createMutation = useCreateNoticeMutation();
   const form = useAppForm({
     schema: noticeSchema,
@@ -57,8 +61,8 @@ function NewNoticeForm({ property }: { property: PropertyResponse }) {
           <TenantField
             form={form}
             name="bookingId"
-            bookings={activeBookings}
-            hint={activeBookings.length === 0 ? t('notices.noTenants') : undefined}
+            bookings={eligibleBookings}
+            hint={eligibleBookings.length === 0 ? t('notices.noTenants') : undefined}
           />
         )}
       </QueryContent>

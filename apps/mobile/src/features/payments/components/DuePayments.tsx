@@ -8,12 +8,10 @@ import { RowGroup } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
 import { QueryContent } from '@/components/states/QueryView';
-import { formatRelativeDate } from '@/utils/dateFormat';
 import { formatAmount } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
 import { useBookingPaymentsQuery } from '../hooks/paymentQueries';
-import { formatPaymentMode } from '../paymentDisplay';
+import { formatModeAndDate } from '../paymentDisplay';
 
 export function DuePayments({ due, onNavigate }: { due: DueResponse; onNavigate(): void }) {
   const { t } = useTranslation();
@@ -22,7 +20,7 @@ export function DuePayments({ due, onNavigate }: { due: DueResponse; onNavigate(
 
   function openPayment({ id }: PaymentResponse) {
     onNavigate();
-    router.navigate(`/payments/${id}`);
+    router.navigate(`/payments/${id}?bookingId=${due.bookingId}`);
   }
 
   return (
@@ -34,10 +32,7 @@ export function DuePayments({ due, onNavigate }: { due: DueResponse; onNavigate(
               <ListRow
                 key={payment.id}
                 title={formatAmount(payment.amount)}
-                subtitle={joinDetails(
-                  formatPaymentMode(payment.mode),
-                  formatRelativeDate(payment.paidOn),
-                )}
+                subtitle={formatModeAndDate(payment)}
                 leading={
                   <IconTile icon="cash-outline" tone={payment.voidedAt ? 'neutral' : 'success'} />
                 }

@@ -1,4 +1,4 @@
-import type { DueResponse, DueStatus } from '@roostdesk/contracts';
+import type { DueResponse, DueStatus, PaymentResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/display/Badge';
@@ -9,6 +9,7 @@ import { formatAmount, toPaise } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { formatDueName } from '../dueDisplay';
+import { formatModeAndDate } from '../paymentDisplay';
 
 const STATUS_TONES: Record<DueStatus, Tone> = {
   open: 'info',
@@ -17,16 +18,26 @@ const STATUS_TONES: Record<DueStatus, Tone> = {
   waived: 'neutral',
 };
 
-export function DueRow({ due, onPress }: { due: DueResponse; onPress(): void }) {
+interface DueRowProps {
+  due: DueResponse;
+  /** The booking's payments, latest first. */
+  payments: PaymentResponse[];
+  onPress(): void;
+}
+
+export function DueRow({ due, payments, onPress }: DueRowProps) {
   const { t } = useTranslation();
   const amount = formatAmount(due.amount);
+  const lastPayment = payments.find(({ dueId, voidedAt }) => dueId === due.id && !voidedAt);
   const subtitle = joinDetails(
     due.status !== 'paid' && toPaise(due.paidAmount) > 0
       ? t('payments.partlyPaid', { paid: formatAmount(due.paidAmount), amount })
       : amount,
     toPaise(due.waivedAmount) > 0 &&
       t('payments.waivedAmount', { amount: formatAmount(due.waivedAmount) }),
-    t('payments.dueOn', { date: formatShortDate(due.dueDate) }),
+    due.status === 'paid' && lastPayment
+      ? formatModeAndDate(lastPayment)
+      : t('payments.dueOn', { date: formatShortDate(due.dueDate) }),
   );
   const showsStatus = !due.isOverdue || due.status === 'partial';
 

@@ -14,7 +14,7 @@ import { formatAmount, formatPaise, toPaise } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { formatDueName } from '../dueDisplay';
-import { usePendingPayments } from '../hooks/usePayableDues';
+import { usePendingPayments } from '../hooks/useQueuedPayments';
 import { sumPayments, type Payer } from '../paymentEntity';
 import { DuePayments } from './DuePayments';
 import { PaymentSheet } from './PaymentSheet';

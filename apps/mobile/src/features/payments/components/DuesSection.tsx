@@ -1,7 +1,9 @@
+import type { DueResponse } from '@roostdesk/contracts';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { QueryState } from '@/api/queryState';
 import { RowGroup } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
@@ -10,7 +12,7 @@ import { QueryContent } from '@/components/states/QueryView';
 import { toPaise } from '@/utils/money';
 
 import { formatDueList } from '../dueDisplay';
-import { useBookingDuesQuery } from '../hooks/dueQueries';
+import { useBookingPaymentsQuery } from '../hooks/paymentQueries';
 import { useQueuedPayments } from '../hooks/useQueuedPayments';
 import { paymentEntity, type Payer } from '../paymentEntity';
 import { DueRow } from './DueRow';
@@ -18,10 +20,15 @@ import { DueSheet } from './DueSheet';
 
 const RECENT_DUE_COUNT = 2;
 
+interface DuesSectionProps {
+  payer: Payer;
+  duesQuery: QueryState<DueResponse[]>;
+}
+
 /** A booking's queued payments, unpaid dues and latest dues. "See all" adds the older ones. */
-export function DuesSection({ payer }: { payer: Payer }) {
+export function DuesSection({ payer, duesQuery }: DuesSectionProps) {
   const { t } = useTranslation();
-  const duesQuery = useBookingDuesQuery(payer.bookingId, payer.propertyId);
+  const payments = useBookingPaymentsQuery(payer.bookingId).data ?? [];
   const queuedItems = useQueuedPayments(payer.bookingId);
   const [isExpanded, setIsExpanded] = useState(false);
   const [openDueId, setOpenDueId] = useState<string | null>(null);
@@ -51,7 +58,12 @@ export function DuesSection({ payer }: { payer: Payer }) {
               />
             ))}
             {visibleDues.map((due) => (
-              <DueRow key={due.id} due={due} onPress={() => setOpenDueId(due.id)} />
+              <DueRow
+                key={due.id}
+                due={due}
+                payments={payments}
+                onPress={() => setOpenDueId(due.id)}
+              />
             ))}
             {dues.length === 0 && <ListRow title={t('payments.nothingDue')} />}
           </RowGroup>

@@ -16,7 +16,7 @@ interface EarlyRentOfferProps {
   bookingId: string;
   /** One line inside the payment form, in place of a full-width button. */
   isCompact?: boolean;
-  onCreated(due: DueResponse): void;
+  onCreated?(due: DueResponse): void;
 }
 
 /** Offers to create the next rent due now, for a tenant who pays before its due day. */

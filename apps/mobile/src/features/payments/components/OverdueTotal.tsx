@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { TotalBanner } from '@/components/display/TotalBanner';
 import { useDashboardQuery } from '@/features/dashboard/hooks/dashboardQueries';
 import { toPaise } from '@/utils/money';
-
-import { TotalBanner } from './TotalBanner';
 
 /** The server's total of the overdue list, which is right even while that list is partly loaded. */
 export function OverdueTotal() {

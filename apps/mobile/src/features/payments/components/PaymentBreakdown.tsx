@@ -34,14 +34,15 @@ export function PaymentBreakdown({
     );
   }
   const { due, pendingPaise } = firstDue;
+  const { amount = due.balance, paidAmount = '0', waivedAmount = '0' } = due;
   return (
     <Card variant="inset">
-      <SummaryLine label={formatDueName(due)} value={formatAmount(due.amount)} />
-      {toPaise(due.paidAmount) > 0 && (
-        <SummaryLine label={t('payments.alreadyPaid')} value={formatAmount(due.paidAmount)} />
+      <SummaryLine label={formatDueName(due)} value={formatAmount(amount)} />
+      {toPaise(paidAmount) > 0 && (
+        <SummaryLine label={t('payments.alreadyPaid')} value={formatAmount(paidAmount)} />
       )}
-      {toPaise(due.waivedAmount) > 0 && (
-        <SummaryLine label={t('payments.statuses.waived')} value={formatAmount(due.waivedAmount)} />
+      {toPaise(waivedAmount) > 0 && (
+        <SummaryLine label={t('payments.statuses.waived')} value={formatAmount(waivedAmount)} />
       )}
       {pendingPaise > 0 && (
         <SummaryLine

@@ -6,50 +6,34 @@ import { Badge } from '@/components/display/Badge';
 import { DateField } from '@/components/forms/DateField';
 import { SegmentedField } from '@/components/forms/SegmentedField';
 import { AmountField, TextField } from '@/components/forms/TextField';
-import type { AppForm } from '@/components/forms/useAppForm';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { getToday } from '@/utils/dates';
-import { formatAmountInput, parseAmount } from '@/utils/money';
+import { parseAmount } from '@/utils/money';
 
 import { formatDueName } from '../dueDisplay';
-import { PAYMENT_MODES, type PaymentFormInput } from '../hooks/usePaymentForm';
-import { ALL_DUES, getTargetDues, sumPayable, type PayableDue } from '../paymentAllocation';
+import type { PaymentFormState } from '../hooks/usePaymentForm';
+import { ALL_DUES, getTargetDues, sumPayable } from '../paymentAllocation';
+import { PAYMENT_MODES } from '../paymentSchema';
 import { PaymentBreakdown } from './PaymentBreakdown';
 
-export function PaymentFields({
-  form,
-  payableDues,
-}: {
-  form: AppForm<PaymentFormInput>;
-  payableDues: PayableDue[];
-}) {
+export function PaymentFields({ form, payableDues, target, selectTarget }: PaymentFormState) {
   const { t } = useTranslation();
-  const [target, amount] = useWatch({ control: form.control, name: ['target', 'amount'] });
+  const amount = useWatch({ control: form.control, name: 'amount' });
   const targetDues = getTargetDues(payableDues, target);
   const amountPaise = parseAmount(amount) ?? 0;
   const isFullPayment = amountPaise > 0 && amountPaise === sumPayable(targetDues);
-
-  function selectTarget(nextTarget: string) {
-    form.setValue('target', nextTarget);
-    form.clearErrors('amount');
-    // An amount that the user typed is kept.
-    if (isFullPayment && !form.getFieldState('amount').isDirty) {
-      form.resetField('amount', {
-        defaultValue: formatAmountInput(sumPayable(getTargetDues(payableDues, nextTarget))),
-      });
-    }
-  }
+  const hasOtherTarget = payableDues.length > Math.min(targetDues.length, 1);
 
   return (
     <>
-      {(payableDues.length > 1 || targetDues.length === 0) && (
+      {hasOtherTarget && (
         <FilterChips
           options={[
             ...payableDues.map(({ due }) => ({ value: due.id, label: formatDueName(due) })),
             { value: ALL_DUES, label: t('payments.allDues') },
           ]}
           value={target}
-          onChange={selectTarget}
+          onChange={(value) => selectTarget(value, sumPayable(getTargetDues(payableDues, value)))}
         />
       )}
       <PaymentBreakdown targetDues={targetDues} amountPaise={amountPaise} />

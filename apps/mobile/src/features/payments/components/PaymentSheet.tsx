@@ -1,95 +1,88 @@
-import type { DueResponse } from '@roostdesk/contracts';
-import { useState, type ReactNode } from 'react';
+import type { BalanceResponse } from '@roostdesk/contracts';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { QueryState } from '@/api/queryState';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { Sheet } from '@/components/overlays/Sheet';
-import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
-import { StateMessage } from '@/components/states/StateMessage';
-import { formatBedName } from '@/features/rooms/bedDisplay';
+import { Sheet, type SheetProps } from '@/components/overlays/Sheet';
+import { QueryContent } from '@/components/states/QueryView';
+import { formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { UpiQrButton } from '@/features/upi/components/UpiQrButton';
-import { formatPaise, parseAmount, toAmountInput } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { getToday } from '@/utils/dates';
+import { formatPaise, parseAmount, toPaise } from '@/utils/money';
 
-import { useUnpaidDuesQuery } from '../hooks/dueQueries';
+import { usePayableDuesQuery } from '../hooks/usePayableDuesQuery';
 import { usePaymentForm } from '../hooks/usePaymentForm';
+import type { PayableDue } from '../paymentAllocation';
 import type { Payer } from '../paymentEntity';
 import { EarlyRentOffer } from './EarlyRentOffer';
+import { NothingDueState } from './NothingDueState';
 import { PaymentFields } from './PaymentFields';
 
-interface PaymentSheetProps {
+interface PaymentSheetProps extends Pick<SheetProps, 'headerAction' | 'onClose'> {
   payer: Payer;
   initialDueId?: string;
-  /** An icon button beside the close button. */
-  headerAction?: ReactNode;
-  onClose(): void;
+  /** The list that shows `payer`, for a property whose dues are not prefetched. */
+  balancesQuery?: QueryState<BalanceResponse[]>;
 }
 
-export function PaymentSheet({ payer, ...props }: PaymentSheetProps) {
+export function PaymentSheet({ payer, initialDueId, balancesQuery, ...props }: PaymentSheetProps) {
   const { t } = useTranslation();
-  const duesQuery = useUnpaidDuesQuery(payer.propertyId);
+  const duesQuery = usePayableDuesQuery(payer, balancesQuery);
+  const payableDues = duesQuery.data ?? [];
   const sheetProps = {
     ...props,
     title: t('payments.recordPayment'),
-    subtitle: joinDetails(payer.tenantName, formatBedName(payer)),
+    subtitle: formatTenantAndBed(payer),
   };
 
-  if (duesQuery.data) {
-    return <PaymentFormSheet payer={payer} unpaidDues={duesQuery.data} {...sheetProps} />;
+  // The form stays open, with its input, if another user settles the dues.
+  const [hasForm, setHasForm] = useState(false);
+  if (!hasForm && payableDues.length > 0) {
+    setHasForm(true);
+  }
+
+  if (hasForm) {
+    return (
+      <PaymentFormSheet
+        {...sheetProps}
+        payer={payer}
+        payableDues={payableDues}
+        initialDueId={initialDueId}
+      />
+    );
   }
   return (
     <Sheet {...sheetProps}>
-      <QueryPlaceholder query={duesQuery} errorTitle={t('payments.loadFailed')} isInline />
+      <QueryContent query={duesQuery} errorTitle={t('payments.loadFailed')} isInline>
+        {() => (
+          <>
+            <NothingDueState tenantName={payer.tenantName} />
+            <EarlyRentOffer bookingId={payer.bookingId} />
+          </>
+        )}
+      </QueryContent>
     </Sheet>
   );
 }
 
-interface PaymentFormSheetProps extends PaymentSheetProps {
-  title: string;
-  subtitle: string;
-  unpaidDues: DueResponse[];
+interface PaymentFormSheetProps extends SheetProps {
+  payer: Payer;
+  payableDues: PayableDue[];
+  initialDueId: string | undefined;
 }
 
-function PaymentFormSheet({
-  payer,
-  unpaidDues,
-  initialDueId,
-  ...sheetProps
-}: PaymentFormSheetProps) {
+function PaymentFormSheet(props: PaymentFormSheetProps) {
+  const { payer, payableDues, initialDueId, ...sheetProps } = props;
   const { t } = useTranslation();
-  const { form, payableDues } = usePaymentForm({
-    payer,
-    unpaidDues,
-    initialDueId,
-    onSaved: sheetProps.onClose,
-  });
+  const formState = usePaymentForm({ payer, payableDues, initialDueId, onSaved: props.onClose });
+  const { form, selectTarget } = formState;
   const amountPaise = parseAmount(useWatch({ control: form.control, name: 'amount' }));
-  // If someone else settles the dues while the form is open, it stays open and says so.
-  const [wasSettledOnOpen] = useState(payableDues.length === 0);
-  const hasOverdueRent = payableDues.some(({ due }) => due.kind === 'rent' && due.isOverdue);
+  const hasOverdueRent = payableDues.some(
+    ({ due }) => due.kind === 'rent' && due.dueDate < getToday(),
+  );
 
-  function selectDue(due: DueResponse) {
-    form.setValue('target', due.id);
-    if (!form.getFieldState('amount').isDirty) {
-      form.reset({ ...form.getValues(), amount: toAmountInput(due.balance) });
-    }
-  }
-
-  if (wasSettledOnOpen && payableDues.length === 0) {
-    return (
-      <Sheet {...sheetProps}>
-        <StateMessage
-          isCompact
-          icon="checkmark-done"
-          tone="success"
-          title={t('payments.nothingDue')}
-          message={t('payments.nothingDueMessage', { name: payer.tenantName })}
-        />
-        <EarlyRentOffer bookingId={payer.bookingId} onCreated={selectDue} />
-      </Sheet>
-    );
-  }
   return (
     <FormSheet
       {...sheetProps}
@@ -102,10 +95,14 @@ function PaymentFormSheet({
       }
     >
       {!hasOverdueRent && (
-        <EarlyRentOffer bookingId={payer.bookingId} isCompact onCreated={selectDue} />
+        <EarlyRentOffer
+          bookingId={payer.bookingId}
+          isCompact
+          onCreated={(due) => selectTarget(due.id, toPaise(due.balance))}
+        />
       )}
-      <PaymentFields form={form} payableDues={payableDues} />
-      <UpiQrButton form={form} payer={payer} onClose={sheetProps.onClose} />
+      <PaymentFields {...formState} />
+      <UpiQrButton form={form} payer={payer} onClose={props.onClose} />
     </FormSheet>
   );
 }

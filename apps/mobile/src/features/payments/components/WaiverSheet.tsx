@@ -7,13 +7,14 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { AmountField, TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
-import { amountSchema, reasonSchema } from '@/utils/fieldSchemas';
-import { formatAmount, formatAmountInput, formatPaise, parseAmount, toPaise } from '@/utils/money';
+import { reasonSchema } from '@/utils/fieldSchemas';
+import { formatAmount, formatAmountInput, formatPaise, parseAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { formatDueName } from '../dueDisplay';
 import { useWaiveDueMutation } from '../hooks/dueQueries';
 import type { Payer } from '../paymentEntity';
+import { createPayableAmountSchema } from '../paymentSchema';
 
 interface WaiverSheetProps {
   due: DueResponse;
@@ -27,12 +28,7 @@ export function WaiverSheet({ due, payer, maxPaise, onClose }: WaiverSheetProps)
   const { t } = useTranslation();
   const waiveMutation = useWaiveDueMutation(due.id);
   const form = useAppForm({
-    schema: z.object({
-      amount: amountSchema.refine((amount) => toPaise(amount) <= maxPaise, {
-        error: t('payments.exceedsBalance', { amount: formatPaise(maxPaise) }),
-      }),
-      reason: reasonSchema,
-    }),
+    schema: z.object({ amount: createPayableAmountSchema(maxPaise), reason: reasonSchema }),
     defaultValues: { amount: formatAmountInput(maxPaise), reason: '' },
     saveValues: waiveMutation.mutateAsync,
     onSaved: (_due, { amount }) => {

@@ -1,15 +1,13 @@
-import type { DueResponse } from '@roostdesk/contracts';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import { z } from 'zod';
+import { useState } from 'react';
 
 import { useAppForm, type AppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import type { OutboxItem } from '@/offline/outboxTypes';
 import { useOutboxActions } from '@/offline/useOutbox';
 import { getToday } from '@/utils/dates';
-import { amountSchema, createOptionalTextSchema } from '@/utils/fieldSchemas';
-import { formatAmount, formatAmountInput, formatPaise, toDecimal, toPaise } from '@/utils/money';
+import { formatAmount, formatAmountInput, toDecimal, toPaise } from '@/utils/money';
 
 import {
   ALL_DUES,
@@ -20,66 +18,38 @@ import {
   type PayableDue,
 } from '../paymentAllocation';
 import { paymentEntity, sumPayments, type Payer, type PaymentPayload } from '../paymentEntity';
-import { usePayableDues } from './usePayableDues';
+import {
+  createPaymentSchema,
+  type PaymentFormInput,
+  type PaymentFormOutput,
+} from '../paymentSchema';
 
-export const PAYMENT_MODES = ['upi', 'cash', 'bank', 'card'] as const;
-
-const paymentSchema = z.object({
-  target: z.string(),
-  amount: amountSchema,
-  mode: z.enum(PAYMENT_MODES),
-  paidOn: z
-    .string()
-    .refine((date) => date <= getToday(), { error: () => t('validation.futureDate') }),
-  reference: createOptionalTextSchema(100),
-});
-
-export type PaymentFormInput = z.input<typeof paymentSchema>;
-
-function limitToBalance(payableDues: PayableDue[]) {
-  return paymentSchema.superRefine(({ target, amount }, context) => {
-    const payablePaise = sumPayable(getTargetDues(payableDues, target));
-    if (toPaise(amount) > payablePaise) {
-      const message = t('payments.exceedsBalance', { amount: formatPaise(payablePaise) });
-      context.addIssue({ code: 'custom', path: ['amount'], message });
-    }
-  });
+/** The draft's own due if it has exactly one that is still payable, otherwise all dues. */
+function getDraftTarget({ payments }: PaymentPayload, payableDues: PayableDue[]): string {
+  const dueId = payments.length === 1 ? payments[0]?.dueId : undefined;
+  return payableDues.find(({ due }) => due.id === dueId)?.due.id ?? ALL_DUES;
 }
 
 function getInitialValues(
-  payableDues: PayableDue[],
+  targetDues: PayableDue[],
   draft: PaymentPayload | undefined,
-  initialDueId: string | undefined,
 ): PaymentFormInput {
-  const firstPayment = draft?.payments[0];
-  if (!firstPayment) {
-    const target = initialDueId ?? getDefaultTarget(payableDues);
-    const amount = formatAmountInput(sumPayable(getTargetDues(payableDues, target)));
-    return { target, amount, mode: 'upi', paidOn: getToday(), reference: '' };
-  }
-  const { dueId, mode, paidOn, reference } = firstPayment;
-  const keepsTarget =
-    draft.payments.length === 1 && payableDues.some(({ due }) => due.id === dueId);
-  const amount = formatAmountInput(sumPayments(draft.payments));
+  const draftPayment = draft?.payments[0];
   return {
-    target: keepsTarget ? dueId : ALL_DUES,
-    amount,
-    mode,
-    paidOn,
-    reference: reference ?? '',
+    amount: formatAmountInput(draft ? sumPayments(draft.payments) : sumPayable(targetDues)),
+    mode: draftPayment?.mode ?? 'upi',
+    paidOn: draftPayment?.paidOn ?? getToday(),
+    reference: draftPayment?.reference ?? '',
   };
 }
 
 function buildPayload(
   payer: Payer,
-  payableDues: PayableDue[],
-  values: z.output<typeof paymentSchema>,
+  targetDues: PayableDue[],
+  { amount, ...details }: PaymentFormOutput,
 ): PaymentPayload {
   const { bookingId, propertyId, tenantName, roomNumber, bedLabel } = payer;
-  const { target, amount, ...details } = values;
-  const allocations = allocatePayment(toPaise(amount), getTargetDues(payableDues, target)).filter(
-    ({ paise }) => paise > 0,
-  );
+  const allocations = allocatePayment(toPaise(amount), targetDues).filter(({ paise }) => paise > 0);
   return {
     payer: { bookingId, propertyId, tenantName, roomNumber, bedLabel },
     payments: allocations.map(({ due, paise }) => ({
@@ -98,8 +68,7 @@ function buildPayload(
 
 interface PaymentFormOptions {
   payer: Payer;
-  /** The unpaid dues of the payer's property. */
-  unpaidDues: DueResponse[];
+  payableDues: PayableDue[];
   /** Replaces the default target, which is the oldest unpaid rent. */
   initialDueId?: string;
   /** The rejected item that this form edits. */
@@ -107,24 +76,29 @@ interface PaymentFormOptions {
   onSaved(): void;
 }
 
-export function usePaymentForm({
-  payer,
-  unpaidDues,
-  initialDueId,
-  draftItem,
-  onSaved,
-}: PaymentFormOptions): {
+export interface PaymentFormState {
   form: AppForm<PaymentFormInput>;
   payableDues: PayableDue[];
-} {
-  const { enqueueItem, replaceItem } = useOutboxActions();
-  const payableDues = usePayableDues(payer.bookingId, unpaidDues);
+  /** A due id or `ALL_DUES`. */
+  target: string;
+  /** `payablePaise` becomes the amount, unless the user entered one. */
+  selectTarget(target: string, payablePaise: number): void;
+}
 
+/** Only the user changes the amount. New data can make it invalid, but never replaces it. */
+export function usePaymentForm(options: PaymentFormOptions): PaymentFormState {
+  const { payer, payableDues, initialDueId, draftItem, onSaved } = options;
+  const { enqueueItem, replaceItem } = useOutboxActions();
+  const draft = draftItem?.payload;
+  const [target, setTarget] = useState(
+    draft ? getDraftTarget(draft, payableDues) : (initialDueId ?? getDefaultTarget(payableDues)),
+  );
+  const targetDues = getTargetDues(payableDues, target);
   const form = useAppForm({
-    schema: limitToBalance(payableDues),
-    defaultValues: getInitialValues(payableDues, draftItem?.payload, initialDueId),
+    schema: createPaymentSchema(sumPayable(targetDues)),
+    defaultValues: getInitialValues(targetDues, draft),
     saveValues: (values) => {
-      const payload = buildPayload(payer, payableDues, values);
+      const payload = buildPayload(payer, targetDues, values);
       if (draftItem) {
         replaceItem(draftItem.id, paymentEntity, payload);
       } else {
@@ -139,5 +113,13 @@ export function usePaymentForm({
     },
   });
 
-  return { form, payableDues };
+  function selectTarget(nextTarget: string, payablePaise: number) {
+    setTarget(nextTarget);
+    form.clearErrors('amount');
+    if (!draft && !form.getFieldState('amount').isDirty) {
+      form.resetField('amount', { defaultValue: formatAmountInput(payablePaise) });
+    }
+  }
+
+  return { form, payableDues, target, selectTarget };
 }

@@ -1,4 +1,3 @@
-import type { DueResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { DraftFormScreen, DraftGate } from '@/components/forms/DraftFormScreen';
@@ -7,8 +6,9 @@ import type { OutboxItem } from '@/offline/outboxTypes';
 import { goBack } from '@/utils/navigation';
 
 import { PaymentFields } from '../components/PaymentFields';
-import { useUnpaidDuesQuery } from '../hooks/dueQueries';
+import { usePayableDuesQuery } from '../hooks/usePayableDuesQuery';
 import { usePaymentForm } from '../hooks/usePaymentForm';
+import type { PayableDue } from '../paymentAllocation';
 import { paymentEntity, type PaymentPayload } from '../paymentEntity';
 
 interface DraftProps {
@@ -25,7 +25,7 @@ export function EditQueuedPaymentScreen() {
 
 function PaymentDraftLoader({ draftItem }: DraftProps) {
   const { t } = useTranslation();
-  const duesQuery = useUnpaidDuesQuery(draftItem.payload.payer.propertyId);
+  const duesQuery = usePayableDuesQuery(draftItem.payload.payer);
 
   return (
     <QueryGate
@@ -33,24 +33,24 @@ function PaymentDraftLoader({ draftItem }: DraftProps) {
       title={t('payments.editPayment')}
       errorTitle={t('payments.loadFailed')}
     >
-      {(unpaidDues) => <PaymentDraftForm draftItem={draftItem} unpaidDues={unpaidDues} />}
+      {(payableDues) => <PaymentDraftForm draftItem={draftItem} payableDues={payableDues} />}
     </QueryGate>
   );
 }
 
-function PaymentDraftForm({ draftItem, unpaidDues }: DraftProps & { unpaidDues: DueResponse[] }) {
+function PaymentDraftForm({ draftItem, payableDues }: DraftProps & { payableDues: PayableDue[] }) {
   const { t } = useTranslation();
   const { payer } = draftItem.payload;
-  const { form, payableDues } = usePaymentForm({ payer, unpaidDues, draftItem, onSaved: goBack });
+  const formState = usePaymentForm({ payer, payableDues, draftItem, onSaved: goBack });
 
   return (
     <DraftFormScreen
-      form={form}
+      form={formState.form}
       draftItem={draftItem}
       title={t('payments.editPayment')}
       subtitle={payer.tenantName}
     >
-      <PaymentFields form={form} payableDues={payableDues} />
+      <PaymentFields {...formState} />
     </DraftFormScreen>
   );
 }

@@ -22,8 +22,8 @@ import { usePaymentQuery } from '../hooks/paymentQueries';
 
 export function PaymentDetailScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const paymentQuery = usePaymentQuery(id);
+  const { id, bookingId } = useLocalSearchParams<{ id: string; bookingId?: string }>();
+  const paymentQuery = usePaymentQuery(id, bookingId);
 
   return (
     <QueryGate

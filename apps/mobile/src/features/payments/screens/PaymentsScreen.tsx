@@ -82,6 +82,7 @@ export function PaymentsScreen() {
       {payer && (
         <PaymentSheet
           payer={payer}
+          balancesQuery={propertyId ? undefined : balancesQuery}
           headerAction={
             <>
               <RemindButton recipient={latestPayer ?? payer} isIconOnly />

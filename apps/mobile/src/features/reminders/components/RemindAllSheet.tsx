@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAutoPaging } from '@/api/useAutoPaging';
 import { Button } from '@/components/controls/Button';
 import { Sheet } from '@/components/overlays/Sheet';
 import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
@@ -15,7 +16,7 @@ import { ReminderSheet } from './ReminderSheet';
 export function RemindAllSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const balancesQuery = useBalancesQuery(useScope().propertyId, 'overdue');
-  const { data: balances, hasNextPage, isFetching, isError, fetchNextPage } = balancesQuery;
+  const { data: balances, hasNextPage } = balancesQuery;
   const [visitedIds, setVisitedIds] = useState<string[]>([]);
   const [openedCount, setOpenedCount] = useState(0);
 
@@ -23,13 +24,7 @@ export function RemindAllSheet({ onClose }: { onClose(): void }) {
     ({ bookingId }) => !visitedIds.includes(bookingId),
   );
   const [recipient] = remainingBalances;
-  const needsNextPage = !recipient && hasNextPage && !isFetching && !isError;
-
-  useEffect(() => {
-    if (needsNextPage) {
-      void fetchNextPage();
-    }
-  }, [needsNextPage, fetchNextPage]);
+  useAutoPaging(balancesQuery, !recipient);
 
   if (recipient) {
     const showNextRecipient = () => setVisitedIds([...visitedIds, recipient.bookingId]);

@@ -9,18 +9,16 @@ import { TextField } from '@/components/forms/TextField';
 import { Sheet, type SheetProps } from '@/components/overlays/Sheet';
 import { QueryContent } from '@/components/states/QueryView';
 import { useIsDataStale } from '@/components/states/StaleDataBanner';
-import { StateMessage } from '@/components/states/StateMessage';
-import { useUnpaidDuesQuery } from '@/features/payments/hooks/dueQueries';
-import { usePayableDues } from '@/features/payments/hooks/usePayableDues';
+import { NothingDueState } from '@/features/payments/components/NothingDueState';
+import { usePayableDuesQuery } from '@/features/payments/hooks/usePayableDuesQuery';
 import type { PayableDue } from '@/features/payments/paymentAllocation';
-import { formatBedName } from '@/features/rooms/bedDisplay';
+import { formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { useScope } from '@/session/scope';
 import { formatDateTime, formatRecentTime } from '@/utils/dateFormat';
-import { joinDetails } from '@/utils/text';
 
 import { useReminderForm, type Recipient } from '../hooks/useReminderForm';
 import { buildReminderMessage, REMINDER_TONES, type ReminderTone } from '../reminderMessage';
-import { QueuedPaymentBanners } from './QueuedPaymentBanners';
+import { UnsentPaymentWarnings } from './UnsentPaymentWarnings';
 
 interface ReminderSheetProps {
   recipient: Recipient;
@@ -33,12 +31,12 @@ interface ReminderSheetProps {
 
 export function ReminderSheet({ recipient, title, onOpened, onSkip, onClose }: ReminderSheetProps) {
   const { t } = useTranslation();
-  const duesQuery = useUnpaidDuesQuery(recipient.propertyId);
+  const duesQuery = usePayableDuesQuery(recipient);
   const isDataStale = useIsDataStale(duesQuery);
-  const payableDues = usePayableDues(recipient.bookingId, duesQuery.data ?? []);
+  const payableDues = duesQuery.data ?? [];
   const sheetProps = {
     title: title ?? t('reminders.title'),
-    subtitle: joinDetails(recipient.tenantName, formatBedName(recipient)),
+    subtitle: formatTenantAndBed(recipient),
     headerAction: onSkip && <LinkButton label={t('reminders.skip')} onPress={onSkip} />,
     onClose,
   };
@@ -46,17 +44,9 @@ export function ReminderSheet({ recipient, title, onOpened, onSkip, onClose }: R
   if (payableDues.length === 0) {
     return (
       <Sheet {...sheetProps}>
-        <QueuedPaymentBanners bookingId={recipient.bookingId} />
+        <UnsentPaymentWarnings bookingId={recipient.bookingId} />
         <QueryContent query={duesQuery} errorTitle={t('payments.loadFailed')} isInline>
-          {() => (
-            <StateMessage
-              isCompact
-              icon="checkmark-done"
-              tone="success"
-              title={t('payments.nothingDue')}
-              message={t('payments.nothingDueMessage', { name: recipient.tenantName })}
-            />
-          )}
+          {() => <NothingDueState tenantName={recipient.tenantName} />}
         </QueryContent>
       </Sheet>
     );
@@ -75,7 +65,7 @@ export function ReminderSheet({ recipient, title, onOpened, onSkip, onClose }: R
           message={t('states.refreshFailed', { time: formatRecentTime(duesQuery.dataUpdatedAt) })}
         />
       )}
-      <QueuedPaymentBanners bookingId={recipient.bookingId} />
+      <UnsentPaymentWarnings bookingId={recipient.bookingId} />
     </ReminderFormSheet>
   );
 }

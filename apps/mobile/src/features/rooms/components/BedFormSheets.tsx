@@ -1,14 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { Text } from '@/components/display/Text';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { ReasonSheet } from '@/components/forms/ReasonSheet';
 import { AmountField, TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { EqualColumns } from '@/components/layout/EqualColumns';
-import { Text } from '@/components/display/Text';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { toAmountInput } from '@/utils/money';
+import { pickChanges } from '@/utils/pickChanges';
 
 import {
   useBlockBedMutation,
@@ -82,14 +84,15 @@ export function AddBedSheet({ room, onClose }: RoomSheetProps) {
 
 export function EditBedSheet({ bed, bedName, onClose }: BedSheetProps) {
   const { t } = useTranslation();
+  const [originalBed] = useState(bed);
   const updateMutation = useUpdateBedMutation(bed.id);
 
   return (
     <BedFormSheet
       title={t('rooms.editBed')}
       subtitle={bedName}
-      initialValues={bed}
-      saveValues={updateMutation.mutateAsync}
+      initialValues={originalBed}
+      saveValues={(values) => updateMutation.mutateAsync(pickChanges(originalBed, values))}
       onClose={onClose}
     />
   );

@@ -1,8 +1,7 @@
-import { createRoomBatch, type PropertyResponse, type RoomBatchCreate } from '@roostdesk/contracts';
+import type { PropertyResponse } from '@roostdesk/contracts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useApiMutation } from '@/api/useApiMutation';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { AmountField, TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
@@ -12,7 +11,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueryGate } from '@/components/states/QueryGate';
 import { goBack } from '@/utils/navigation';
 
-import { useRoomsQuery } from '../hooks/roomQueries';
+import { useCreateRoomBatchMutation, useRoomsQuery } from '../hooks/roomQueries';
 import { floorLayoutSchema, listPlannedRooms, planFloors, roomBatchSchema } from '../roomBatch';
 import { RoomBatchPreview } from './RoomBatchPreview';
 import { RoomEntryModeControl, type RoomEntryMode } from './RoomEntryModeControl';
@@ -41,9 +40,7 @@ function LoadedBatchForm({
   existingNumbers,
 }: RoomFormProps & { existingNumbers: string[] }) {
   const { t } = useTranslation();
-  const createMutation = useApiMutation(['tenancy'], (options, body: RoomBatchCreate) =>
-    createRoomBatch({ ...options, body }),
-  );
+  const createMutation = useCreateRoomBatchMutation();
   const form = useAppForm({
     schema: roomBatchSchema,
     defaultValues: {

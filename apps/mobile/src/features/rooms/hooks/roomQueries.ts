@@ -2,6 +2,7 @@ import {
   blockBed,
   createBed,
   createRoom,
+  createRoomBatch,
   deleteBed,
   deleteRoom,
   getRoomOptions,
@@ -12,6 +13,7 @@ import {
   updateRoom,
   type BedCreate,
   type BedUpdate,
+  type RoomBatchCreate,
   type RoomCreate,
   type RoomUpdate,
 } from '@roostdesk/contracts';
@@ -48,6 +50,12 @@ export function useRoomQuery(id: string) {
 export function useCreateRoomMutation() {
   return useApiMutation(['tenancy'], (options, body: RoomCreate) =>
     createRoom({ ...options, body }),
+  );
+}
+
+export function useCreateRoomBatchMutation() {
+  return useApiMutation(['tenancy'], (options, body: RoomBatchCreate) =>
+    createRoomBatch({ ...options, body }),
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useAutoPaging } from '@/api/useAutoPaging';
 import { FilterChips } from '@/components/controls/FilterChips';
 import { Column, Row } from '@/components/layout/Flex';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
@@ -39,13 +40,33 @@ export function RoomsScreen() {
   const rooms = roomsQuery.data ?? [];
   const lastSyncedAt = syncStatus?.lastSyncedAt;
   const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const rows = buildGridRows(rooms, filter, columnCount);
   const addAction = { label: t('rooms.addRooms'), onPress: () => router.navigate('/rooms/new') };
+  useAutoPaging(roomsQuery, rows.length === 0);
 
   function countBeds(bedFilter: BedFilter): number | undefined {
     const beds = rooms.flatMap((room) => room.beds);
     return roomsQuery.hasNextPage
       ? undefined
       : beds.filter((bed) => matchesFilter(bed, bedFilter)).length;
+  }
+
+  function renderEmptyState() {
+    if (rooms.length > 0) {
+      return roomsQuery.hasNextPage && !roomsQuery.isPaused ? (
+        <RoomGridSkeleton />
+      ) : (
+        <NoMatchState onClear={() => setFilter('all')} />
+      );
+    }
+    return (
+      <StateMessage
+        icon="bed-outline"
+        title={t('rooms.emptyTitle')}
+        message={t('rooms.emptyMessage')}
+        action={{ ...addAction, icon: 'add' }}
+      />
+    );
   }
 
   const filterOptions = [
@@ -75,7 +96,7 @@ export function RoomsScreen() {
     >
       <QueryList
         query={roomsQuery}
-        items={buildGridRows(rooms, filter, columnCount)}
+        items={rows}
         layout="cards"
         getKey={([room]) => room.id}
         getSectionTitle={([room]) =>
@@ -95,18 +116,7 @@ export function RoomsScreen() {
         header={syncStatus?.failedCount ? <FailedSyncBanner syncStatus={syncStatus} /> : undefined}
         skeleton={<RoomGridSkeleton />}
         errorTitle={t('rooms.loadFailed')}
-        emptyState={
-          rooms.length > 0 ? (
-            <NoMatchState onClear={() => setFilter('all')} />
-          ) : (
-            <StateMessage
-              icon="bed-outline"
-              title={t('rooms.emptyTitle')}
-              message={t('rooms.emptyMessage')}
-              action={{ ...addAction, icon: 'add' }}
-            />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
       {sheetTarget && (
         <ActiveRoomSheet target={sheetTarget} rooms={rooms} onChange={setSheetTarget} />

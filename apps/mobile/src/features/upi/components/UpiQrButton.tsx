@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import type { AppForm } from '@/components/forms/useAppForm';
-import type { PaymentFormInput } from '@/features/payments/hooks/usePaymentForm';
 import type { Payer } from '@/features/payments/paymentEntity';
+import type { PaymentFormInput } from '@/features/payments/paymentSchema';
 import { useScope } from '@/session/scope';
 import { parseAmount } from '@/utils/money';
 

@@ -11,9 +11,8 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { StateMessage } from '@/components/states/StateMessage';
 import { radius, spacing } from '@/design-system';
 import type { Payer } from '@/features/payments/paymentEntity';
-import { formatBedName } from '@/features/rooms/bedDisplay';
+import { formatBedName, formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { formatPaise } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
 import { buildUpiLink } from '../upiLink';
 
@@ -30,7 +29,7 @@ interface UpiQrSheetProps {
 export function UpiQrSheet({ property, payer, amountPaise, onAddUpiId, onClose }: UpiQrSheetProps) {
   const { t } = useTranslation();
   const { upiId, name: payeeName, permissions } = property;
-  const subtitle = joinDetails(payer.tenantName, formatBedName(payer));
+  const subtitle = formatTenantAndBed(payer);
 
   if (!upiId) {
     return (

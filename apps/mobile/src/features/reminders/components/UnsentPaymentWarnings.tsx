@@ -6,7 +6,7 @@ import { sumPayments } from '@/features/payments/paymentEntity';
 import { formatPaise } from '@/utils/money';
 
 /** Warns of each payment by the tenant that the server's balance does not include. */
-export function QueuedPaymentBanners({ bookingId }: { bookingId: string }) {
+export function UnsentPaymentWarnings({ bookingId }: { bookingId: string }) {
   const { t } = useTranslation();
 
   return useQueuedPayments(bookingId).map(({ id, status, payload }) => {

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/display/Text';
-import { Row } from '@/components/layout/Flex';
 import { radius, spacing, usePalette, type Tone } from '@/design-system';
 import { formatAmount } from '@/utils/money';
+
+import { Row } from '../layout/Flex';
+import { Text } from './Text';
 
 /** The figure that a list or a calculation adds up to. */
 export function TotalBanner({

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { setTestClock } from '@/testing/clock';
+import { createPage } from '@/testing/fakeApi';
+import { buildBooking } from '@/testing/fixtures/bookings';
+import { buildDue, buildPayment } from '@/testing/fixtures/ledger';
+import { renderApp, setOnline } from '@/testing/renderApp';
+import { pressButton } from '@/testing/userActions';
+
+setTestClock('2027-01-09T04:00:00Z');
+
+async function openSettledBooking(booking = buildBooking()) {
+  const paidDue = buildDue({
+    status: 'paid',
+    paidAmount: '9000.00',
+    balance: '0.00',
+    isOverdue: false,
+  });
+  const voidedPayment = buildPayment({
+    id: 'payment-2',
+    mode: 'cash',
+    voidedAt: '2027-01-08T04:00:00Z',
+  });
+  await renderApp({
+    path: '/bookings/booking-1',
+    routes: {
+      'GET /bookings/booking-1': booking,
+      'GET /dues': createPage([paidDue]),
+      'GET /payments': createPage([voidedPayment, buildPayment()]),
+    },
+  });
+  await screen.findByText(/UPI/);
+}
+
+it('shows how and when a paid due was paid', async () => {
+  await openSettledBooking();
+
+  expect(screen.getByText('₹9,000 · UPI · 6 Jan')).toBeOnTheScreen();
+});
+
+it('opens a payment for the first time while offline', async () => {
+  await openSettledBooking();
+  await setOnline(false);
+
+  await pressButton(/January rent/);
+  await pressButton(/UPI/);
+
+  expect(await screen.findByLabelText('Receipt number: 12')).toBeOnTheScreen();
+});
+
+it('offers no payment for a former tenant who owes nothing', async () => {
+  await openSettledBooking(buildBooking({ status: 'exited' }));
+
+  expect(screen.queryByRole('button', { name: 'Record payment' })).toBeNull();
+});

@@ -1,0 +1,33 @@
+import type { BalanceResponse } from '@roostdesk/contracts';
+
+import { withListFallback, type QueryState } from '@/api/queryState';
+
+import { getPayableDues, type PayableDue } from '../paymentAllocation';
+import type { Payer } from '../paymentEntity';
+import { useUnpaidDuesQuery } from './dueQueries';
+import { usePendingPayments } from './useQueuedPayments';
+
+/**
+ * The unpaid dues of `payer`, less its pending payments. Until the property's dues are current, a
+ * newer row of `balancesQuery` replaces them.
+ */
+export function usePayableDuesQuery(
+  { bookingId, propertyId }: Payer,
+  balancesQuery?: QueryState<BalanceResponse[]>,
+): QueryState<PayableDue[]> {
+  const { data, dataUpdatedAt, error, isPaused, refetch, isStale, isFetchedAfterMount } =
+    useUnpaidDuesQuery(propertyId);
+  const pendingPayments = usePendingPayments(bookingId);
+  const dues = data?.filter((due) => due.bookingId === bookingId);
+  const payableDues = dues && getPayableDues(dues, pendingPayments);
+  const query = { data: payableDues, dataUpdatedAt, error, isPaused, refetch };
+  const isCurrent = !isStale || (isFetchedAfterMount && !error);
+
+  if (isCurrent || !balancesQuery) {
+    return query;
+  }
+  return withListFallback(query, balancesQuery, (balances) => {
+    const balance = balances.find((candidate) => candidate.bookingId === bookingId);
+    return balance && getPayableDues(balance.unpaidDues, pendingPayments);
+  });
+}
