@@ -1,10 +1,11 @@
 import type { BedResponse, RoomResponse } from '@roostdesk/contracts';
 import { useMemo } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
 import type { FieldProps } from '@/components/forms/useField';
-import { BED_STATUSES, formatBedName } from '@/features/rooms/bedDisplay';
+import { BED_STATUSES, formatBedCode } from '@/features/rooms/bedDisplay';
 import { BedStatusBadge } from '@/features/rooms/components/BedStatusBadge';
 
 export interface BedFieldProps<TInput extends FieldValues> extends FieldProps<TInput> {
@@ -18,16 +19,19 @@ export function BedField<TInput extends FieldValues>({
   onSelect,
   ...fieldProps
 }: BedFieldProps<TInput>) {
+  const { t } = useTranslation();
   const options = useMemo(() => {
     const bedOptions = rooms.flatMap((room) =>
       room.beds.map((bed) => ({
         bed,
         value: bed.id,
-        label: formatBedName({ roomNumber: room.number, bedLabel: bed.label }),
+        label: t('rooms.roomName', {
+          number: formatBedCode({ roomNumber: room.number, bedLabel: bed.label }),
+        }),
       })),
     );
     return BED_STATUSES.flatMap((status) => bedOptions.filter(({ bed }) => bed.status === status));
-  }, [rooms]);
+  }, [rooms, t]);
 
   return (
     <SelectField
