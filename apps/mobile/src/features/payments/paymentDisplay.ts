@@ -6,6 +6,9 @@ import { joinDetails } from '@/utils/text';
 
 import { formatDueName } from './dueDisplay';
 
+/** The only void reason that the server writes. Users type the others. */
+const CORRECTION_VOID_REASON = 'Advance held was corrected';
+
 /** False for the modes that settle a due without money changing hands. */
 export function isReceivedMode(mode: PaymentMode): mode is ReceivedPaymentMode {
   return mode !== 'opening_balance' && mode !== 'advance_adjustment';
@@ -21,6 +24,10 @@ export function formatModeAndDate({ mode, paidOn }: PaymentResponse): string {
     formatPaymentMode(mode),
     mode !== 'opening_balance' && formatRelativeDate(paidOn),
   );
+}
+
+export function formatVoidReason(voidReason: string | null): string | null {
+  return voidReason === CORRECTION_VOID_REASON ? t('history.advanceHeldCorrected') : voidReason;
 }
 
 export function formatPaidDueName(

@@ -27,6 +27,7 @@ from roostdesk.modules.existing_tenants.schemas import (
 IS_OPENING_PAYMENT = and_(Payment.mode == PaymentMode.OPENING_BALANCE, Payment.voided_at.is_(None))
 # Every other due of this kind is a charge, which requires a description.
 IS_OPENING_DUE = and_(Due.kind == DueKind.OTHER, Due.description.is_(None))
+# The app matches this exact text to translate it.
 CORRECTION_VOID_REASON = "Advance held was corrected"
 
 

@@ -19,6 +19,7 @@ import { toIndiaDate } from '@/utils/dates';
 import { PaymentCard } from '../components/PaymentCard';
 import { VoidPaymentRow } from '../components/VoidPaymentRow';
 import { usePaymentQuery } from '../hooks/paymentQueries';
+import { formatVoidReason } from '../paymentDisplay';
 
 export function PaymentDetailScreen() {
   const { t } = useTranslation();
@@ -67,7 +68,7 @@ function PaymentDetail({
             message={t('corrections.voidedBecause', {
               name: payment.voidedByName,
               date: formatDate(toIndiaDate(payment.voidedAt)),
-              reason: payment.voidReason,
+              reason: formatVoidReason(payment.voidReason),
             })}
           />
         )}
