@@ -10,7 +10,7 @@ from dev.demo_data.portfolio import DEMO_PROPERTIES
 from roostdesk.models import Booking, Due, DueKind, PaymentMode
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.billing.dues import create_charge
-from roostdesk.modules.billing.payments import apply_payment
+from roostdesk.modules.billing.payments import apply_payment, lock_receipt_numbers
 from roostdesk.modules.billing.rent import generate_rent_dues
 from roostdesk.modules.billing.schemas import ChargeCreate
 
@@ -93,6 +93,7 @@ def plan_payments(
 def record_planned_payment(context: DemoContext, actor: Actor, payment: PlannedPayment) -> None:
     [mode] = context.random.choices(PAYMENT_MODES, PAYMENT_MODE_WEIGHTS)
     reference = str(context.random.randrange(10**11, 10**12))
+    receipt_numbers = lock_receipt_numbers(context.session, property_id=payment.due.property_id)
     with context.set_clock(payment.paid_on):
         apply_payment(
             context.session,
@@ -102,4 +103,5 @@ def record_planned_payment(context: DemoContext, actor: Actor, payment: PlannedP
             mode=mode,
             paid_on=payment.paid_on,
             reference=None if mode is PaymentMode.CASH else reference,
+            receipt_number=next(receipt_numbers),
         )

@@ -1,7 +1,8 @@
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy import Select, and_, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.errors import NotFoundError, UnauthorizedError
@@ -61,6 +62,15 @@ def load_actor(session: Session, *, user_id: UUID, token_id: UUID | None = None)
     )
 
 
+@cache
+def _build_record_statement(model: type[Record], for_update: bool) -> Select[Any]:
+    statement = select(model).where(model.id == bindparam("record_id"))
+    if not for_update:
+        return statement
+    # FOR NO KEY UPDATE does not block inserts of rows that refer to this one.
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+
+
 def get_record(
     session: Session, model: type[RecordT], record_id: UUID, *, for_update: bool = False
 ) -> RecordT:
@@ -68,11 +78,8 @@ def get_record(
 
     `for_update` locks the row until the transaction ends and reloads its attributes.
     """
-    statement = select(model).where(model.id == record_id)
-    if for_update:
-        # FOR NO KEY UPDATE does not block inserts of rows that refer to this one.
-        statement = statement.with_for_update(key_share=True)
-    record = session.scalar(statement, execution_options={"populate_existing": for_update})
+    statement = _build_record_statement(model, for_update)
+    record: RecordT | None = session.scalar(statement, {"record_id": record_id})
     if record is None or getattr(record, "archived_at", None) is not None:
         raise NotFoundError
     return record

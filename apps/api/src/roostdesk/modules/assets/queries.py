@@ -38,9 +38,9 @@ def get_asset(session: Session, *, asset_id: UUID) -> AssetResponse:
     return AssetResponse.model_validate(row._asdict())
 
 
-def select_asset_counts(property_ids: Sequence[UUID]) -> RowSelect:
+def select_asset_counts() -> RowSelect:
     is_out_of_service = Asset.condition == AssetCondition.OUT_OF_SERVICE
     return select(
         func.count().label("asset_count"),
         func.count().filter(is_out_of_service).label("out_of_service_asset_count"),
-    ).where(Asset.property_id.in_(property_ids), Asset.archived_at.is_(None))
+    ).where(Asset.archived_at.is_(None))

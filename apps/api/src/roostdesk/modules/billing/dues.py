@@ -2,8 +2,9 @@
 
 from datetime import date
 from decimal import Decimal
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import format_period
@@ -14,11 +15,22 @@ from roostdesk.modules.audit.service import record_audit_event
 from roostdesk.modules.billing import errors
 from roostdesk.modules.billing.schemas import ChargeCreate
 
+LOCKING_DUE_SELECT = (
+    select(Due)
+    .order_by(Due.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+LOCK_DUES_BY_ID_STATEMENT = LOCKING_DUE_SELECT.where(Due.id.in_(bindparam("due_ids")))
+
 
 def lock_dues(session: Session, *conditions: ColumnElement[bool]) -> list[Due]:
     """Load and lock the dues that match `conditions`, in order of id."""
-    statement = select(Due).where(*conditions).order_by(Due.id).with_for_update(key_share=True)
-    return list(session.scalars(statement, execution_options={"populate_existing": True}))
+    return list(session.scalars(LOCKING_DUE_SELECT.where(*conditions)))
+
+
+def lock_dues_by_id(session: Session, *, due_ids: list[UUID]) -> list[Due]:
+    return list(session.scalars(LOCK_DUES_BY_ID_STATEMENT, {"due_ids": due_ids}))
 
 
 def describe_due(due: Due) -> dict[str, object]:

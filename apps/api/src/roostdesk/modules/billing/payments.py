@@ -1,11 +1,12 @@
 """Rules for payments. The caller locks each due that it passes, which serializes its payments."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from datetime import date
 from decimal import Decimal
+from itertools import count
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_today
@@ -13,45 +14,56 @@ from roostdesk.core.database import acquire_advisory_lock
 from roostdesk.core.errors import NotFoundError
 from roostdesk.core.money import format_rupees
 from roostdesk.models import Due, Payment, PaymentMode
-from roostdesk.models.billing import SYSTEM_PAYMENT_MODES
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.audit.service import record_audit_event
 from roostdesk.modules.billing import errors
 from roostdesk.modules.billing.dues import describe_due
 from roostdesk.modules.billing.schemas import PaymentCreate
 
-
-def record_payment(session: Session, *, actor: Actor, due: Due, payload: PaymentCreate) -> Payment:
-    """Record money received, or return the identical payment that already has `payload.id`."""
-    existing_payment = session.get(Payment, payload.id) if payload.id else None
-    if existing_payment is not None:
-        if not _is_same_payment(existing_payment, payload):
-            raise errors.PaymentIdReusedError
-        return existing_payment
-    return apply_payment(
-        session,
-        actor=actor,
-        due=due,
-        amount=payload.amount,
-        mode=PaymentMode(payload.mode),
-        paid_on=payload.paid_on,
-        reference=payload.reference or None,
-        payment_id=payload.id,
-    )
+EXISTING_PAYMENTS_STATEMENT = select(Payment).where(Payment.id.in_(bindparam("payment_ids")))
+LAST_RECEIPT_NUMBER_STATEMENT = select(func.max(Payment.receipt_number)).where(
+    Payment.property_id == bindparam("property_id")
+)
 
 
-def record_payment_batch(
+def record_payments(
     session: Session, *, actor: Actor, dues: Sequence[Due], payloads: Sequence[PaymentCreate]
 ) -> list[Payment]:
+    """Record money received. A payload whose id exists yields that payment, if it is identical."""
     due_by_id = {due.id: due for due in dues}
     if any(payload.due_id not in due_by_id for payload in payloads):
         raise NotFoundError
     if len({due.booking_id for due in dues}) > 1:
         raise errors.MultipleBookingsInBatchError
-    return [
-        record_payment(session, actor=actor, due=due_by_id[payload.due_id], payload=payload)
-        for payload in payloads
-    ]
+
+    payment_ids = [payload.id or uuid4() for payload in payloads]
+    existing_payments = session.scalars(EXISTING_PAYMENTS_STATEMENT, {"payment_ids": payment_ids})
+    payment_by_id = {payment.id: payment for payment in existing_payments}
+    receipt_numbers = lock_receipt_numbers(session, property_id=dues[0].property_id)
+    for payment_id, payload in zip(payment_ids, payloads, strict=True):
+        if payment_id not in payment_by_id:
+            payment_by_id[payment_id] = apply_payment(
+                session,
+                actor=actor,
+                due=due_by_id[payload.due_id],
+                amount=payload.amount,
+                mode=PaymentMode(payload.mode),
+                paid_on=payload.paid_on,
+                reference=payload.reference or None,
+                receipt_number=next(receipt_numbers),
+                payment_id=payment_id,
+            )
+        elif not _is_same_payment(payment_by_id[payment_id], payload):
+            raise errors.PaymentIdReusedError
+    return [payment_by_id[payment_id] for payment_id in payment_ids]
+
+
+def lock_receipt_numbers(session: Session, *, property_id: UUID) -> Iterator[int]:
+    """Return the unused receipt numbers of `property_id`, in ascending order."""
+    # The lock lasts until the commit, so the numbers of a property have no gaps or duplicates.
+    acquire_advisory_lock(session, f"receipt_number:{property_id}")
+    last_number = session.scalar(LAST_RECEIPT_NUMBER_STATEMENT, {"property_id": property_id})
+    return count((last_number or 0) + 1)
 
 
 def apply_payment(
@@ -63,9 +75,10 @@ def apply_payment(
     mode: PaymentMode,
     paid_on: date,
     reference: str | None = None,
+    receipt_number: int | None = None,
     payment_id: UUID | None = None,
 ) -> Payment:
-    """Insert a payment of any `mode`, system modes included, and add it to `due.paid_amount`."""
+    """Add a payment and raise `due.paid_amount`. Only a system `mode` has no `receipt_number`."""
     if paid_on > get_today():
         raise errors.PaymentDateInFutureError
     if amount > due.balance:
@@ -81,13 +94,11 @@ def apply_payment(
         mode=mode,
         paid_on=paid_on,
         reference=reference,
+        receipt_number=receipt_number,
         recorded_by=actor.user_id,
     )
-    if mode not in SYSTEM_PAYMENT_MODES:
-        payment.receipt_number = _allocate_receipt_number(session, property_id=due.property_id)
     due.paid_amount += amount
     session.add(payment)
-    session.flush()
     record_audit_event(
         session,
         actor=actor,
@@ -102,15 +113,6 @@ def apply_payment(
         },
     )
     return payment
-
-
-def _allocate_receipt_number(session: Session, *, property_id: UUID) -> int:
-    # The lock lasts until the commit, so the numbers of a property have no gaps or duplicates.
-    acquire_advisory_lock(session, f"receipt_number:{property_id}")
-    last_number = session.scalar(
-        select(func.max(Payment.receipt_number)).where(Payment.property_id == property_id)
-    )
-    return (last_number or 0) + 1
 
 
 def _is_same_payment(payment: Payment, payload: PaymentCreate) -> bool:

@@ -32,6 +32,7 @@ PAYMENT_SELECT = (
     .outerjoin(User, User.id == Payment.recorded_by)
     .outerjoin(VoidingUser, VoidingUser.id == Payment.voided_by)
 )
+PAYMENTS_BY_ID_STATEMENT = PAYMENT_SELECT.where(Payment.id.in_(bindparam("payment_ids")))
 
 
 def list_dues(
@@ -87,7 +88,7 @@ def list_payments(
 
 def get_payments(session: Session, *, payment_ids: Sequence[UUID]) -> list[PaymentResponse]:
     """Return the payments in the order of `payment_ids`."""
-    rows = fetch_rows(session, PAYMENT_SELECT.where(Payment.id.in_(payment_ids)))
+    rows = fetch_rows(session, PAYMENTS_BY_ID_STATEMENT, {"payment_ids": payment_ids})
     row_by_id = {row["id"]: row for row in rows}
     return [PaymentResponse.model_validate(row_by_id[payment_id]) for payment_id in payment_ids]
 

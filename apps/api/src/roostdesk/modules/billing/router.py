@@ -165,7 +165,7 @@ def list_payments(
 def record_payment(actor: ActorDep, session: SessionDep, payload: PaymentCreate) -> PaymentResponse:
     """Record a payment of at most the due's balance."""
     due = get_authorized_record(session, Due, payload.due_id, actor, PERMISSION, for_update=True)
-    payment = payments.record_payment(session, actor=actor, due=due, payload=payload)
+    [payment] = payments.record_payments(session, actor=actor, dues=[due], payloads=[payload])
     return queries.get_payment(session, payment_id=payment.id)
 
 
@@ -174,10 +174,10 @@ def record_payment_batch(
     actor: ActorDep, session: SessionDep, payload: PaymentBatchCreate
 ) -> PaymentBatchResponse:
     """Record payments on dues of one booking: all of them or none."""
-    locked_dues = dues.lock_dues(session, Due.id.in_([item.due_id for item in payload.payments]))
+    locked_dues = dues.lock_dues_by_id(session, due_ids=[item.due_id for item in payload.payments])
     for due in locked_dues:
         actor.require_permission(PERMISSION, due.property_id)
-    recorded_payments = payments.record_payment_batch(
+    recorded_payments = payments.record_payments(
         session, actor=actor, dues=locked_dues, payloads=payload.payments
     )
     payment_ids = [payment.id for payment in recorded_payments]

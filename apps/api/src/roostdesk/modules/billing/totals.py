@@ -22,22 +22,16 @@ def sum_amounts(
     return func.coalesce(func.sum(amount).filter(*conditions), 0)
 
 
-def select_overdue_amount(property_ids: Sequence[UUID]) -> RowSelect:
-    return select(sum_amounts(Due.balance).label("overdue_amount")).where(
-        Due.property_id.in_(property_ids), IS_OVERDUE
-    )
+def select_overdue_amount() -> RowSelect:
+    return select(sum_amounts(Due.balance).label("overdue_amount")).where(IS_OVERDUE)
 
 
-def select_billed_totals(property_ids: Sequence[UUID], period: str) -> RowSelect:
+def select_billed_totals(period: str) -> RowSelect:
     return select(
         sum_amounts(Due.amount - Due.waived_amount).label("billed_amount"),
         sum_amounts(Due.paid_amount).label("paid_amount"),
         sum_amounts(Due.balance).label("outstanding_amount"),
-    ).where(
-        Due.property_id.in_(property_ids),
-        Due.due_date.between(*get_period_bounds(period)),
-        Due.kind != DueKind.ADVANCE,
-    )
+    ).where(Due.due_date.between(*get_period_bounds(period)), Due.kind != DueKind.ADVANCE)
 
 
 RECEIVED_TOTALS_SELECT = select(
@@ -59,7 +53,7 @@ def get_due_summary(
 ) -> DueSummaryResponse:
     totals = fetch_aggregates(
         session,
-        select_billed_totals(property_ids, period),
+        select_billed_totals(period).where(Due.property_id.in_(property_ids)),
         select_received_totals(property_ids, period),
     )
     return DueSummaryResponse.model_validate({"month": period, **totals})

@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
+from roostdesk.core.database import fetch_rows, inline_enum
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import (
     Bed,
@@ -21,14 +22,16 @@ ENDED_STATUSES = frozenset({BookingStatus.EXITED, BookingStatus.CANCELLED})
 
 ADVANCE_HELD = (
     select(Due.paid_amount)
-    .where(Due.booking_id == Booking.id, Due.kind == DueKind.ADVANCE, Booking.is_current)
+    .where(
+        Due.booking_id == Booking.id, Due.kind == inline_enum(DueKind.ADVANCE), Booking.is_current
+    )
     .scalar_subquery()
 )
 FIRST_RENT_AMOUNT = (
     select(Due.amount)
     .where(
         Due.booking_id == Booking.id,
-        Due.kind == DueKind.RENT,
+        Due.kind == inline_enum(DueKind.RENT),
         Due.period == Booking.first_billing_period,
     )
     .scalar_subquery()
@@ -48,6 +51,7 @@ BOOKING_SELECT = (
     .join(Bed, Bed.id == Booking.bed_id)
     .join(Room, Room.id == Bed.room_id)
 )
+BOOKING_BY_ID_STATEMENT = BOOKING_SELECT.where(Booking.id == bindparam("booking_id"))
 
 
 def list_bookings(
@@ -77,5 +81,5 @@ def list_bookings(
 
 
 def get_booking(session: Session, *, booking_id: UUID) -> BookingResponse:
-    row = session.execute(BOOKING_SELECT.where(Booking.id == booking_id)).one()
-    return BookingResponse.model_validate(row._asdict())
+    [row] = fetch_rows(session, BOOKING_BY_ID_STATEMENT, {"booking_id": booking_id})
+    return BookingResponse.model_validate(row)

@@ -1,11 +1,18 @@
 from collections.abc import Sequence
+from datetime import date
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import format_period, get_today
-from roostdesk.core.database import fetch_aggregates
-from roostdesk.models import Bed
+from roostdesk.core.database import (
+    RowSelect,
+    combine_aggregates,
+    fetch_rows,
+    match_ids,
+)
+from roostdesk.models import Asset, Bed, Due, Notice, Task, Ticket, Visit
 from roostdesk.modules.assets.queries import select_asset_counts
 from roostdesk.modules.billing.totals import select_billed_totals, select_overdue_amount
 from roostdesk.modules.dashboard.schemas import DashboardResponse
@@ -17,18 +24,25 @@ from roostdesk.modules.visits.queries import select_visit_counts
 
 
 def get_dashboard(session: Session, *, property_ids: Sequence[UUID]) -> DashboardResponse:
-    """Compute every tile in one statement. Each module supplies the select for its own tile."""
-    totals = fetch_aggregates(
-        session,
-        BED_COUNTS_SELECT.where(Bed.property_id.in_(property_ids)),
-        select_visit_counts(property_ids),
-        select_overdue_amount(property_ids),
-        select_ticket_counts(property_ids),
-        select_asset_counts(property_ids),
-        select_task_counts(property_ids),
-        select_pending_notice_count(property_ids),
-        select_billed_totals(property_ids, format_period(get_today())),
-    )
+    [totals] = fetch_rows(session, _build_statement(get_today()), {"property_ids": property_ids})
     totals["month_billed_amount"] = totals["billed_amount"]
     totals["month_paid_amount"] = totals["paid_amount"]
     return DashboardResponse.model_validate(totals)
+
+
+@lru_cache(maxsize=1)
+def _build_statement(today: date) -> RowSelect:
+    """Select every tile of the properties `:property_ids`. Each module supplies its own tile."""
+    tiles = [
+        (BED_COUNTS_SELECT, Bed.property_id),
+        (select_visit_counts(today), Visit.property_id),
+        (select_overdue_amount(), Due.property_id),
+        (select_ticket_counts(), Ticket.property_id),
+        (select_asset_counts(), Asset.property_id),
+        (select_task_counts(), Task.property_id),
+        (select_pending_notice_count(), Notice.property_id),
+        (select_billed_totals(format_period(today)), Due.property_id),
+    ]
+    return combine_aggregates(
+        *(tile.where(match_ids(column, "property_ids")) for tile, column in tiles)
+    )

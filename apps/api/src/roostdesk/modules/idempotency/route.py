@@ -6,8 +6,8 @@ from typing import Annotated, Any
 
 from fastapi import Depends, Header, Request, Response
 from fastapi.concurrency import run_in_threadpool
-from fastapi.routing import APIRoute
 
+from roostdesk.core.routing import SingleDispatchRoute
 from roostdesk.dependencies import SessionDep
 from roostdesk.models import IdempotencyKey
 from roostdesk.modules.access.dependencies import ActorDep
@@ -43,7 +43,7 @@ async def claim_request_key(
     request.state.idempotency_record = record
 
 
-class IdempotentRoute(APIRoute):
+class IdempotentRoute(SingleDispatchRoute):
     """Stores the response to a POST in the request's transaction, and replays it for a repeat.
 
     A failed request rolls its key back, so the client can correct the input and keep the key.

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.database import fetch_rows
+from roostdesk.core.database import fetch_rows, match_ids
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import Bed, BedStatus, Booking, Property, Room
 from roostdesk.modules.inventory.schemas import BedResponse, RoomPage, RoomResponse
@@ -38,6 +38,9 @@ BED_SELECT = select(
     Booking.check_in_date,
     Booking.expected_exit_date.label("free_from"),
 ).outerjoin(Booking, and_(Booking.bed_id == Bed.id, Booking.is_current))
+ROOM_BEDS_STATEMENT = BED_SELECT.where(
+    match_ids(Bed.room_id, "room_ids"), Bed.archived_at.is_(None)
+).order_by(Bed.label)
 
 
 def list_rooms(
@@ -77,11 +80,9 @@ def get_bed(session: Session, *, bed_id: UUID) -> BedResponse:
 
 def _build_room_responses(session: Session, room_rows: list[dict[str, Any]]) -> list[RoomResponse]:
     """Load the beds of all `room_rows` in one statement."""
-    statement = BED_SELECT.where(
-        Bed.room_id.in_([room["id"] for room in room_rows]), Bed.archived_at.is_(None)
-    ).order_by(Bed.label)
+    room_ids = [room["id"] for room in room_rows]
     beds_by_room_id = defaultdict(list)
-    for bed in fetch_rows(session, statement):
+    for bed in fetch_rows(session, ROOM_BEDS_STATEMENT, {"room_ids": room_ids}):
         beds_by_room_id[bed["room_id"]].append(bed)
 
     for room in room_rows:

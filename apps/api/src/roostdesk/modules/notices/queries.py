@@ -64,7 +64,7 @@ def get_notice(session: Session, *, notice_id: UUID) -> NoticeResponse:
     return NoticeResponse.model_validate(row._asdict())
 
 
-def select_pending_notice_count(property_ids: Sequence[UUID]) -> RowSelect:
+def select_pending_notice_count() -> RowSelect:
     return select(func.count().label("pending_notice_count")).where(
-        Notice.property_id.in_(property_ids), Notice.status == NoticeStatus.SUBMITTED
+        Notice.status == NoticeStatus.SUBMITTED
     )

@@ -41,7 +41,9 @@ def _fetch_dues_by_month(session: Session, property_ids: Sequence[UUID]) -> list
     today = get_today()
     periods = [format_period(today - relativedelta(months=age)) for age in range(CHART_MONTH_COUNT)]
     month_selects = [
-        select_billed_totals(property_ids, period).add_columns(literal(period).label("month"))
+        select_billed_totals(period)
+        .add_columns(literal(period).label("month"))
+        .where(Due.property_id.in_(property_ids))
         for period in periods
     ]
     return fetch_rows(session, union_all(*month_selects).order_by("month"))

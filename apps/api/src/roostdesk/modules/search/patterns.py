@@ -6,10 +6,16 @@ from roostdesk.core.fields import PHONE_SEPARATOR_PATTERN
 
 # Fewer digits are more likely a room number, and would match most phone numbers.
 MIN_PHONE_DIGIT_COUNT = 4
+TRIGRAM_LENGTH = 3
 
 DIALING_PREFIX_PATTERN = re.compile(r"^(?:0091|91)?0?")
 ROOM_PREFIX_PATTERN = re.compile(r"^(?:room|कमरा)\s*", re.IGNORECASE)
 LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
+
+
+def has_trigram(query: str) -> bool:
+    """Return whether `query` has a word that is long enough for a trigram index to find."""
+    return any(len(word) >= TRIGRAM_LENGTH for word in query.split())
 
 
 def build_word_patterns(query: str) -> list[str]:

@@ -1,8 +1,5 @@
 """Selects that other modules embed in their own statements."""
 
-from collections.abc import Sequence
-from uuid import UUID
-
 from sqlalchemy import Label, func, or_, select
 
 from roostdesk.core.database import RowSelect
@@ -16,7 +13,7 @@ from roostdesk.modules.tasks.filters import TODAY, build_pending_condition
 MANAGING_ROLES = list_roles_with_permission(Permission.MANAGE_WORK)
 
 
-def select_task_counts(property_ids: Sequence[UUID]) -> RowSelect:
+def select_task_counts() -> RowSelect:
     """Select the fields of TaskCounts."""
     columns = []
     for module in TaskModule:
@@ -26,7 +23,7 @@ def select_task_counts(property_ids: Sequence[UUID]) -> RowSelect:
             func.count().filter(is_in_module).label(f"{module}_task_count"),
             func.count().filter(is_in_module, is_overdue).label(f"overdue_{module}_task_count"),
         ]
-    return select(*columns).where(Task.property_id.in_(property_ids), build_pending_condition())
+    return select(*columns).where(build_pending_condition())
 
 
 def select_open_task_count() -> Label[int]:

@@ -12,15 +12,16 @@ from sqlalchemy import (
     func,
     select,
 )
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
 from roostdesk.core.database import RowSelect, fetch_rows
 from roostdesk.core.pagination import PageParams, fetch_page
-from roostdesk.models import Asset, Property, Room, Task, TaskStatus, User
+from roostdesk.models import Asset, Property, Room, Task, TaskStatus
 from roostdesk.models.task import TaskTemplate
 from roostdesk.modules.photos.queries import select_photo_url
 from roostdesk.modules.tasks.filters import TODAY, TaskFilters, build_current_condition
 from roostdesk.modules.tasks.schemas import TaskPage, TaskResponse
+from roostdesk.modules.work.queries import select_user_name
 
 OPEN_STATUSES = frozenset({TaskStatus.SCHEDULED, TaskStatus.STARTED})
 
@@ -46,26 +47,20 @@ def select_related_names(model: type[TaskTemplate]) -> RowSelect:
             Property.name.label("property_name"),
             Room.number.label("room_number"),
             Asset.name.label("asset_name"),
-            User.display_name.label("assignee_name"),
+            select_user_name(model.assignee_id).label("assignee_name"),
         )
         .select_from(model)
         .join(Property, Property.id == model.property_id)
         .outerjoin(Room, Room.id == model.room_id)
         .outerjoin(Asset, Asset.id == model.asset_id)
-        .outerjoin(User, User.id == model.assignee_id)
     )
 
 
-CompletingUser = aliased(User, name="completing_user")
-TASK_SELECT = (
-    select_related_names(Task)
-    .add_columns(
-        Task.__table__,
-        CompletingUser.display_name.label("completed_by_name"),
-        and_(Task.is_open, Task.due_date < TODAY).label("is_overdue"),
-        select_photo_url(Task.photo_id),
-    )
-    .outerjoin(CompletingUser, CompletingUser.id == Task.completed_by)
+TASK_SELECT = select_related_names(Task).add_columns(
+    Task.__table__,
+    select_user_name(Task.completed_by).label("completed_by_name"),
+    and_(Task.is_open, Task.due_date < TODAY).label("is_overdue"),
+    select_photo_url(Task.photo_id),
 )
 
 

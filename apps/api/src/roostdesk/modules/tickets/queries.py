@@ -88,9 +88,9 @@ def get_comment(session: Session, *, comment_id: UUID) -> CommentResponse:
     return CommentResponse.model_validate(row._asdict())
 
 
-def select_ticket_counts(property_ids: Sequence[UUID]) -> RowSelect:
+def select_ticket_counts() -> RowSelect:
     is_high_priority = Ticket.priority == TicketPriority.HIGH
     return select(
         func.count().label("open_ticket_count"),
         func.count().filter(is_high_priority).label("high_priority_ticket_count"),
-    ).where(Ticket.property_id.in_(property_ids), Ticket.is_current)
+    ).where(Ticket.is_current)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.clock import get_day_bounds, get_today
+from roostdesk.core.clock import get_day_bounds
 from roostdesk.core.database import RowSelect
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import Property, Visit, VisitStatus
@@ -52,11 +52,11 @@ def get_visit(session: Session, *, visit_id: UUID) -> VisitResponse:
     return VisitResponse.model_validate(row._asdict())
 
 
-def select_visit_counts(property_ids: Sequence[UUID]) -> RowSelect:
+def select_visit_counts(today: date) -> RowSelect:
     return select(
-        func.count().filter(_is_scheduled_on(get_today())).label("today_visit_count"),
+        func.count().filter(_is_scheduled_on(today)).label("today_visit_count"),
         func.count().filter(Visit.status == VisitStatus.REQUESTED).label("requested_visit_count"),
-    ).where(Visit.property_id.in_(property_ids), Visit.is_open)
+    ).where(Visit.is_open)
 
 
 def _is_scheduled_on(day: date) -> ColumnElement[bool]:
