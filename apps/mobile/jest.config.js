@@ -13,10 +13,12 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform, testMatch) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

@@ -1,4 +1,5 @@
 export type { ColorName, Tone } from './colors';
+export * from './durations';
 export * from './metrics';
 export * from './typography';
 export { usePalette } from './usePalette';

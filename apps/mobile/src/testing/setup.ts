@@ -1,6 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { initializeI18n } from '@/i18n/initializeI18n';
 
@@ -28,6 +29,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// On a slow machine, a toast or banner would otherwise expire before the test looks for it.
+jest.mock('@/design-system/durations', () => ({
+  messageDurationsMs: { successToast: 600_000, errorToast: 600_000, pushBanner: 600_000 },
+}));
+
+// The library's own cleanup first yields to the event loop, where due timers would update the
+// mounted app outside act().
+afterEach(cleanupAsync);
 
 configure({ asyncUtilTimeout: 20_000 });
 initializeI18n('en');

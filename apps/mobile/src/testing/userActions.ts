@@ -4,7 +4,11 @@ type Name = string | RegExp;
 type Element = ReturnType<typeof screen.getByText>;
 
 /** Does not await the handler, which may itself be waiting for a confirmation. */
-async function dispatchEvent(element: Element, eventName: string, data?: string): Promise<void> {
+export async function dispatchEvent(
+  element: Element,
+  eventName: string,
+  data?: unknown,
+): Promise<void> {
   await act(async () => void fireEvent(element, eventName, data));
 }
 

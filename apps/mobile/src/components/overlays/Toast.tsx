@@ -4,14 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing } from '@/design-system';
+import { messageDurationsMs, radius, spacing } from '@/design-system';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { hideToast, useToastStore } from './toastStore';
 
-const SUCCESS_DURATION_MS = 3000;
-const ERROR_DURATION_MS = 6000;
 /** Clears the tab bar and the floating button. */
 const BOTTOM_OFFSET = 140;
 
@@ -24,7 +22,10 @@ export function Toast() {
   useEffect(() => {
     if (toast) {
       AccessibilityInfo.announceForAccessibility(toast.message);
-      const timer = setTimeout(hideToast, toast.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS);
+      const timer = setTimeout(
+        hideToast,
+        messageDurationsMs[toast.isError ? 'errorToast' : 'successToast'],
+      );
       return () => clearTimeout(timer);
     }
   }, [toast]);

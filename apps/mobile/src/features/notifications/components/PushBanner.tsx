@@ -10,14 +10,12 @@ import { IconButton } from '@/components/controls/IconButton';
 import { IconTile } from '@/components/display/IconTile';
 import { Column } from '@/components/layout/Flex';
 import { ListRow } from '@/components/lists/ListRow';
-import { radius, spacing } from '@/design-system';
+import { messageDurationsMs, radius, spacing } from '@/design-system';
 import { useServices } from '@/services/ServicesContext';
 import { useScope } from '@/session/scope';
 
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { hasKnownKind, KIND_APPEARANCES } from '../notificationDisplay';
-
-const BANNER_DURATION_MS = 5000;
 
 /** Announces the latest pushed notification for a few seconds. */
 export function PushBanner() {
@@ -38,7 +36,7 @@ export function PushBanner() {
   useEffect(() => {
     if (message) {
       AccessibilityInfo.announceForAccessibility(t(`notifications.titles.${message.kind}`));
-      const timer = setTimeout(() => setMessage(null), BANNER_DURATION_MS);
+      const timer = setTimeout(() => setMessage(null), messageDurationsMs.pushBanner);
       return () => clearTimeout(timer);
     }
   }, [message, t]);
