@@ -16,10 +16,15 @@ const IOS_PERMISSION_TEXTS = {
   },
 };
 
-const apiBaseUrl = process.env.API_BASE_URL;
+const apiBaseUrl = process.env.API_BASE_URL?.replace(/\/+$/, '');
 if (!apiBaseUrl) {
   throw new Error(
     'API_BASE_URL is not set. Set it to the server URL, e.g. https://api.example.com',
+  );
+}
+if (!/^https?:\/\//.test(apiBaseUrl)) {
+  throw new Error(
+    `API_BASE_URL must start with https:// (or http:// in development): ${apiBaseUrl}`,
   );
 }
 
@@ -40,6 +45,7 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
   locales: { en: { ios: IOS_PERMISSION_TEXTS.en }, hi: { ios: IOS_PERMISSION_TEXTS.hi } },
   ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
@@ -47,6 +53,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A backup would copy cached tenant data off the phone and restore an outdated outbox.
     allowBackup: false,
+    // Expo's template requests it, and the app never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Sheet } from '@/components/overlays/Sheet';
+import { usePalette } from '@/design-system';
 
 import type { DatePickerProps } from '../types';
 
@@ -20,9 +21,19 @@ function getDateLimits({ minimumDate, maximumDate }: DatePickerProps) {
   };
 }
 
+/** A picker shows the nearest allowed date, but reports no change for it. */
+function getInitialDate(props: DatePickerProps): Date {
+  const date = parseISO(props.value);
+  const { minimumDate, maximumDate } = getDateLimits(props);
+  if (minimumDate && date < minimumDate) {
+    return minimumDate;
+  }
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 /** Android has no combined picker, so datetime mode shows the date dialog, then the time dialog. */
 function AndroidDatePicker(props: DatePickerProps) {
-  const { mode, value, onConfirm, onDismiss } = props;
+  const { mode, onConfirm, onDismiss } = props;
   const confirmDate = (date: Date) => onConfirm(format(date, VALUE_PATTERNS[mode]));
 
   function openTimeDialog(day: Date) {
@@ -31,16 +42,18 @@ function AndroidDatePicker(props: DatePickerProps) {
       value: day,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss,
+      onError: onDismiss,
     });
   }
 
   const openDateDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: parseISO(value),
+      value: getInitialDate(props),
       ...getDateLimits(props),
       onValueChange: (_event, date) => (mode === 'date' ? confirmDate(date) : openTimeDialog(date)),
       onDismiss,
+      onError: onDismiss,
     }),
   );
   useEffect(() => {
@@ -51,9 +64,10 @@ function AndroidDatePicker(props: DatePickerProps) {
 }
 
 function IosDatePicker(props: DatePickerProps) {
-  const { title, mode, value, onConfirm, onDismiss } = props;
+  const { title, mode, onConfirm, onDismiss } = props;
   const { t, i18n } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState(() => parseISO(value));
+  const palette = usePalette();
+  const [selectedDate, setSelectedDate] = useState(() => getInitialDate(props));
   const confirmSelection = () => onConfirm(format(selectedDate, VALUE_PATTERNS[mode]));
 
   return (
@@ -65,6 +79,7 @@ function IosDatePicker(props: DatePickerProps) {
       <DateTimePicker
         mode={mode}
         display="inline"
+        accentColor={palette.infoSolid}
         locale={`${i18n.language}-IN`}
         value={selectedDate}
         {...getDateLimits(props)}

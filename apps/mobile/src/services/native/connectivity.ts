@@ -1,18 +1,35 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** Must run before any subscription, because NetInfo probes a third-party host by default. */
-export function configureConnectivity(apiBaseUrl: string): void {
+import { createEmitter } from '@/utils/createEmitter';
+
+import type { Services } from '../types';
+
+/** The app is online while the server answers. NetInfo would otherwise probe a third-party host. */
+export function createConnectivitySubscriber(
+  apiBaseUrl: string,
+): Services['subscribeToConnectivity'] {
+  const probeResults = createEmitter<boolean>();
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
+    // Android's own verdict overwrites isInternetReachable, and NetInfo then reports only a probe
+    // result that changed. On a network that Android has not validated, the app would stay offline.
+    reachabilityTest: async ({ ok }) => {
+      probeResults.emitMessage(ok);
+      return ok;
+    },
   });
-}
 
-export function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
-  // Both fields are null while unknown, which counts as online so that requests are attempted.
-  return NetInfo.addEventListener((state) =>
-    listener(state.isConnected !== false && state.isInternetReachable !== false),
-  );
+  return (listener) => {
+    const unsubscribeFromProbe = probeResults.onMessage(listener);
+    // Both fields are null while unknown, which counts as online so that requests are attempted.
+    const unsubscribeFromNetInfo = NetInfo.addEventListener((state) =>
+      listener(state.isConnected !== false && state.isInternetReachable !== false),
+    );
+    return () => {
+      unsubscribeFromProbe();
+      unsubscribeFromNetInfo();
+    };
+  };
 }

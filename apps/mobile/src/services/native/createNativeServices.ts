@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { createEventSocket } from '../eventSocket';
 import { createSocketPushService } from '../socketPushService';
 import type { Services } from '../types';
-import { configureConnectivity, subscribeToConnectivity } from './connectivity';
+import { createConnectivitySubscriber } from './connectivity';
 import { createCrashReportService } from './crashReports';
 import { pickDocument } from './documents';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -15,14 +15,13 @@ export function createNativeServices(): Services {
   // First, so that an error in the remaining setup is reported.
   const crashReports = createCrashReportService(Constants.expoConfig?.extra?.sentryDsn);
   const apiBaseUrl: string = Constants.expoConfig?.extra?.apiBaseUrl;
-  configureConnectivity(apiBaseUrl);
   const events = createEventSocket(apiBaseUrl);
   return {
     apiBaseUrl,
     secureStorage,
     keyValueStorage,
     cacheStorage,
-    subscribeToConnectivity,
+    subscribeToConnectivity: createConnectivitySubscriber(apiBaseUrl),
     DatePicker: NativeDatePicker,
     crashReports,
     events,
