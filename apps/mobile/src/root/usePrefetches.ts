@@ -21,17 +21,20 @@ import { getVisitsOptions } from '@/features/visits/hooks/visitQueries';
 import { getWorkOptionsOptions } from '@/features/work/hooks/workOptionQueries';
 import { prefetchList, prefetchRecord, type Prefetch } from '@/offline/prefetch';
 import { useScope } from '@/session/scope';
-import { getCurrentPeriod, getToday } from '@/utils/dates';
+import { toPeriod } from '@/utils/dates';
 
 /** The current data of a property, by the permission that reading it needs. */
-function getPropertyPrefetches(propertyId: string): Partial<Record<Permission, Prefetch[]>> {
+function getPropertyPrefetches(
+  propertyId: string,
+  today: string,
+): Partial<Record<Permission, Prefetch[]>> {
   return {
     do_own_work: [
       prefetchList(getCurrentTasksOptions(propertyId)),
       prefetchList(getTicketsOptions(propertyId)),
       prefetchRecord(getWorkOptionsOptions(propertyId)),
     ],
-    manage_work: [prefetchRecord(getProgressOptions({ propertyId, day: getToday() }))],
+    manage_work: [prefetchRecord(getProgressOptions({ propertyId, day: today }))],
     manage_inventory: [
       prefetchList(getRoomsOptions(propertyId)),
       prefetchRecord(getBedSyncOptions(propertyId)),
@@ -43,7 +46,7 @@ function getPropertyPrefetches(propertyId: string): Partial<Record<Permission, P
     manage_payments: [
       prefetchList(getBalancesOptions(propertyId)),
       prefetchList(getUnpaidDuesOptions(propertyId)),
-      prefetchRecord(getMonthTotalsOptions(propertyId, getCurrentPeriod())),
+      prefetchRecord(getMonthTotalsOptions(propertyId, toPeriod(today))),
     ],
     view_reports: [prefetchRecord(getDashboardQueryOptions(propertyId))],
   };
@@ -57,16 +60,16 @@ function startPrefetches(queryClient: QueryClient, prefetches: Prefetch[]): () =
 /** Keeps the user's and the selected property's data cached, so unopened screens work offline. */
 export function usePrefetches(): void {
   const queryClient = useQueryClient();
-  const { propertyId, property } = useScope();
+  const { propertyId, property, today } = useScope();
   const permissions = property?.permissions;
 
   useEffect(() => {
     if (propertyId && permissions) {
-      const prefetchesByPermission = getPropertyPrefetches(propertyId);
+      const prefetchesByPermission = getPropertyPrefetches(propertyId, today);
       const prefetches = permissions.flatMap((name) => prefetchesByPermission[name] ?? []);
       return startPrefetches(queryClient, prefetches);
     }
-  }, [permissions, propertyId, queryClient]);
+  }, [permissions, propertyId, queryClient, today]);
 
   useEffect(
     () =>

@@ -7,7 +7,9 @@ import { ALL_PROPERTIES } from './preferencesStore';
 import { usePreferencesStore, useSession } from './stores';
 
 /** The property that the app is showing, and what the server lets the user do there. */
-export interface Scope {
+interface Scope {
+  /** Today in India. It is part of the scope so that every screen renders again at midnight. */
+  today: string;
   /** Every property that the user belongs to. */
   properties: PropertyResponse[];
   /** Undefined under "All properties" and before a selection. */
@@ -23,7 +25,11 @@ export interface Scope {
   hasPermission(permission: Permission, propertyId?: string): boolean;
 }
 
-export function createScope(properties: PropertyResponse[], selection: string | undefined): Scope {
+export function createScope(
+  properties: PropertyResponse[],
+  selection: string | undefined,
+  today: string,
+): Scope {
   const getProperty = (propertyId: string | undefined) =>
     properties.find(({ id }) => id === propertyId);
   const property = getProperty(selection);
@@ -36,6 +42,7 @@ export function createScope(properties: PropertyResponse[], selection: string | 
     selectedProperties.filter(({ permissions }) => permissions.includes(permission));
 
   return {
+    today,
     properties,
     property,
     propertyId: property?.id,
