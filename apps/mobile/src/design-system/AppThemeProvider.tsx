@@ -6,7 +6,8 @@ import {
   type Theme,
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren } from 'react';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkPalette, lightPalette, type Palette } from './colors';
@@ -30,6 +31,10 @@ const darkThemes = createThemes('dark', darkPalette, DarkTheme);
 
 export function AppThemeProvider({ children }: PropsWithChildren) {
   const themes = useColorScheme() === 'dark' ? darkThemes : lightThemes;
+  const backgroundColor = themes.navigation.colors.background;
+
+  // The native root view shows during screen transitions and behind the keyboard.
+  useEffect(() => void SystemUI.setBackgroundColorAsync(backgroundColor), [backgroundColor]);
 
   return (
     <ThemeProvider theme={themes.controls}>

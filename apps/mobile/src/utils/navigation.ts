@@ -14,5 +14,8 @@ export function openTab(href: Href): void {
   if (router.canDismiss()) {
     router.dismissAll();
   }
+  // dismissAll empties one stack, and a module list in a second stack can still cover the tabs.
+  router.dismissTo(href);
+  // The tab navigator ignores dismissTo.
   router.navigate(href);
 }

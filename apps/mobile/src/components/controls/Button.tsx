@@ -47,7 +47,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={palette[colors.content]} />}
       {icon && !isLoading && <Icon name={icon} color={colors.content} />}
-      <Text variant="bodyStrong" color={colors.content} align="center" style={styles.label}>
+      <Text variant="bodyStrong" color={colors.content} align="center">
         {label}
       </Text>
     </Touchable>
@@ -66,6 +66,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
-  label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
 });

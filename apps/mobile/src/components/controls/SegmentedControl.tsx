@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '@/design-system';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
-export interface SegmentedControlProps<TValue extends string> {
+interface SegmentedControlProps<TValue extends string> {
   options: { value: TValue; label: string }[];
   value: TValue | undefined;
   onChange(value: NoInfer<TValue>): void;

@@ -1,4 +1,5 @@
 import { Switch } from '@rneui/themed';
+import { Platform } from 'react-native';
 
 import { usePalette } from '@/design-system';
 
@@ -38,6 +39,8 @@ export function CheckboxRow({ title, subtitle, value, onChange }: ToggleRowProps
 
 export function SwitchRow({ title, subtitle, value, onChange }: ToggleRowProps) {
   const palette = usePalette();
+  // iOS colours the track of an active switch, and Android its thumb.
+  const activeTrackColor = Platform.OS === 'ios' ? palette.infoSolid : palette.infoTint;
 
   return (
     <ListRow
@@ -45,9 +48,12 @@ export function SwitchRow({ title, subtitle, value, onChange }: ToggleRowProps) 
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // Unlike View, Switch does not pass aria-label to the native control.
+          accessibilityLabel={title}
           hitSlop={12}
           color={palette.infoSolid}
+          trackColor={{ false: palette.neutralSolid, true: activeTrackColor }}
+          {...(!value && { thumbColor: palette.onPrimary })}
           value={value}
           onValueChange={onChange}
         />

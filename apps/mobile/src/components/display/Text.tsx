@@ -9,7 +9,7 @@ import {
   type TextVariant,
 } from '@/design-system';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
@@ -37,7 +37,8 @@ export function Text({
       style={StyleSheet.flatten([
         font,
         { lineHeight, color: palette[color], textAlign: align },
-        fill && { flex: 1 },
+        // Without flexShrink, Yoga lets long text overflow a row instead of wrapping.
+        fill ? { flex: 1 } : { flexShrink: 1 },
         style,
       ])}
       {...props}

@@ -4,6 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   CONTROL_HEIGHT,
@@ -18,6 +19,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Flex';
+import { Sheet } from '../overlays/Sheet';
 import { FieldFrame, useInputBoxStyle } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
@@ -43,12 +45,30 @@ export function SelectField<TInput extends FieldValues, TOption extends SelectOp
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   const dropdownRef = useRef<IDropdownRef>(null);
   const { value, error, onChange } = useField(form, name);
   const [isOpen, setIsOpen] = useState(false);
+  const [isVoiceOverSheetOpen, setIsVoiceOverSheetOpen] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused: isOpen, hasError: Boolean(error) });
   const placeholder = props.placeholder ?? t('forms.choose');
   const selectedLabel = options.find((option) => option.value === value)?.label ?? placeholder;
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+
+  function selectOption(option: TOption) {
+    setIsVoiceOverSheetOpen(false);
+    onChange(option.value);
+    onSelect?.(option);
+  }
+
+  function renderOption(option: TOption) {
+    return (
+      <Row style={styles.option}>
+        <Text fill>{option.label}</Text>
+        {renderTrailing?.(option)}
+      </Row>
+    );
+  }
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
@@ -56,6 +76,7 @@ export function SelectField<TInput extends FieldValues, TOption extends SelectOp
       <Touchable
         aria-label={`${label}: ${selectedLabel}`}
         onPress={() => dropdownRef.current?.open()}
+        onAccessibilityTap={() => setIsVoiceOverSheetOpen(true)}
       >
         <Dropdown
           ref={dropdownRef}
@@ -66,7 +87,9 @@ export function SelectField<TInput extends FieldValues, TOption extends SelectOp
           valueField="value"
           accessibilityLabel={label}
           placeholder={placeholder}
-          search={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
+          search={isSearchable}
+          // Without this handler, Dropdown drops its search filter whenever `options` changes.
+          onChangeText={() => undefined}
           searchPlaceholder={t('common.search')}
           searchPlaceholderTextColor={palette.placeholderText}
           autoScroll={false}
@@ -75,17 +98,9 @@ export function SelectField<TInput extends FieldValues, TOption extends SelectOp
             setIsOpen(true);
           }}
           onBlur={() => setIsOpen(false)}
-          onChange={(option) => {
-            onChange(option.value);
-            onSelect?.(option);
-          }}
+          onChange={selectOption}
           renderRightIcon={() => <Icon name="chevron-down" size={18} color="secondaryText" />}
-          renderItem={(option) => (
-            <Row style={styles.option}>
-              <Text fill>{option.label}</Text>
-              {renderTrailing?.(option)}
-            </Row>
-          )}
+          renderItem={renderOption}
           flatListProps={{
             ListEmptyComponent: (
               <Row style={styles.option}>
@@ -97,13 +112,32 @@ export function SelectField<TInput extends FieldValues, TOption extends SelectOp
           activeColor={palette.infoSurface}
           backgroundColor={palette.backdrop}
           style={boxStyle}
-          containerStyle={styles.list}
+          // A centred list would put its search results behind the keyboard.
+          containerStyle={[
+            styles.list,
+            isSearchable && { marginTop: insets.top, marginBottom: 'auto' },
+          ]}
           selectedTextProps={{ numberOfLines: 1 }}
           selectedTextStyle={styles.selectedText}
           placeholderStyle={styles.placeholder}
           inputSearchStyle={styles.searchInput}
         />
       </Touchable>
+      {/* VoiceOver reads Dropdown's whole modal as one element, and cannot reach its options. */}
+      {isVoiceOverSheetOpen && (
+        <Sheet title={label} onClose={() => setIsVoiceOverSheetOpen(false)}>
+          {options.map((option) => (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={option.value === value}
+              onPress={() => selectOption(option)}
+            >
+              {renderOption(option)}
+            </Touchable>
+          ))}
+        </Sheet>
+      )}
     </FieldFrame>
   );
 }

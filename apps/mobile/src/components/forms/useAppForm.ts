@@ -24,6 +24,7 @@ interface AppFormOptions<TInput extends FieldValues, TOutput, TResult> {
 /** What `FormScreen` and `FormSheet` need from a form. */
 export interface FormSubmission {
   isDirty: boolean;
+  isSaved: boolean;
   isSubmitting: boolean;
   /** The server's reason for the last failed save, unless a field is showing it. */
   submitError: string | undefined;
@@ -49,6 +50,8 @@ export function useAppForm<TInput extends FieldValues, TOutput, TResult>(
   });
   const { isDirty, isSubmitting, errors } = form.formState;
   const [visibleFieldNames] = useState(() => new Set<string>());
+  const [isSaved, setIsSaved] = useState(false);
+  // A ref, because a second press can arrive before the next render.
   const phaseRef = useRef<'editing' | 'saving' | 'saved'>('editing');
 
   function showSaveError(error: unknown) {
@@ -72,6 +75,7 @@ export function useAppForm<TInput extends FieldValues, TOutput, TResult>(
       return;
     }
     phaseRef.current = 'saved';
+    setIsSaved(true);
     onSaved?.(result, values);
   }
 
@@ -92,10 +96,12 @@ export function useAppForm<TInput extends FieldValues, TOutput, TResult>(
     // A saved form ignores further presses until it is reset.
     reset: (...resetArguments) => {
       phaseRef.current = 'editing';
+      setIsSaved(false);
       form.reset(...resetArguments);
     },
     visibleFieldNames,
     isDirty,
+    isSaved,
     isSubmitting,
     submitError: errors.root?.message,
     submitForm: () => handleSubmit(saveOnce)(),

@@ -94,6 +94,7 @@ export function QueryList<TItem>(props: QueryListProps<TItem>) {
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         padding: spacing.lg,

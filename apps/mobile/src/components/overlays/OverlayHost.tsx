@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,9 @@ import { Toast } from './Toast';
 /** Shows sheets and the toast above `children`. Screen readers reach only the top layer. */
 export function OverlayHost({ children }: PropsWithChildren) {
   const overlays = Array.from(useOverlayStore((state) => state.overlays));
-  useEffect(() => dismissConfirmation, []);
+  const pathname = usePathname();
+  // A link can open another screen, where the confirmation would seem to be about another record.
+  useEffect(() => dismissConfirmation, [pathname]);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { create } from 'zustand';
 
@@ -16,9 +17,13 @@ export function removeOverlay(id: string): void {
 
 /**
  * Renders its children in `OverlayHost`, above the tab bar. It replaces `Modal`, which on iOS
- * cannot open while another one is closing.
+ * cannot open while another one is closing. It is hidden while another screen covers its own.
  */
 export function Portal({ children }: PropsWithChildren) {
+  return useIsFocused() ? <OverlayEntry>{children}</OverlayEntry> : null;
+}
+
+function OverlayEntry({ children }: PropsWithChildren) {
   const id = useId();
   useLayoutEffect(() => setOverlay(id, children), [id, children]);
   useLayoutEffect(() => () => removeOverlay(id), [id]);

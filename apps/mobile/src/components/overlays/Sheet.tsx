@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Column, Row } from '../layout/Flex';
 import { Portal } from './Portal';
+import { SheetContent } from './SheetContent';
 import { useAndroidBack } from './useAndroidBack';
 
 const ENTER_DURATION_MS = 180;
@@ -26,7 +27,7 @@ export interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A bottom sheet, open while it is mounted. Unmount it before navigating to another screen. */
+/** A bottom sheet, open while it is mounted and its screen is focused. */
 export function Sheet(props: SheetProps) {
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -58,6 +59,7 @@ function SheetPanel({ title, subtitle, headerAction, footer, onClose, children }
       <Animated.View
         role="dialog"
         aria-label={title}
+        onAccessibilityEscape={() => onClose()}
         entering={FadeInDown.duration(ENTER_DURATION_MS)}
         style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
       >
@@ -80,9 +82,7 @@ function SheetPanel({ title, subtitle, headerAction, footer, onClose, children }
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetContent>{children}</SheetContent>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -106,6 +106,5 @@ const useStyles = makeStyles(({ palette }) => ({
     borderRadius: radius.pill,
     backgroundColor: palette.controlBorder,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 }));

@@ -21,7 +21,8 @@ export function useRefreshControl(): ReactElement<RefreshControlProps> {
       refreshing={isRefreshing}
       onRefresh={refreshQueries}
       tintColor={palette.secondaryText}
-      colors={[palette.primary]}
+      colors={[palette.info]}
+      progressBackgroundColor={palette.raised}
     />
   );
 }

@@ -8,7 +8,7 @@ import { createFakeServices } from '@/testing/fakeServices';
 import { buildProperty } from '@/testing/fixtures/account';
 import { buildBooking } from '@/testing/fixtures/bookings';
 import { renderApp } from '@/testing/renderApp';
-import { pressButton } from '@/testing/userActions';
+import { fillField, pressButton } from '@/testing/userActions';
 
 import { describeNotification } from './notificationDisplay';
 
@@ -85,6 +85,17 @@ it('opens a pushed notification in its property', async () => {
   await pressButton('Back');
 
   expect(await screen.findByLabelText('More, Cedar Court. Switch property')).toBeOnTheScreen();
+});
+
+it('keeps unsaved input when the user declines to open a notification of another property', async () => {
+  const { events } = await renderWithNotification('/expenses/new');
+  await fillField('Amount', '500');
+  await act(async () => events.emitMessage({ notifications: [NOTIFICATION] }));
+  await pressButton(/New online booking/);
+
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('500');
 });
 
 it('leads from an empty inbox to the settings', async () => {
