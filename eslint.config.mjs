@@ -13,13 +13,11 @@ const FEATURE_IMPORTS = {
   group: ['**/features/**', '**/root/**'],
   message: 'Shared code must not import a feature or the app root.',
 };
-// Metro does not tree-shake, so these entry points would bundle every function, icon set or weight.
-const BARREL_IMPORTS = [
-  'date-fns',
-  'date-fns/locale',
-  '@expo/vector-icons',
-  '@expo-google-fonts/inter',
-].map((name) => ({ name, message: 'Import the subpath to keep the bundle small.' }));
+// Metro does not tree-shake, so these entry points would bundle every function or icon set.
+const BARREL_IMPORTS = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+  name,
+  message: 'Import the subpath to keep the bundle small.',
+}));
 
 // i18next/no-literal-string skips everything inside a call, such as map(), or inside a prop that
 // holds no text, such as footer. These selectors also match there, and outside JSX.
