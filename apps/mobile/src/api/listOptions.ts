@@ -2,7 +2,7 @@ import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstac
 
 import type { Topic } from './topics';
 
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 interface Page<TItem> {
   items: TItem[];
@@ -39,6 +39,17 @@ async function fetchAllPages<TItem>(fetchPage: FetchPage<TItem>): Promise<Page<T
 
 function flattenPages<TItem>(data: InfiniteData<Page<TItem>>): TItem[] {
   return data.pages.flatMap((page) => page.items);
+}
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** A refetch costs one request per loaded page. Any other `data` is returned as it is. */
+export function truncateToFirstPage(data: unknown): unknown {
+  return isPagedData(data) && data.pages.length > 1
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
 }
 
 /** Builds `useInfiniteQuery` options whose `data` is the flat array of the loaded items. */

@@ -9,21 +9,24 @@ import {
   waiveDue,
   type BalanceFilter,
   type ChargeCreate,
+  type DueResponse,
   type DueWaive,
   type ListDuesData,
 } from '@roostdesk/contracts';
 import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { createListOptions } from '@/api/listOptions';
+import { createListOptions, MAX_PAGE_SIZE } from '@/api/listOptions';
 import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
+import { toPaise } from '@/utils/money';
 
 /** A property's balances are one query, which the caller narrows with `filterBalances`. */
 export function getBalancesOptions(propertyId: string | undefined, filter: BalanceFilter = 'all') {
   const query = { propertyId, filter: propertyId ? 'all' : filter } as const;
   return createListOptions({
     queryKey: listBalancesQueryKey({ query }),
-    fetchPage: (page) => listBalances({ query: { ...query, ...page } }),
+    // Under "All properties", the first page holds the tenants whose rent can be recorded offline.
+    fetchPage: (page) => listBalances({ query: { ...query, limit: MAX_PAGE_SIZE, ...page } }),
     topics: ['tenancy', 'ledger'],
     isLoadedWhole: propertyId !== undefined,
   });
@@ -54,15 +57,24 @@ export function useAllBookingDuesQuery(bookingId: string) {
   return useInfiniteQuery(getDuesOptions({ bookingId }));
 }
 
-/** Every due of a booking. Until they have loaded once, its unpaid dues from the property's list. */
+/** Leaves out a due that has been settled since, because it may have been paid or waived. */
+function applyUnpaidDues(olderDues: DueResponse[], unpaidDues: DueResponse[]): DueResponse[] {
+  const addedDues = unpaidDues.filter((due) => !olderDues.some(({ id }) => id === due.id));
+  const updatedDues = olderDues.flatMap(
+    (due) => unpaidDues.find(({ id }) => id === due.id) ?? (toPaise(due.balance) === 0 ? due : []),
+  );
+  return [...addedDues, ...updatedDues];
+}
+
+/** Every due of a booking, with its balances from the property's unpaid dues if those are newer. */
 export function useBookingDuesQuery(bookingId: string, propertyId: string) {
   const duesQuery = useAllBookingDuesQuery(bookingId);
   const unpaidQuery = useInfiniteQuery({ ...getUnpaidDuesOptions(propertyId), enabled: false });
-  if (duesQuery.data) {
-    return duesQuery;
-  }
   return withListFallback(duesQuery, unpaidQuery, (dues) =>
-    dues.filter((due) => due.bookingId === bookingId),
+    applyUnpaidDues(
+      duesQuery.data ?? [],
+      dues.filter((due) => due.bookingId === bookingId),
+    ),
   );
 }
 

@@ -1,0 +1,36 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createPage } from '@/testing/fakeApi';
+import { buildBooking } from '@/testing/fixtures/bookings';
+import { buildBalance, buildDue } from '@/testing/fixtures/ledger';
+import { readOutboxItems } from '@/testing/fixtures/outbox';
+import { renderApp, setOnline } from '@/testing/renderApp';
+import { fillField, pressButton } from '@/testing/userActions';
+
+it('shows a booking offline with the balance after a payment made since it was last open', async () => {
+  const { api, services } = await renderApp({
+    path: '/payments',
+    routes: {
+      'GET /balances': createPage([buildBalance()]),
+      'GET /bookings/booking-1': buildBooking(),
+      'GET /dues': createPage([buildDue()]),
+      'POST /payments/batch': {},
+    },
+  });
+  await screen.findByText('Rohan Iyer');
+  await act(async () => router.navigate('/bookings/booking-1'));
+  await screen.findByRole('button', { name: /^January rent/ });
+  await pressButton('Back');
+  await pressButton(/Rohan Iyer/);
+  await fillField('Amount', '4000');
+  const partlyPaidDue = buildDue({ paidAmount: '4000.00', balance: '5000.00', status: 'partial' });
+  api.stubRoutes({ 'GET /dues': createPage([partlyPaidDue]) });
+  await pressButton('Record ₹4,000');
+  await waitFor(() => expect(readOutboxItems(services)).toEqual([]));
+
+  await setOnline(false);
+  await act(async () => router.navigate('/bookings/booking-1'));
+
+  expect(await screen.findByRole('button', { name: /^January rent.*₹5,000/ })).toBeOnTheScreen();
+});
