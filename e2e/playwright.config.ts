@@ -7,6 +7,18 @@ import { API_BASE_URL, OUTPUT_DIRECTORY, PORT_BASE, PREVIEW_URL } from './suppor
 // A copy is served, so that a rebuild during the run deletes no served file.
 const previewDirectory = JSON.stringify(`${OUTPUT_DIRECTORY}/preview`);
 
+export const previewServer = {
+  name: 'preview',
+  command: [
+    `mkdir -p ${previewDirectory}`,
+    `cp -R dev/preview/dist/. ${previewDirectory}`,
+    `npx sirv ${previewDirectory} --single --quiet --host 127.0.0.1 --port ${getPort(PORT_BASE, 'preview')}`,
+  ].join(' && '),
+  cwd: REPOSITORY_DIRECTORY,
+  url: PREVIEW_URL,
+  timeout: 120_000,
+};
+
 export default defineConfig({
   outputDir: OUTPUT_DIRECTORY,
   globalSetup: './support/globalSetup.ts',
@@ -44,16 +56,6 @@ export default defineConfig({
       // SIGTERM, unlike the default SIGKILL, lets the server drop its temporary databases.
       gracefulShutdown: { signal: 'SIGTERM', timeout: 60_000 },
     },
-    {
-      name: 'preview',
-      command: [
-        `mkdir -p ${previewDirectory}`,
-        `cp -R dev/preview/dist/. ${previewDirectory}`,
-        `npx sirv ${previewDirectory} --single --quiet --host 127.0.0.1 --port ${getPort(PORT_BASE, 'preview')}`,
-      ].join(' && '),
-      cwd: REPOSITORY_DIRECTORY,
-      url: PREVIEW_URL,
-      timeout: 120_000,
-    },
+    previewServer,
   ],
 });
