@@ -2,16 +2,14 @@ import { client } from '@roostdesk/contracts';
 import axios, { type AxiosError } from 'axios';
 
 import type { SessionStore } from '@/session/sessionStore';
+import { createEmitter } from '@/utils/createEmitter';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-const forbiddenListeners = new Set<() => void>();
+const forbiddenResponses = createEmitter<AxiosError>();
 
-/** Calls `listener` after each 403 response. Returns a function that unsubscribes. */
-export function subscribeToForbiddenResponses(listener: () => void): () => void {
-  forbiddenListeners.add(listener);
-  return () => void forbiddenListeners.delete(listener);
-}
+/** Calls its listener after each 403 response. Returns a function that unsubscribes. */
+export const subscribeToForbiddenResponses = forbiddenResponses.onMessage;
 
 /** Points the generated client at `apiBaseUrl`, with the current session's token. */
 export function configureHttpClient(apiBaseUrl: string, sessionStore: SessionStore): void {
@@ -40,7 +38,7 @@ export function configureHttpClient(apiBaseUrl: string, sessionStore: SessionSto
       sessionStore.getState().expireSession();
     }
     if (error.response?.status === 403) {
-      forbiddenListeners.forEach((listener) => listener());
+      forbiddenResponses.emitMessage(error);
     }
     throw error;
   });

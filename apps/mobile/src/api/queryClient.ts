@@ -1,13 +1,30 @@
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 
 import { isRefusal, normalizeError } from './errors';
+import { truncateToFirstPage } from './listOptions';
+import { isOnScreen } from './refetchBatch';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
 const ERROR_REFETCH_INTERVAL_MS = 20_000;
 
+/** A weak signal fails requests without ever reporting the phone as offline. */
+export function getErrorRefetchInterval(error: unknown): number | false {
+  return error && !isRefusal(normalizeError(error)) ? ERROR_REFETCH_INTERVAL_MS : false;
+}
+
+/** A closed list opens at its top again, so its later pages would be refetched for nothing. */
+function truncateClosedList({ type, query }: QueryCacheNotifyEvent): void {
+  if (type === 'observerRemoved' && !isOnScreen(query) && onlineManager.isOnline()) {
+    const data = truncateToFirstPage(query.state.data);
+    if (data !== query.state.data) {
+      query.setState({ data });
+    }
+  }
+}
+
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -15,9 +32,7 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
         retry: (retryCount, error) =>
           retryCount < MAX_RETRY_COUNT && !isRefusal(normalizeError(error)),
-        // A weak signal fails requests without ever reporting the phone as offline.
-        refetchInterval: ({ state: { error } }) =>
-          error && !isRefusal(normalizeError(error)) ? ERROR_REFETCH_INTERVAL_MS : false,
+        refetchInterval: ({ state }) => getErrorRefetchInterval(state.error),
       },
       mutations: {
         // Offline, a form must fail visibly and keep its input. Only the outbox queues writes.
@@ -27,4 +42,6 @@ export function createQueryClient(): QueryClient {
       },
     },
   });
+  queryClient.getQueryCache().subscribe(truncateClosedList);
+  return queryClient;
 }

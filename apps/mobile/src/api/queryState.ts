@@ -21,6 +21,11 @@ export function isUnavailable(query: { error: unknown }): boolean {
   return status === 403 || status === 404;
 }
 
+/** As a `refetchOnMount` option, it leaves a query that live events keep current as it is. */
+export function isInvalidated({ state }: { state: { isInvalidated: boolean } }): boolean {
+  return state.isInvalidated;
+}
+
 /**
  * Uses `selectData` on `listQuery` when that list is newer than `query`, so that a detail opens at
  * once, and offline even if it was never opened before.

@@ -5,9 +5,14 @@ import { isRefusal, normalizeError } from './errors';
 /** Merges a burst of events, and a write's response with the event that the write causes. */
 const DEBOUNCE_MS = 80;
 const MAX_DELAY_MS = 500;
+/** Events refetch a query that no screen shows at most once in this interval. */
+export const PREFETCH_THROTTLE_MS = 60_000;
+
+/** A `write` by this app, or an `event` from the server. */
+type RefetchCause = 'write' | 'event';
 
 interface Batch {
-  queries: Set<Query>;
+  causeByQuery: Map<Query, RefetchCause>;
   restartDebounce(): void;
   completion: Promise<unknown>;
 }
@@ -33,11 +38,28 @@ function waitForRefetch(queryClient: QueryClient, query: Query): Promise<void> {
   });
 }
 
-async function refetchQuery(queryClient: QueryClient, query: Query): Promise<void> {
+export function isOnScreen({ observers }: Query): boolean {
+  return observers.some(({ options }) => !options.meta?.isPrefetch);
+}
+
+function isThrottled(query: Query): boolean {
+  return !isOnScreen(query) && Date.now() - query.state.dataUpdatedAt < PREFETCH_THROTTLE_MS;
+}
+
+async function refetchQuery(
+  queryClient: QueryClient,
+  query: Query,
+  cause: RefetchCause,
+): Promise<void> {
   // A request in flight may predate the change. It is awaited and not cancelled, because frequent
   // changes on a slow connection would otherwise let no request finish.
   if (query.state.fetchStatus === 'fetching') {
     await Promise.allSettled([query.fetch()]);
+  }
+  if (cause === 'event' && isThrottled(query)) {
+    // The prefetch's refetchInterval loads it later, or else the next screen that shows it.
+    query.invalidate();
+    return;
   }
   void queryClient.invalidateQueries(
     { predicate: (candidate) => candidate === query },
@@ -46,10 +68,13 @@ async function refetchQuery(queryClient: QueryClient, query: Query): Promise<voi
   await waitForRefetch(queryClient, query);
 }
 
-function refetchQueries(queryClient: QueryClient, queries: Query[]): Promise<unknown> {
+function refetchQueries(
+  queryClient: QueryClient,
+  causeByQuery: Batch['causeByQuery'],
+): Promise<unknown> {
   return Promise.all(
-    queries.map((query) => {
-      const refetch = refetchQuery(queryClient, query);
+    Array.from(causeByQuery, ([query, cause]) => {
+      const refetch = refetchQuery(queryClient, query, cause);
       // A query without data shows nothing outdated, so the caller does not wait for it.
       return query.state.data === undefined ? undefined : refetch;
     }),
@@ -57,7 +82,7 @@ function refetchQueries(queryClient: QueryClient, queries: Query[]): Promise<unk
 }
 
 function createBatch(queryClient: QueryClient): Batch {
-  const queries = new Set<Query>();
+  const causeByQuery = new Map<Query, RefetchCause>();
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let resolveCompletion: (refetches: Promise<unknown>) => void;
   const completion = new Promise((resolve) => (resolveCompletion = resolve));
@@ -67,7 +92,7 @@ function createBatch(queryClient: QueryClient): Batch {
     clearTimeout(debounceTimer);
     clearTimeout(deadlineTimer);
     openBatches.delete(queryClient);
-    resolveCompletion(refetchQueries(queryClient, [...queries]));
+    resolveCompletion(refetchQueries(queryClient, causeByQuery));
   }
 
   function restartDebounce() {
@@ -75,17 +100,25 @@ function createBatch(queryClient: QueryClient): Batch {
     debounceTimer = setTimeout(closeBatch, DEBOUNCE_MS);
   }
 
-  return { queries, restartDebounce, completion };
+  return { causeByQuery, restartDebounce, completion };
 }
 
 /**
- * Invalidates `queries` together with those of adjacent calls. Resolves once the active ones hold
- * new data, which after a connection loss is after the reconnection.
+ * Invalidates `queries` together with those of adjacent calls. After a write, it resolves once the
+ * active ones hold new data, which after a connection loss is after the reconnection.
  */
-export async function scheduleRefetch(queryClient: QueryClient, queries: Query[]): Promise<void> {
+export async function scheduleRefetch(
+  queryClient: QueryClient,
+  queries: Query[],
+  cause: RefetchCause,
+): Promise<void> {
   const batch = openBatches.get(queryClient) ?? createBatch(queryClient);
   openBatches.set(queryClient, batch);
-  queries.forEach((query) => batch.queries.add(query));
+  for (const query of queries) {
+    if (batch.causeByQuery.get(query) !== 'write') {
+      batch.causeByQuery.set(query, cause);
+    }
+  }
   batch.restartDebounce();
   await batch.completion;
 }

@@ -11,12 +11,14 @@ declare module '@tanstack/react-query' {
       topics?: Topic[];
       /** Keeps the query's key and data out of the stored cache. */
       isMemoryOnly?: boolean;
+      /** Marks an observer that belongs to the prefetch and not to a screen. */
+      isPrefetch?: boolean;
     };
   }
 }
 
 /** Reads the `propertyId` parameter from a generated query key. */
-function getQueryPropertyId({ queryKey }: Query): string | undefined {
+export function getQueryPropertyId({ queryKey }: Query): string | undefined {
   return (queryKey[0] as { query?: { propertyId?: string } }).query?.propertyId;
 }
 
@@ -42,7 +44,7 @@ function findAffectedQueries(queryClient: QueryClient, changes: TopicChange[]): 
 
 /** Refetches the queries that the server's `changes` affect. */
 export function invalidateChanges(queryClient: QueryClient, changes: TopicChange[]): Promise<void> {
-  return scheduleRefetch(queryClient, findAffectedQueries(queryClient, changes));
+  return scheduleRefetch(queryClient, findAffectedQueries(queryClient, changes), 'event');
 }
 
 /** Refetches the queries that depend on `changedTopics`, after a write by this app. */
@@ -53,5 +55,5 @@ export function invalidateTopics(queryClient: QueryClient, changedTopics: Topic[
   void queryClient.cancelQueries({
     predicate: (query) => query.state.data !== undefined && queries.includes(query),
   });
-  return scheduleRefetch(queryClient, queries);
+  return scheduleRefetch(queryClient, queries, 'write');
 }

@@ -1,9 +1,11 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import { createMemoryStorage } from '@/testing/fakeServices';
 
+import { MAX_CACHE_SIZE } from './cacheEviction';
 import { createCachePersistence } from './cachePersistence';
 
+const ONE_DAY_MS = 24 * 3_600_000;
 const queryKey = ['bookings'];
 
 async function openCache(userId = 'user-1', storage = createMemoryStorage()) {
@@ -28,7 +30,7 @@ afterEach(() => jest.useRealTimers());
 it('restores data after a month', async () => {
   const { queryClient, storage } = await openCache();
   queryClient.setQueryData(queryKey, 'Rohan Iyer');
-  await jest.advanceTimersByTimeAsync(30 * 24 * 3_600_000);
+  await jest.advanceTimersByTimeAsync(30 * ONE_DAY_MS);
 
   const restarted = await openCache('user-1', storage);
 
@@ -81,4 +83,55 @@ it('drops a record that the server no longer shows to the user', async () => {
   const storedCache = await saveAfterFailedRefetch({ isAxiosError: true, response });
 
   expect(storedCache).not.toContain('Rohan Iyer');
+});
+
+it('keeps current data beside data from a clock that was set a year ahead', async () => {
+  const { queryClient, persistence, storage } = await openCache();
+  queryClient.setQueryData(['visits'], 'Dev Patel', { updatedAt: Date.now() + 365 * ONE_DAY_MS });
+  queryClient.setQueryData(queryKey, 'Rohan Iyer');
+
+  await persistence.saveCache();
+
+  expect(storage.getItem('queries')).toContain('Rohan Iyer');
+});
+
+describe('above the size limit', () => {
+  async function fillCache() {
+    const cache = await openCache();
+    cache.queryClient.setQueryData(queryKey, 'Rohan Iyer', { updatedAt: Date.now() - 1 });
+    cache.queryClient.setQueryData(['dues'], 'Dev Patel'.padEnd(MAX_CACHE_SIZE - 5));
+    return cache;
+  }
+
+  it('evicts the oldest query', async () => {
+    const { persistence, storage } = await fillCache();
+    await persistence.saveCache();
+
+    const { queryClient } = await openCache('user-1', storage);
+
+    expect(queryClient.getQueriesData({}).map(([key]) => key)).toEqual([['dues']]);
+  });
+
+  it('keeps an old query that is in use', async () => {
+    const { queryClient, persistence, storage } = await fillCache();
+    new QueryObserver(queryClient, { queryKey, staleTime: Infinity }).subscribe(() => undefined);
+    await persistence.saveCache();
+
+    const restarted = await openCache('user-1', storage);
+
+    expect(restarted.queryClient.getQueryData(queryKey)).toBe('Rohan Iyer');
+  });
+});
+
+it('stores only the first page of a paged list', async () => {
+  const { queryClient, persistence, storage } = await openCache();
+  queryClient.setQueryData(queryKey, { pages: ['first', 'second'], pageParams: [null, 'cursor'] });
+  await persistence.saveCache();
+
+  const restarted = await openCache('user-1', storage);
+
+  expect(restarted.queryClient.getQueryData(queryKey)).toEqual({
+    pages: ['first'],
+    pageParams: [null],
+  });
 });

@@ -10,14 +10,14 @@ import {
   persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
-import { isUnavailable } from '@/api/queryState';
+import { truncateToFirstPage } from '@/api/listOptions';
 import type { Services } from '@/services/types';
+
+import { createQueryFilter } from './cacheEviction';
 
 const STORAGE_KEY = 'queries';
 const SAVE_DELAY_MS = 1000;
-const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 export interface CachePersistence {
   /** Loads the stored queries. An unreadable cache is discarded. */
@@ -38,23 +38,15 @@ export async function deleteStoredCache(storage: Services['cacheStorage']): Prom
 function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data: truncateToFirstPage(query.state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
-}
-
-/**
- * Keeps a query that has data, even after a failed refetch. Age is measured from the newest data
- * in the cache and not from the clock, so that a long time offline evicts nothing.
- */
-function createQueryFilter(queries: Query[]): (query: Query) => boolean {
-  const oldestAllowedAt =
-    Math.max(...queries.map(({ state }) => state.dataUpdatedAt)) - RETENTION_MS;
-  return ({ state, meta }) =>
-    state.data !== undefined &&
-    state.dataUpdatedAt > oldestAllowedAt &&
-    !isUnavailable(state) &&
-    !meta?.isMemoryOnly;
 }
 
 function isDataChange(event: QueryCacheNotifyEvent): boolean {
@@ -64,10 +56,11 @@ function isDataChange(event: QueryCacheNotifyEvent): boolean {
   );
 }
 
+/** A cache that was stored under another `cacheId` is discarded. */
 export function createCachePersistence(
   queryClient: QueryClient,
   storage: Services['cacheStorage'],
-  userId: string,
+  cacheId: string,
 ): CachePersistence {
   const queryCache = queryClient.getQueryCache();
   // The persister's own throttle is off, since it would dehydrate the whole cache on every event.
@@ -77,15 +70,13 @@ export function createCachePersistence(
     serialize: serializeClient,
     throttleTime: 0,
   });
-  // The stored cache is discarded when another user signs in or a new app version starts.
-  const options = { queryClient, persister, buster: `${userId}:${Constants.expoConfig?.version}` };
+  const options = { queryClient, persister, buster: cacheId };
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   let lastWrite = Promise.resolve();
   let isDeleted = false;
 
-  async function writeCache(): Promise<void> {
+  async function writeCache(shouldDehydrateQuery: (query: Query) => boolean): Promise<void> {
     if (!isDeleted) {
-      const shouldDehydrateQuery = createQueryFilter(queryCache.getAll());
       await persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
     }
   }
@@ -94,7 +85,9 @@ export function createCachePersistence(
     if (saveTimer !== undefined) {
       clearTimeout(saveTimer);
       saveTimer = undefined;
-      lastWrite = lastWrite.then(writeCache);
+      // Created before the write, since no query is active once the app has unmounted.
+      const queryFilter = createQueryFilter(queryCache.getAll());
+      lastWrite = lastWrite.then(() => writeCache(queryFilter));
     }
     return lastWrite;
   }

@@ -13,6 +13,8 @@ const ONE_HOUR_MS = 3_600_000;
 const entity = {
   name: 'test',
   getRecordIds: (payload) => [payload.charAt(0)],
+  getPhoto: (payload) =>
+    payload === 'photo' ? { id: 'photo-1', propertyId: 'property-1' } : undefined,
 } as OutboxEntity<string>;
 
 let stopSender = () => {};
@@ -28,14 +30,18 @@ function startOutbox(payloads: string[], sendItem: jest.Mock<Promise<unknown>, [
   const storage = createOutboxStorage(createMemoryStorage(), 'user-1');
   const store = createOutboxStore(storage);
   payloads.forEach((payload) => store.getState().enqueueItem(entity, payload));
+  const uploadPhoto = jest.fn();
+  const refreshData = jest.fn();
   stopSender = startOutboxSender({
     store,
     crashReports: createFakeServices().crashReports,
-    uploadPhoto: jest.fn(),
+    uploadPhoto,
     sendItem,
-    refreshData: async () => {},
+    refreshData,
   });
   return {
+    uploadPhoto,
+    refreshData,
     readItems: storage.readItems,
     getSentPayloads: () => sendItem.mock.calls.map(([item]) => item.payload),
   };
@@ -101,6 +107,33 @@ it('holds back only the later items on the record of a rejected item', async () 
     { payload: 'a1', status: 'rejected', lastError: { reason: 'Refused' } },
     { payload: 'a2', status: 'pending', attempts: 0 },
   ]);
+});
+
+it('uploads a photo once when its item is retried', async () => {
+  const sendItem = jest.fn().mockRejectedValueOnce(createHttpError()).mockResolvedValue(null);
+  const { uploadPhoto } = startOutbox(['photo'], sendItem);
+  await jest.runAllTimersAsync();
+
+  expect(uploadPhoto).toHaveBeenCalledTimes(1);
+});
+
+it('refreshes nothing while a backlog is being sent', async () => {
+  const sendItem = jest
+    .fn()
+    .mockResolvedValueOnce(null)
+    .mockReturnValue(new Promise(() => {}));
+  const { refreshData } = startOutbox(['a1', 'b1'], sendItem);
+  await jest.runAllTimersAsync();
+
+  expect(refreshData).not.toHaveBeenCalled();
+});
+
+it('removes an accepted item while a later one waits for a retry', async () => {
+  const sendItem = jest.fn().mockResolvedValueOnce(null).mockRejectedValue(createHttpError(503));
+  const outbox = startOutbox(['a1', 'b1'], sendItem);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(outbox.readItems()).toMatchObject([{ payload: 'b1' }]);
 });
 
 it('does not queue an item that could not be written to disk', () => {

@@ -20,6 +20,10 @@ interface OutboxSenderOptions {
 export function startOutboxSender(options: OutboxSenderOptions): () => void {
   const { store, crashReports, uploadPhoto, sendItem, refreshData } = options;
   const acceptedItemIds = new Set<string>();
+  /** Accepted items whose refresh waits for the end of the backlog, so that one serves them all. */
+  const refreshQueue: OutboxItem[] = [];
+  /** The idempotency key of the item whose photo was uploaded last. */
+  let uploadedItemKey: string | undefined;
   let backoff: { itemId: string; timer: ReturnType<typeof setTimeout> } | undefined;
   let isSending = false;
   let isStopped = false;
@@ -41,7 +45,6 @@ export function startOutboxSender(options: OutboxSenderOptions): () => void {
   }
 
   async function removeAfterRefresh(item: OutboxItem): Promise<void> {
-    acceptedItemIds.add(item.id);
     try {
       await refreshData(item);
       if (!isStopped) {
@@ -61,6 +64,8 @@ export function startOutboxSender(options: OutboxSenderOptions): () => void {
         code: failure.code,
         status: failure.status,
       });
+      // The server deletes an unattached photo, possibly before the user retries.
+      uploadedItemKey = undefined;
       // A refusal usually means that the cached data is out of date.
       void refreshData(item);
     } else {
@@ -69,8 +74,9 @@ export function startOutboxSender(options: OutboxSenderOptions): () => void {
   }
 
   async function sendItemWithPhoto(item: OutboxItem): Promise<void> {
-    if (item.photo) {
+    if (item.photo && item.idempotencyKey !== uploadedItemKey) {
       await uploadPhoto(item.photo);
+      uploadedItemKey = item.idempotencyKey;
     }
     // Another user may have signed in during the upload.
     if (!isStopped) {
@@ -88,19 +94,18 @@ export function startOutboxSender(options: OutboxSenderOptions): () => void {
     if (failure) {
       handleFailure(item, failure);
     } else {
-      void removeAfterRefresh(item);
+      acceptedItemIds.add(item.id);
+      refreshQueue.push(item);
     }
   }
 
   async function flushOutbox(): Promise<void> {
+    if (isStopped || isSending) {
+      return;
+    }
     const item = getNextItem();
-    if (
-      !item ||
-      isStopped ||
-      isSending ||
-      backoff?.itemId === item.id ||
-      !onlineManager.isOnline()
-    ) {
+    if (!item || backoff?.itemId === item.id || !onlineManager.isOnline()) {
+      refreshQueue.splice(0).forEach((acceptedItem) => void removeAfterRefresh(acceptedItem));
       return;
     }
     isSending = true;

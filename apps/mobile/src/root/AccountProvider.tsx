@@ -1,4 +1,5 @@
 import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { createIdempotentOptions } from '@/api/httpClient';
@@ -29,8 +30,10 @@ export function AccountProvider({ userId, children }: PropsWithChildren<{ userId
   const services = useServices();
   const { sessionStore } = useStores();
   const [queryClient] = useState(createQueryClient);
+  // Another app version may expect other response fields.
+  const cacheId = `${userId}:${Constants.expoConfig?.version}`;
   const [persistence] = useState(() =>
-    createCachePersistence(queryClient, services.cacheStorage, userId),
+    createCachePersistence(queryClient, services.cacheStorage, cacheId),
   );
   const [outboxStore] = useState(() =>
     createOutboxStore(createOutboxStorage(services.keyValueStorage, userId)),

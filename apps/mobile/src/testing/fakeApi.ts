@@ -75,5 +75,6 @@ export function installFakeApi(initialStubs: RouteStubs) {
   return {
     stubRoutes: (newStubs: RouteStubs) => void Object.assign(stubs, newStubs),
     getRequests: (route: Route) => requests.filter((request) => request.route === route),
+    getRequestedRoutes: () => requests.map(({ route }) => route),
   };
 }

@@ -1,11 +1,8 @@
 import type { PropertyResponse } from '@roostdesk/contracts';
 import type { Query } from '@tanstack/react-query';
 
+import { getQueryPropertyId } from '@/api/topics';
 import { compareRoles } from '@/session/roles';
-
-interface PropertyReference {
-  propertyId?: string;
-}
 
 /** The ids of the `previous` properties where the user still has the same role or a higher one. */
 export function getRetainedPropertyIds(
@@ -24,8 +21,7 @@ export function getRetainedPropertyIds(
  * names the property. An "All properties" list or a booking's history names none.
  */
 export function isLimitedToProperties(query: Query, propertyIds: string[]): boolean {
-  const request = query.queryKey[0] as { query?: PropertyReference };
-  const record = query.state.data as PropertyReference | undefined;
-  const propertyId = request.query?.propertyId ?? record?.propertyId;
+  const record = query.state.data as { propertyId?: string } | undefined;
+  const propertyId = getQueryPropertyId(query) ?? record?.propertyId;
   return propertyId !== undefined && propertyIds.includes(propertyId);
 }

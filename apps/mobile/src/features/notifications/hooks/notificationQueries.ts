@@ -7,6 +7,7 @@ import {
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
+import { isInvalidated } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
 
 export function getNotificationsOptions() {
@@ -26,6 +27,8 @@ export function useUnreadCount(): number | undefined {
   const query = useQuery({
     ...getNotificationSummaryOptions(),
     meta: { topics: ['notifications'] },
+    // Every tab mounts a bell of its own.
+    refetchOnMount: isInvalidated,
   });
   return query.data?.unreadCount;
 }

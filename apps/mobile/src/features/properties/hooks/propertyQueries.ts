@@ -22,7 +22,8 @@ function getPropertiesOptions(onLoaded?: (properties: PropertyResponse[]) => voi
   return createListOptions({
     queryKey: listPropertiesQueryKey(),
     fetchPage: (query) => listProperties({ query }),
-    topics: ['tenancy', 'tasks'],
+    // The counts change with every bed and task of the portfolio, and only the picker shows them.
+    topics: [],
     isLoadedWhole: true,
     onLoaded,
   });
@@ -46,7 +47,7 @@ export function usePropertiesQuery() {
     }
   }
 
-  return useInfiniteQuery(getPropertiesOptions(dropRevokedData));
+  return useInfiniteQuery({ ...getPropertiesOptions(dropRevokedData), refetchOnMount: 'always' });
 }
 
 export function useCreatePropertyMutation() {
