@@ -32,5 +32,5 @@ it('shows a booking offline with the balance after a payment made since it was l
   await setOnline(false);
   await act(async () => router.navigate('/bookings/booking-1'));
 
-  expect(await screen.findByRole('button', { name: /^January rent.*₹5,000/ })).toBeOnTheScreen();
+  expect(await screen.findByText(/₹4,000 of ₹9,000 paid/)).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ function getPropertiesOptions(onLoaded?: (properties: PropertyResponse[]) => voi
   return createListOptions({
     queryKey: listPropertiesQueryKey(),
     fetchPage: (query) => listProperties({ query }),
-    // The counts change with every bed and task of the portfolio, and only the picker shows them.
+    // The counts change with every bed and task, so they are refetched on mount and not on events.
     topics: [],
     isLoadedWhole: true,
     onLoaded,
