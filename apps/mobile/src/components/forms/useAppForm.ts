@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { t } from 'i18next';
-import { useRef, useState } from 'react';
+import i18next, { t } from 'i18next';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -53,6 +53,14 @@ export function useAppForm<TInput extends FieldValues, TOutput, TResult>(
   const [isSaved, setIsSaved] = useState(false);
   // A ref, because a second press can arrive before the next render.
   const phaseRef = useRef<'editing' | 'saving' | 'saved'>('editing');
+
+  // An error's message is translated when it is set, so it would stay in the previous language.
+  const { clearErrors } = form;
+  useEffect(() => {
+    const clearAllErrors = () => clearErrors();
+    i18next.on('languageChanged', clearAllErrors);
+    return () => i18next.off('languageChanged', clearAllErrors);
+  }, [clearErrors]);
 
   function showSaveError(error: unknown) {
     const failure = normalizeError(error);

@@ -46,6 +46,16 @@ it('keeps the typed e-mail when the language changes on Sign-in', async () => {
   expect(await screen.findByLabelText('ईमेल')).toHaveDisplayValue('asha@example.com');
 });
 
+it('clears a field error that is in the previous language', async () => {
+  await renderApp({ session: null });
+  await pressButton('Send code');
+  await screen.findByText(/^Enter an e-mail address/);
+
+  await pressOption('हिन्दी');
+
+  expect(screen.queryByText(/^Enter an e-mail address/)).not.toBeOnTheScreen();
+});
+
 it('keeps the selected language after a restart', async () => {
   const { services } = await renderApp({ session: null });
   await pressOption('हिन्दी');
