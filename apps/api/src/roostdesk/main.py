@@ -6,6 +6,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from roostdesk.core.cache_control import NoStoreMiddleware
 from roostdesk.core.error_handlers import register_error_handlers
 from roostdesk.core.logging import configure_logging
 from roostdesk.core.schemas import ErrorResponse
@@ -41,6 +42,7 @@ def build_api() -> FastAPI:
         redoc_url=None,
     )
     register_error_handlers(app)
+    app.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
     return app

@@ -18,8 +18,5 @@ def build_workbook_response(workbook: Workbook, *, file_stem: str) -> Response:
     """`file_stem` is written into a header, so it must not hold text from a user."""
     buffer = BytesIO()
     workbook.save(buffer)
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_stem}.xlsx"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="{file_stem}.xlsx"'}
     return Response(buffer.getvalue(), media_type=XLSX_MEDIA_TYPE, headers=headers)

@@ -58,6 +58,4 @@ def download_photo(
     photo = get_authorized_record(session, Photo, photo_id, actor, Permission.DO_OWN_WORK)
     if not can_read_photo(session, actor=actor, photo=photo):
         raise ForbiddenError
-    return JpegResponse(
-        resources.photo_storage.get_path(photo_id), headers={"Cache-Control": "no-store"}
-    )
+    return JpegResponse(resources.photo_storage.get_path(photo_id))
