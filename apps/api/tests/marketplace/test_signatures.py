@@ -70,3 +70,17 @@ def test_access_token_opens_no_marketplace_route(owner_client):
     paths = [path for path in build_api().openapi()["paths"] if path.startswith("/marketplace/")]
 
     assert {owner_client.post(path, json={}).status_code for path in paths} == {401}
+
+
+def test_body_altered_into_invalid_json_is_unauthorized(http_client, marketplace_server):
+    headers = marketplace_server.sender.build_headers("{}")
+
+    response = http_client.post("/marketplace/visits", content="{", headers=headers)
+
+    assert_error(response, "invalid_signature", status=401)
+
+
+def test_unsigned_chunked_body_above_one_megabyte_is_too_large(http_client):
+    response = http_client.post("/marketplace/visits", content=iter([b" " * 600_000] * 2))
+
+    assert_error(response, "request_too_large", status=413)

@@ -1,13 +1,13 @@
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter, Response
 
 from roostdesk.core.error_handlers import build_error_response
 from roostdesk.dependencies import SessionDep
 from roostdesk.modules.bookings.errors import BedNotAvailableError
-from roostdesk.modules.marketplace.inbound import verify_marketplace_signature
+from roostdesk.modules.marketplace.inbound import SignedRoute
 from roostdesk.modules.online_bookings import service
 from roostdesk.modules.online_bookings.schemas import OnlineBookingCreate, OnlineBookingResponse
 
-router = APIRouter(tags=["marketplace"], dependencies=[Depends(verify_marketplace_signature)])
+router = APIRouter(tags=["marketplace"], route_class=SignedRoute)
 
 
 @router.post("/marketplace/bookings", status_code=201, response_model=OnlineBookingResponse)

@@ -1,11 +1,11 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
 from roostdesk.dependencies import SessionDep
-from roostdesk.modules.marketplace.inbound import verify_marketplace_signature
+from roostdesk.modules.marketplace.inbound import SignedRoute
 from roostdesk.modules.tickets import comments, queries
 from roostdesk.modules.tickets.schemas import CommentResponse, TicketReply
 
-router = APIRouter(tags=["marketplace"], dependencies=[Depends(verify_marketplace_signature)])
+router = APIRouter(tags=["marketplace"], route_class=SignedRoute)
 
 
 @router.post("/marketplace/ticket-replies", status_code=201)

@@ -1,11 +1,11 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
 from roostdesk.dependencies import SessionDep
-from roostdesk.modules.marketplace.inbound import verify_marketplace_signature
+from roostdesk.modules.marketplace.inbound import SignedRoute
 from roostdesk.modules.visits import queries, service
 from roostdesk.modules.visits.schemas import OnlineVisitCreate, VisitResponse
 
-router = APIRouter(tags=["marketplace"], dependencies=[Depends(verify_marketplace_signature)])
+router = APIRouter(tags=["marketplace"], route_class=SignedRoute)
 
 
 @router.post("/marketplace/visits", status_code=201)
