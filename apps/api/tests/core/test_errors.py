@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from roostdesk.core.errors import list_error_classes
+from roostdesk.main import build_api
 from tests.support.bookings import post_booking
 from tests.support.http import assert_error
 from tests.support.properties import PROPERTY_PAYLOAD, post_property
@@ -79,8 +80,21 @@ def test_chunked_body_above_one_megabyte_is_rejected(owner_client):
     assert_error(response, "request_too_large", status=413)
 
 
-@pytest.mark.parametrize(
-    "resource", ["properties", "rooms", "beds", "bookings", "dues", "payments", "unknown"]
-)
-def test_unknown_id_is_not_found(owner_client, resource):
-    assert_error(owner_client.get(f"/{resource}/{uuid4()}"), "not_found", status=404)
+def list_bodiless_record_routes():
+    """Return the method and path of each operation whose only required input is its `{id}`."""
+    return [
+        (method, path)
+        for path, operations in build_api().openapi()["paths"].items()
+        for method, operation in operations.items()
+        if "requestBody" not in operation
+        and [item["name"] for item in operation.get("parameters", []) if item["required"]] == ["id"]
+    ]
+
+
+@pytest.mark.parametrize(("method", "path"), list_bodiless_record_routes())
+def test_unknown_id_is_not_found(owner_client, method, path):
+    assert_error(owner_client.request(method, path.format(id=uuid4())), "not_found", status=404)
+
+
+def test_unknown_route_is_not_found(owner_client):
+    assert_error(owner_client.get("/unknown"), "not_found", status=404)

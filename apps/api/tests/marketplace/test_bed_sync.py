@@ -127,12 +127,16 @@ def test_change_during_a_delivery_is_sent_afterwards(owner_client, marketplace, 
     assert marketplace.get_bed(bed["id"]).rent == "9500.00"
 
 
-def test_job_takes_over_an_expired_lease(owner_client, resources, clock, bed):
+@pytest.mark.parametrize(
+    ("elapsed_time", "expected_state"), [(timedelta(0), "pending"), (LEASE_DURATION, "synced")]
+)
+def test_job_takes_over_only_an_expired_lease(
+    owner_client, resources, clock, bed, elapsed_time, expected_state
+):
     update_record(resources, Bed, bed["id"], sync_lease_expires_at=get_now() + LEASE_DURATION)
     block_bed(owner_client, bed)
-    assert get_bed(owner_client, bed)["syncState"] == "pending"
-    clock.shift(LEASE_DURATION)
+    clock.shift(elapsed_time)
 
     retry_bed_syncs(resources)
 
-    assert get_bed(owner_client, bed)["syncState"] == "synced"
+    assert get_bed(owner_client, bed)["syncState"] == expected_state

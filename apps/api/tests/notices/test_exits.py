@@ -205,20 +205,20 @@ def test_rent_waiver_reduces_the_last_rent(
     assert_fields(rent_due, waivedAmount="3194.00", paidAmount="5806.00")
 
 
-@pytest.mark.parametrize(
-    ("is_allowed", "rent_waiver", "expected_status"),
-    [(False, None, 403), (True, None, 200), (True, "0.00", 200), (True, "100", 403)],
-)
-def test_manager_exit_needs_the_property_setting_and_waives_nothing(
-    owner_client,
-    manager_client,
-    property_,
-    approved_notice,
-    is_allowed,
-    rent_waiver,
-    expected_status,
+@pytest.mark.parametrize(("is_allowed", "expected_status"), [(False, 403), (True, 200)])
+def test_manager_exit_needs_the_property_setting(
+    owner_client, manager_client, property_, approved_notice, is_allowed, expected_status
 ):
     patch_property(owner_client, property_, managerCanCompleteExit=is_allowed)
+
+    assert post_exit(manager_client, approved_notice).status_code == expected_status
+
+
+@pytest.mark.parametrize(("rent_waiver", "expected_status"), [("0.00", 200), ("100", 403)])
+def test_manager_exit_cannot_waive_rent(
+    owner_client, manager_client, property_, approved_notice, rent_waiver, expected_status
+):
+    patch_property(owner_client, property_, managerCanCompleteExit=True)
 
     response = post_exit(manager_client, approved_notice, rentWaiver=rent_waiver)
 

@@ -122,9 +122,11 @@ def test_list_filters_by_status(manager_client, active_booking, notice):
     assert list_items(manager_client, "/notices", status="submitted") == [second_notice]
 
 
-def test_dashboard_counts_a_notice_until_it_is_approved(manager_client, notice):
+@pytest.mark.usefixtures("notice")
+def test_dashboard_counts_a_submitted_notice(manager_client):
     assert get_json(manager_client, "/dashboard")["pendingNoticeCount"] == 1
 
-    post_notice_action(manager_client, notice, "approve")
 
+@pytest.mark.usefixtures("approved_notice")
+def test_dashboard_omits_an_approved_notice(manager_client):
     assert get_json(manager_client, "/dashboard")["pendingNoticeCount"] == 0
