@@ -1,14 +1,10 @@
-import type { BedResponse, DueResponse, NoticeResponse } from '@roostdesk/contracts';
+import type { BedResponse, NoticeResponse } from '@roostdesk/contracts';
 
 import {
   callApi,
-  createBooking,
-  createOwnerWithRoom,
   expect,
   fillField,
   getButton,
-  getDemoAccount,
-  getDemoPropertyId,
   getIndiaDate,
   getVisibleText,
   listItems,
@@ -18,22 +14,7 @@ import {
   selectOption,
   test,
 } from '../support';
-
-/** An active booking whose advance of 9,000 and rent are paid. */
-async function createPaidStay() {
-  const owner = await createOwnerWithRoom();
-  const booking = await createBooking(owner.account, owner.bed.id);
-  await callApi(owner.account, 'POST', `/bookings/${booking.id}/check-in`);
-  const dues = await listItems<DueResponse>(owner.account, `/dues?bookingId=${booking.id}`);
-  const payments = dues.map((due) => ({
-    dueId: due.id,
-    amount: due.balance,
-    mode: 'cash',
-    paidOn: getIndiaDate(),
-  }));
-  await callApi(owner.account, 'POST', '/payments/batch', { payments });
-  return { ...owner, booking };
-}
+import { createPaidStay } from '../support/rentCollection';
 
 test('a notice with a 10-day gap is short, and approving it sets the booking on notice', async ({
   page,
@@ -78,48 +59,4 @@ test('an exit with deductions of 1,000 refunds 8,000 and frees the bed', async (
   await expect(getButton(page, 'View statement')).toBeVisible();
   await expect(getVisibleText(page, 'Exited')).toBeVisible();
   expect((await callApi<BedResponse>(account, 'GET', `/beds/${bed.id}`)).status).toBe('vacant');
-});
-
-test('a voided payment makes its due payable again', async ({ page }) => {
-  const { account, propertyId, booking } = await createPaidStay();
-  await openAppAs(page, account, { propertyId, path: `/bookings/${booking.id}` });
-
-  await pressButton(page, /received in cash/);
-  await pressButton(page, 'Void payment');
-  await fillField(page, 'Reason', 'Entered twice');
-  await page.getByRole('dialog').getByRole('button', { name: 'Void payment' }).click();
-  await expect(getVisibleText(page, 'Voided')).toBeVisible();
-
-  await pressButton(page, 'Back');
-  await expect(getVisibleText(page, 'Open')).toBeVisible();
-});
-
-test('rent is paid before its due day', async ({ page }) => {
-  const { account, propertyId, booking } = await createPaidStay();
-  await openAppAs(page, account, { propertyId, path: `/bookings/${booking.id}` });
-
-  await pressButton(page, 'Record payment');
-  await pressButton(page, /^Add \w+ rent$/);
-  await pressButton(page, 'Record ₹9,000');
-
-  await expect(getVisibleText(page, '₹9,000 received by UPI')).toBeVisible();
-});
-
-test('the overdue amount on the Dashboard is the sum of the list that it opens', async ({
-  page,
-}) => {
-  const parseRupees = (text: string) => Number(/₹([\d,.]+)/.exec(text)?.[1]?.replaceAll(',', ''));
-  // The list is virtualized, so every row must fit on the screen.
-  await page.setViewportSize({ width: 390, height: 4000 });
-  await openAppAs(page, getDemoAccount('owner'), { propertyId: await getDemoPropertyId() });
-  const tile = getButton(page, /^Overdue dues: /);
-  const tileAmount = parseRupees(await tile.innerText());
-
-  await tile.click();
-
-  const rows = getButton(page, /days? late/);
-  await rows.first().waitFor();
-  const rowAmounts = (await rows.allInnerTexts()).map(parseRupees);
-  expect(rowAmounts.reduce((total, amount) => total + amount)).toBeCloseTo(tileAmount);
-  expect(parseRupees(await page.getByLabel(/^Total overdue: /).innerText())).toBe(tileAmount);
 });

@@ -8,6 +8,9 @@ import {
   createOwnerWithRoom,
   expect,
   fillField,
+  getButton,
+  getDemoAccount,
+  getDemoPropertyId,
   getIndiaDate,
   getVisibleText,
   listItems,
@@ -15,6 +18,7 @@ import {
   pressButton,
   test,
 } from '../support';
+import { createPaidStay } from '../support/rentCollection';
 
 function payThroughApi(account: Account, due: DueResponse | undefined, amount: string) {
   return callApi(account, 'POST', '/payments', {
@@ -69,4 +73,48 @@ test('a payment of 1 on a paid due is refused and kept as a draft', async ({ pag
 
   await expect(getVisibleText(page, 'This is more than the balance of ₹0')).toBeVisible();
   expect(await listItems(account, `/payments?dueId=${rentDue?.id}`)).toHaveLength(1);
+});
+
+test('a voided payment makes its due payable again', async ({ page }) => {
+  const { account, propertyId, booking } = await createPaidStay();
+  await openAppAs(page, account, { propertyId, path: `/bookings/${booking.id}` });
+
+  await pressButton(page, /received in cash/);
+  await pressButton(page, 'Void payment');
+  await fillField(page, 'Reason', 'Entered twice');
+  await page.getByRole('dialog').getByRole('button', { name: 'Void payment' }).click();
+  await expect(getVisibleText(page, 'Voided')).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await expect(getVisibleText(page, 'Open')).toBeVisible();
+});
+
+test('rent is paid before its due day', async ({ page }) => {
+  const { account, propertyId, booking } = await createPaidStay();
+  await openAppAs(page, account, { propertyId, path: `/bookings/${booking.id}` });
+
+  await pressButton(page, 'Record payment');
+  await pressButton(page, /^Add \w+ rent$/);
+  await pressButton(page, 'Record ₹9,000');
+
+  await expect(getVisibleText(page, '₹9,000 received by UPI')).toBeVisible();
+});
+
+test('the overdue amount on the Dashboard is the sum of the list that it opens', async ({
+  page,
+}) => {
+  const parseRupees = (text: string) => Number(/₹([\d,.]+)/.exec(text)?.[1]?.replaceAll(',', ''));
+  // The list is virtualized, so every row must fit on the screen.
+  await page.setViewportSize({ width: 390, height: 4000 });
+  await openAppAs(page, getDemoAccount('owner'), { propertyId: await getDemoPropertyId() });
+  const tile = getButton(page, /^Overdue dues: /);
+  const tileAmount = parseRupees(await tile.innerText());
+
+  await tile.click();
+
+  const rows = getButton(page, /days? late/);
+  await rows.first().waitFor();
+  const rowAmounts = (await rows.allInnerTexts()).map(parseRupees);
+  expect(rowAmounts.reduce((total, amount) => total + amount)).toBeCloseTo(tileAmount);
+  expect(parseRupees(await page.getByLabel(/^Total overdue: /).innerText())).toBe(tileAmount);
 });

@@ -24,6 +24,22 @@ export async function createTenantWithRentDue(tenantName = 'Aarav Sharma') {
   return { account, propertyId, payment, path: `/bookings/${booking.id}` };
 }
 
+/** An active booking whose advance of 9,000 and rent are paid. */
+export async function createPaidStay() {
+  const owner = await createOwnerWithRoom();
+  const booking = await createBooking(owner.account, owner.bed.id);
+  await callApi(owner.account, 'POST', `/bookings/${booking.id}/check-in`);
+  const dues = await listItems<DueResponse>(owner.account, `/dues?bookingId=${booking.id}`);
+  const payments = dues.map((due) => ({
+    dueId: due.id,
+    amount: due.balance,
+    mode: 'cash',
+    paidOn: getIndiaDate(),
+  }));
+  await callApi(owner.account, 'POST', '/payments/batch', { payments });
+  return { ...owner, booking };
+}
+
 /** A room with three checked-in tenants. `path` is its meter reading form. */
 export async function createOccupiedRoom() {
   const { account, propertyId } = await createOwnerWithProperty();
