@@ -140,3 +140,17 @@ def test_reversed_month_range_is_refused(owner_client):
     response = owner_client.get("/exports/dues?fromMonth=2027-02&toMonth=2027-01")
 
     assert_error(response, "reversed_month_range", field_name="toMonth")
+
+
+@pytest.mark.usefixtures("booking")
+def test_export_at_the_row_limit_is_complete(owner_client, monkeypatch):
+    monkeypatch.setattr("roostdesk.modules.exports.workbook.MAX_ROW_COUNT", 2)
+
+    assert len(read_rows(owner_client, "dues")) == 2
+
+
+@pytest.mark.usefixtures("booking")
+def test_export_above_the_row_limit_is_refused(owner_client, monkeypatch):
+    monkeypatch.setattr("roostdesk.modules.exports.workbook.MAX_ROW_COUNT", 1)
+
+    assert_error(owner_client.get("/exports/dues"), "export_too_large")

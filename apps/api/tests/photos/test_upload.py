@@ -71,6 +71,14 @@ def test_truncated_image_is_refused(staff_client, property_, image_format):
     assert_error(response, "corrupt_photo")
 
 
+def test_truncated_large_image_is_refused(staff_client, property_):
+    content = build_image((4000, 3000))
+
+    response = post_photo(staff_client, property_, content[: len(content) // 2])
+
+    assert_error(response, "corrupt_photo")
+
+
 def test_file_at_the_byte_limit_is_accepted(staff_client, property_):
     content = build_image().ljust(MAX_PHOTO_BYTES, b"\0")
 

@@ -7,6 +7,7 @@ from tests.support.bookings import create_booking
 from tests.support.database import insert_record, update_record
 from tests.support.http import assert_error, assert_fields, parse_response
 from tests.support.properties import create_property
+from tests.support.tickets import post_status
 
 
 def search_records(client, query, **fields):
@@ -132,6 +133,23 @@ def test_ticket_is_found_by_title(owner_client, resources, property_):
     [result] = search_records(owner_client, "leaking tap")["tickets"]
 
     assert_fields(result, id=str(ticket.id), status="open")
+
+
+@pytest.mark.parametrize(
+    ("status", "query", "expected_count"),
+    [("in_progress", "ta", 1), ("closed", "ta", 0), ("closed", "tap", 1)],
+)
+def test_only_a_finished_ticket_needs_three_characters(
+    owner_client, ticket, status, query, expected_count
+):
+    parse_response(post_status(owner_client, ticket, status))
+
+    assert len(search_records(owner_client, query)["tickets"]) == expected_count
+
+
+@pytest.mark.usefixtures("booking")
+def test_tenant_is_found_by_two_characters(owner_client):
+    assert find_tenant_names(owner_client, "ro") == ["Rohan Iyer"]
 
 
 def test_asset_is_found_by_name(owner_client, resources, property_):

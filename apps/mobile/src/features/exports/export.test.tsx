@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { setTestClock } from '@/testing/clock';
 import { dropConnection, type RouteStubs } from '@/testing/fakeApi';
@@ -44,4 +45,19 @@ it('stays open with the reason when the download fails', async () => {
   await pressButton('Share the file');
 
   expect(await screen.findByText(/Could not reach the server/)).toBeOnTheScreen();
+});
+
+it('shows the reason of a refusal whose body arrives as bytes', async () => {
+  const reason = 'Choose fewer months or one property.';
+  const response = {
+    status: 422,
+    headers: { 'content-type': 'application/json' },
+    data: Uint8Array.from(new TextEncoder().encode(JSON.stringify({ code: 'stubbed', reason })))
+      .buffer,
+  };
+  const refusal = Object.assign(new AxiosError(), { response });
+  await openExportSheet({ 'GET /exports/payments': () => Promise.reject(refusal) });
+  await pressButton('Share the file');
+
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
 });

@@ -82,6 +82,7 @@ export const serverErrors: Record<ErrorCode, string> = {
   tenant_not_in_room: 'इस कमरे के किरायेदार बदल गए हैं। हिस्से फिर से देख लें।',
   expense_date_in_future: 'आज या उससे पहले की तारीख चुनें',
   reversed_month_range: 'आखिरी महीना शुरू के महीने से पहले नहीं हो सकता',
+  export_too_large: 'इस फ़ाइल में {{maximum}} से ज़्यादा लाइनें होंगी। कम महीने या एक प्रॉपर्टी चुनें।',
   invalid_date_range: '1 से {{days}} दिन तक का समय चुनें',
 
   booking_not_active: 'नोटिस सिर्फ़ यहाँ रह रहा किरायेदार दे सकता है',

@@ -2,13 +2,13 @@
 
 from datetime import date
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.clock import format_period
-from roostdesk.core.money import format_rupees
+from roostdesk.core.clock import format_period, get_now
+from roostdesk.core.money import ZERO_AMOUNT, format_rupees
 from roostdesk.models import Booking, BookingStatus, Due, DueKind
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.audit.service import record_audit_event
@@ -77,7 +77,12 @@ def create_charge(
 ) -> Due:
     if booking.status is BookingStatus.CANCELLED:
         raise errors.BookingCancelledError
+    # With these defaults set, the due is usable before a flush, and several charges share one.
     due = Due(
+        id=uuid4(),
+        created_at=get_now(),
+        paid_amount=ZERO_AMOUNT,
+        waived_amount=ZERO_AMOUNT,
         property_id=booking.property_id,
         booking_id=booking.id,
         kind=DueKind.OTHER,
@@ -86,7 +91,6 @@ def create_charge(
         due_date=payload.due_date,
     )
     session.add(due)
-    session.flush()
     record_audit_event(
         session,
         actor=actor,

@@ -15,7 +15,10 @@ from sqlalchemy.orm import Session
 
 from roostdesk.core.database import RowSelect
 from roostdesk.core.money import ZERO_AMOUNT
+from roostdesk.modules.exports.errors import ExportTooLargeError
 
+# The app waits 60 seconds for a file. This many rows leave time for a busy server and the download.
+MAX_ROW_COUNT = 30_000
 FETCH_ROW_COUNT = 2000
 XML_ILLEGAL_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 TOTALS_COLUMN_WIDTH = 22
@@ -49,6 +52,7 @@ class Export:
 
 def build_workbook(session: Session, export: Export) -> Workbook:
     """Totals are on a second sheet, so that the first can be sorted, filtered and summed."""
+    _validate_row_count(session, export.statement)
     workbook = Workbook(write_only=True)
     sheet = workbook.create_sheet(export.title)
     columns = export.columns
@@ -77,6 +81,12 @@ def build_workbook(session: Session, export: Export) -> Workbook:
         header_cell = _build_header_cell(totals_sheet, columns[index].header)
         totals_sheet.append([header_cell, _fill_cell(total_cell, total)])
     return workbook
+
+
+def _validate_row_count(session: Session, statement: RowSelect) -> None:
+    first_excess_row = statement.order_by(None).offset(MAX_ROW_COUNT).limit(1)
+    if session.execute(first_excess_row).first():
+        raise ExportTooLargeError(maximum=f"{MAX_ROW_COUNT:,}")
 
 
 def _build_header_cell(sheet: Any, text: str) -> Cell:

@@ -1,6 +1,9 @@
 """Verifies an upload by decoding it. Only its pixels are encoded again, so no metadata is kept."""
 
+import math
+from concurrent.futures import ProcessPoolExecutor
 from io import BytesIO
+from multiprocessing import get_context
 from threading import Lock
 
 from PIL import Image, ImageOps, UnidentifiedImageError
@@ -14,7 +17,7 @@ MAX_STORED_SIZE = (1600, 1600)
 JPEG_QUALITY = 82
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 
-# A decoded image takes up to 4 bytes a pixel, so a process holds only one at a time.
+# A decoded image takes up to 4 bytes a pixel, so a process decodes only one at a time.
 _decoder_lock = Lock()
 
 
@@ -27,7 +30,9 @@ def convert_to_jpeg(content: bytes) -> bytes:
         with _decoder_lock, Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
                 raise size_error
-            return _encode_pixels(image)
+            if image.width * image.height > math.prod(MAX_STORED_SIZE):
+                return _encode_in_child_process(content)
+            return _encode_pixels(content)
     except Image.DecompressionBombError:
         raise size_error from None
     except UnidentifiedImageError:
@@ -37,10 +42,17 @@ def convert_to_jpeg(content: bytes) -> bytes:
         raise errors.CorruptPhotoError from None
 
 
-def _encode_pixels(image: Image.Image) -> bytes:
-    # With reducing_gap=1, the JPEG decoder scales a large image down while reading it.
-    image.thumbnail(MAX_STORED_SIZE, reducing_gap=1)
-    upright_image = ImageOps.exif_transpose(image).convert("RGB")
+def _encode_in_child_process(content: bytes) -> bytes:
+    """Decoding MAX_MEGAPIXELS takes hundreds of megabytes, which a child releases when it exits."""
+    with ProcessPoolExecutor(1, mp_context=get_context("spawn")) as executor:
+        return executor.submit(_encode_pixels, content).result()
+
+
+def _encode_pixels(content: bytes) -> bytes:
+    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+        # With reducing_gap=1, the JPEG decoder scales a large image down while reading it.
+        image.thumbnail(MAX_STORED_SIZE, reducing_gap=1)
+        upright_image = ImageOps.exif_transpose(image).convert("RGB")
     upright_image.info.clear()
     output = BytesIO()
     upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
