@@ -1,5 +1,6 @@
 """API entry point: uvicorn --factory roostdesk.main:create_app"""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -23,6 +24,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     configure_logging()
     app = build_api()
     app.state.resources = Resources(settings or load_settings(Settings))
+    # Start-up objects live until exit. Scanning them would pause a request in each full collection.
+    gc.freeze()
     return app
 
 

@@ -9,7 +9,7 @@ For tasks and tickets, the order after room is:
     asset, membership, task series, task or ticket, photo
 """
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from enum import StrEnum
 from typing import Any, TypeAlias
 from uuid import UUID
@@ -28,6 +28,7 @@ from sqlalchemy import (
     create_engine,
     event,
     func,
+    literal,
     literal_column,
     make_url,
     select,
@@ -72,8 +73,16 @@ def acquire_advisory_lock(session: Session, key: str) -> None:
     session.execute(ADVISORY_LOCK_STATEMENT, {"key": key})
 
 
-def match_ids(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
-    """Match any id in a list parameter. Unlike with IN, the SQL is the same for every length."""
+def match_ids(column: SQLColumnExpression[UUID], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    """Equivalent to IN, with one parameter however many `ids` there are."""
+    # Only an equality lets PostgreSQL read an index that starts with `column` in order.
+    return column == (ids[0] if len(ids) == 1 else any_(literal(list(ids), ARRAY(Uuid))))
+
+
+def match_id_parameter(
+    column: SQLColumnExpression[UUID], parameter_name: str
+) -> ColumnElement[bool]:
+    """Match any id in a list parameter, for a statement that is built once."""
     return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 

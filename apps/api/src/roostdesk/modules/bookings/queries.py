@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.database import fetch_rows, inline_enum
+from roostdesk.core.database import fetch_rows, inline_enum, match_ids
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import (
     Bed,
@@ -62,7 +62,7 @@ def list_bookings(
     sources: Sequence[BookingSource] | None,
     page_params: PageParams,
 ) -> BookingPage:
-    statement = BOOKING_SELECT.where(Booking.property_id.in_(property_ids))
+    statement = BOOKING_SELECT.where(match_ids(Booking.property_id, property_ids))
     if statuses:
         statement = statement.where(Booking.status.in_(statuses))
         if ENDED_STATUSES.isdisjoint(statuses):

@@ -10,7 +10,7 @@ from roostdesk.core.database import (
     RowSelect,
     combine_aggregates,
     fetch_rows,
-    match_ids,
+    match_id_parameter,
 )
 from roostdesk.models import Asset, Bed, Due, Notice, Task, Ticket, Visit
 from roostdesk.modules.assets.queries import select_asset_counts
@@ -44,5 +44,5 @@ def _build_statement(today: date) -> RowSelect:
         (select_billed_totals(format_period(today)), Due.property_id),
     ]
     return combine_aggregates(
-        *(tile.where(match_ids(column, "property_ids")) for tile, column in tiles)
+        *(tile.where(match_id_parameter(column, "property_ids")) for tile, column in tiles)
     )

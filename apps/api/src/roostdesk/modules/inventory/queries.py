@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
-from roostdesk.core.database import fetch_rows, match_ids
+from roostdesk.core.database import fetch_rows, match_id_parameter
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import Bed, BedStatus, Booking, Property, Room
 from roostdesk.modules.inventory.schemas import BedResponse, RoomPage, RoomResponse
@@ -39,7 +39,7 @@ BED_SELECT = select(
     Booking.expected_exit_date.label("free_from"),
 ).outerjoin(Booking, and_(Booking.bed_id == Bed.id, Booking.is_current))
 ROOM_BEDS_STATEMENT = BED_SELECT.where(
-    match_ids(Bed.room_id, "room_ids"), Bed.archived_at.is_(None)
+    match_id_parameter(Bed.room_id, "room_ids"), Bed.archived_at.is_(None)
 ).order_by(Bed.label)
 
 

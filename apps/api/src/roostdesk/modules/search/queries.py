@@ -20,7 +20,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from roostdesk.core.database import RowSelect, match_ids
+from roostdesk.core.database import RowSelect, match_id_parameter
 from roostdesk.models import Asset, Bed, Booking, Property, Room, Ticket, Visit
 from roostdesk.models.base import PropertyRecord
 from roostdesk.modules.access.actor import Actor
@@ -61,7 +61,7 @@ def _select_group(group: str, model: type[PropertyRecord], matches: RowSelect) -
     rows = (
         matches.add_columns(model.id, model.property_id, Property.name.label("property_name"))
         .join_from(model, Property, Property.id == model.property_id)
-        .where(match_ids(model.property_id, f"{group}_property_ids"))
+        .where(match_id_parameter(model.property_id, f"{group}_property_ids"))
         .limit(literal(MAX_GROUP_SIZE + 1, literal_execute=True))
         .subquery()
     )

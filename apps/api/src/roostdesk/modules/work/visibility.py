@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, or_
 from sqlalchemy.orm import Session
 
+from roostdesk.core.database import match_ids
 from roostdesk.models import Task, Ticket
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.permissions import Permission
@@ -20,10 +21,10 @@ def build_visibility_condition(
     """Match the rows that `actor` sees in `property_id`, or in all their properties."""
     property_ids = actor.require_property_ids(Permission.DO_OWN_WORK, property_id)
     managed_ids = [id_ for id_ in property_ids if actor.has_permission(Permission.MANAGE_WORK, id_)]
-    is_managed = model.property_id.in_(managed_ids)
+    is_managed = match_ids(model.property_id, managed_ids)
     if managed_ids == property_ids:
         return is_managed
-    return model.property_id.in_(property_ids) & or_(
+    return match_ids(model.property_id, property_ids) & or_(
         is_managed, model.assignee_id == actor.user_id, model.created_by == actor.user_id
     )
 
