@@ -1,10 +1,10 @@
 import type { PropertyResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/display/Banner';
+import { QrCode } from '@/components/display/QrCode';
 import { Text } from '@/components/display/Text';
 import { Column } from '@/components/layout/Flex';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -65,12 +65,7 @@ export function UpiQrSheet({ property, payer, amountPaise, onAddUpiId, onClose }
           aria-label={t('upi.qrLabel', { amount, upiId })}
           style={styles.qr}
         >
-          {/* Black on white in both themes, because many scanners cannot read an inverted code. */}
-          <QRCode
-            value={buildUpiLink({ upiId, payeeName, amountPaise, note })}
-            size={QR_SIZE}
-            quietZone={spacing.xl}
-          />
+          <QrCode value={buildUpiLink({ upiId, payeeName, amountPaise, note })} size={QR_SIZE} />
         </View>
         <Text variant="display">{amount}</Text>
         <Text color="secondaryText" align="center">
