@@ -6,7 +6,8 @@ const MAX_INTERNAL_ERROR_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export function isSetAside(item: OutboxItem): boolean {
+/** A suspended item is not sent again until the user edits or retries it. */
+export function isSuspended(item: OutboxItem): boolean {
   return item.status !== 'pending';
 }
 
@@ -15,7 +16,7 @@ export function listSendableItems(items: OutboxItem[]): OutboxItem[] {
   const sendableItems: OutboxItem[] = [];
   const blockedRecordIds = new Set<string>();
   for (const item of items) {
-    if (isSetAside(item) || item.recordIds.some((recordId) => blockedRecordIds.has(recordId))) {
+    if (isSuspended(item) || item.recordIds.some((recordId) => blockedRecordIds.has(recordId))) {
       item.recordIds.forEach((recordId) => blockedRecordIds.add(recordId));
     } else {
       sendableItems.push(item);

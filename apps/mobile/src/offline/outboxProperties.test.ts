@@ -65,7 +65,7 @@ async function runStep(simulation: OutboxSimulation, step: Step): Promise<void> 
     case 'restart':
       return simulation.restartApp();
     case 'resend':
-      return simulation.resendSetAsideItems();
+      return simulation.resendSuspendedItems();
   }
 }
 
@@ -122,7 +122,7 @@ it('marks only an invalid write as rejected', () =>
 it("applies each record's writes exactly once and in order after the drafts are resent", () =>
   assertForAllScenarios({ setsItemsAside: true }, async (simulation) => {
     while (simulation.getStoredItems().some(({ status }) => status !== 'pending')) {
-      simulation.resendSetAsideItems();
+      simulation.resendSuspendedItems();
       await simulation.runUntilIdle();
     }
 

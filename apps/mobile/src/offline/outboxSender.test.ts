@@ -89,7 +89,7 @@ it.each([undefined, 401, 429, 503])(
   },
 );
 
-it('sets an item aside after five 500 responses', async () => {
+it('suspends an item after five 500 responses', async () => {
   const outbox = startOutbox(['a1'], jest.fn().mockRejectedValue(createHttpError(500)));
   await jest.runAllTimersAsync();
 

@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { normalizeError, type ApiFailure } from '@/api/errors';
 import type { CrashReportService } from '@/services/types';
 
-import { getRetryDelayMs, isSetAside, listSendableItems } from './outboxPolicy';
+import { getRetryDelayMs, isSuspended, listSendableItems } from './outboxPolicy';
 import type { OutboxStore } from './outboxStore';
 import type { LocalPhoto, OutboxItem } from './outboxTypes';
 
@@ -58,7 +58,7 @@ export function startOutboxSender(options: OutboxSenderOptions): () => void {
 
   function handleFailure(item: OutboxItem, failure: ApiFailure): void {
     store.getState().recordFailure(item.id, failure);
-    if (store.getState().items.some((stored) => stored.id === item.id && isSetAside(stored))) {
+    if (store.getState().items.some((stored) => stored.id === item.id && isSuspended(stored))) {
       crashReports.reportSyncFailure({
         source: item.entity,
         code: failure.code,

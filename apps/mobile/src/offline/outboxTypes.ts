@@ -33,7 +33,7 @@ export interface OutboxEntity<TPayload = unknown> {
   /** Stored on disk with `TPayload`. Changing either needs a migration in `outboxStorage.ts`. */
   name: string;
   changedTopics: Topic[];
-  /** An item waits while an earlier item that shares one of these ids is set aside. */
+  /** An item waits while an earlier item that shares one of these ids is suspended. */
   getRecordIds(payload: TPayload): string[];
   /** The photo that `payload` names. It uploads first, and its file lasts as long as the item. */
   getPhoto?(payload: TPayload): LocalPhoto | undefined;

@@ -17,6 +17,7 @@ import { getBedSyncOptions } from '@/features/rooms/hooks/syncQueries';
 import { getProfileOptions } from '@/features/settings/hooks/settingsQueries';
 import { getCurrentTasksOptions, getProgressOptions } from '@/features/tasks/hooks/taskQueries';
 import { getTicketsOptions } from '@/features/tickets/hooks/ticketQueries';
+import { TICKET_KINDS } from '@/features/tickets/ticketDisplay';
 import { getVisitsOptions } from '@/features/visits/hooks/visitQueries';
 import { getWorkOptionsOptions } from '@/features/work/hooks/workOptionQueries';
 import { prefetchList, prefetchRecord, type Prefetch } from '@/offline/prefetch';
@@ -52,24 +53,50 @@ function getPropertyPrefetches(
   };
 }
 
+/** The first page of each "All properties" list, since a whole portfolio is too large to hold. */
+function getPortfolioPrefetches(today: string): Prefetch[] {
+  const propertyId = undefined;
+  return [
+    prefetchRecord(getDashboardQueryOptions(propertyId)),
+    prefetchList(getBalancesOptions(propertyId, 'unpaid')),
+    prefetchList(getBalancesOptions(propertyId, 'overdue')),
+    prefetchRecord(getMonthTotalsOptions(propertyId, toPeriod(today))),
+    prefetchList(getBookingsOptions(propertyId)),
+    prefetchList(getNoticesOptions(propertyId)),
+    prefetchList(getVisitsOptions(propertyId, 'requested')),
+    prefetchList(getVisitsOptions(propertyId, 'accepted')),
+    prefetchList(getVisitsOptions(propertyId, 'today')),
+    prefetchList(getRoomsOptions(propertyId)),
+    prefetchList(getAssetsOptions(propertyId)),
+    prefetchRecord(getProgressOptions({ propertyId, day: today })),
+    prefetchList(getTicketsOptions(propertyId)),
+    ...TICKET_KINDS.map((kind) =>
+      prefetchList(getTicketsOptions(propertyId, { status: 'current', kind })),
+    ),
+  ];
+}
+
 function startPrefetches(queryClient: QueryClient, prefetches: Prefetch[]): () => void {
   const stopFunctions = prefetches.map((startPrefetch) => startPrefetch(queryClient));
   return () => stopFunctions.forEach((stopPrefetch) => stopPrefetch());
 }
 
-/** Keeps the user's and the selected property's data cached, so unopened screens work offline. */
+/** Keeps the user's and the selected properties' data cached, so unopened screens work offline. */
 export function usePrefetches(): void {
   const queryClient = useQueryClient();
-  const { propertyId, property, today } = useScope();
+  const { propertyId, property, isAllProperties, today } = useScope();
   const permissions = property?.permissions;
 
   useEffect(() => {
+    if (isAllProperties) {
+      return startPrefetches(queryClient, getPortfolioPrefetches(today));
+    }
     if (propertyId && permissions) {
       const prefetchesByPermission = getPropertyPrefetches(propertyId, today);
       const prefetches = permissions.flatMap((name) => prefetchesByPermission[name] ?? []);
       return startPrefetches(queryClient, prefetches);
     }
-  }, [permissions, propertyId, queryClient, today]);
+  }, [isAllProperties, permissions, propertyId, queryClient, today]);
 
   useEffect(
     () =>

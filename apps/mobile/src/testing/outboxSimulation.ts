@@ -66,7 +66,7 @@ export class OutboxSimulation {
   }
 
   /** Does what a user can in Unsent changes: Retry, or Edit and resend with valid input. */
-  resendSetAsideItems(): void {
+  resendSuspendedItems(): void {
     const { retryItem, replaceItem } = this.app.store.getState();
     for (const { id, status, payload } of this.isDiskFull ? [] : this.getStoredItems()) {
       if (status === 'failed') {

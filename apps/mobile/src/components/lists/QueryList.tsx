@@ -1,32 +1,21 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from 'react-i18next';
 
 import { isUnavailable, type ListQueryState } from '@/api/queryState';
 import { spacing } from '@/design-system';
 
+import { Text } from '../display/Text';
 import { Column } from '../layout/Flex';
-import { Section } from '../layout/Section';
 import { ListSkeleton } from '../states/Skeleton';
 import { QueryPlaceholder } from '../states/QueryPlaceholder';
 import { StaleDataBanner, useIsDataStale } from '../states/StaleDataBanner';
 import { useRefreshControl } from '../states/useRefreshControl';
-import { GroupedCell } from './GroupedCell';
+import { VirtualList, type ListRowsProps } from './VirtualList';
 
-const FLOATING_BUTTON_CLEARANCE = 76;
-
-interface QueryListProps<TItem> {
+interface QueryListProps<TItem> extends ListRowsProps<TItem> {
   query: ListQueryState<unknown>;
   /** The rows to show: `query.data`, filtered or sorted as the screen needs. */
   items: TItem[] | undefined;
-  getKey(item: TItem): string;
-  /** Cells are recycled, so a row must not keep state about its item. */
-  renderItem(item: TItem): ReactNode;
-  /** Adjacent items with the same title form a section. */
-  getSectionTitle?(item: TItem): string;
-  /** `grouped` joins each section's rows in one card. With `cards`, each item draws its own. */
-  layout?: 'grouped' | 'cards';
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   emptyState: ReactElement;
@@ -36,33 +25,19 @@ interface QueryListProps<TItem> {
 
 /** A virtualized list with paging, pull to refresh, and its loading, failed and offline states. */
 export function QueryList<TItem>(props: QueryListProps<TItem>) {
-  const { query, getKey, renderItem, getSectionTitle, layout = 'grouped', header } = props;
-  const insets = useSafeAreaInsets();
+  const { query, getKey, renderItem, getSectionTitle, layout, header } = props;
+  const { t } = useTranslation();
   const refreshControl = useRefreshControl();
   const isDataStale = useIsDataStale(query);
   const hasData = query.data !== undefined && !isUnavailable(query);
   const items = isUnavailable(query) ? [] : (props.items ?? []);
-
-  function renderCell({ item, index }: ListRenderItemInfo<TItem>) {
-    const sectionTitle = getSectionTitle?.(item);
-    const isOutsideSection = (other: TItem | undefined) =>
-      other === undefined || getSectionTitle?.(other) !== sectionTitle;
-    const isFirst = isOutsideSection(items[index - 1]);
-    const isLast = isOutsideSection(items[index + 1]);
-
-    return (
-      <View style={{ paddingBottom: isLast || layout === 'cards' ? spacing.md : 0 }}>
-        {isFirst && sectionTitle ? <Section title={sectionTitle} /> : null}
-        {layout === 'cards' ? (
-          renderItem(item)
-        ) : (
-          <GroupedCell isFirst={isFirst} isLast={isLast}>
-            {renderItem(item)}
-          </GroupedCell>
-        )}
-      </View>
-    );
-  }
+  const nextPagePlaceholder = isDataStale ? (
+    <Text variant="small" color="secondaryText" align="center">
+      {t('states.listIncomplete')}
+    </Text>
+  ) : (
+    <ListSkeleton rowCount={1} testID="next-page" />
+  );
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) {
@@ -71,10 +46,12 @@ export function QueryList<TItem>(props: QueryListProps<TItem>) {
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderCell}
+    <VirtualList
+      items={items}
+      getKey={getKey}
+      renderItem={renderItem}
+      getSectionTitle={getSectionTitle}
+      layout={layout}
       ListHeaderComponent={
         <Column style={{ paddingBottom: header || isDataStale ? spacing.md : 0 }}>
           <StaleDataBanner query={query} />
@@ -88,18 +65,9 @@ export function QueryList<TItem>(props: QueryListProps<TItem>) {
           <QueryPlaceholder query={query} errorTitle={props.errorTitle} skeleton={props.skeleton} />
         )
       }
-      ListFooterComponent={
-        query.hasNextPage && !isDataStale ? <ListSkeleton rowCount={1} testID="next-page" /> : null
-      }
+      ListFooterComponent={query.hasNextPage ? nextPagePlaceholder : null}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        padding: spacing.lg,
-        paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE,
-      }}
     />
   );
 }

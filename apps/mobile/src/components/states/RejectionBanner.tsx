@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { spacing } from '@/design-system';
-import { isSetAside } from '@/offline/outboxPolicy';
+import { isSuspended } from '@/offline/outboxPolicy';
 import { useAllOutboxItems } from '@/offline/useOutbox';
 
 import { Banner } from '../display/Banner';
@@ -16,7 +16,7 @@ const UNSENT_CHANGES_PATH = '/unsent-changes';
 export function RejectionBanner() {
   const { t } = useTranslation();
   const pathname = usePathname();
-  const count = useAllOutboxItems().filter(isSetAside).length;
+  const count = useAllOutboxItems().filter(isSuspended).length;
 
   // The toast that confirmed the change must not outlive its rejection.
   useEffect(() => {

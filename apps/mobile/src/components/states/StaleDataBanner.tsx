@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
 import { isUnavailable, type QueryState } from '@/api/queryState';
-import { isSetAside } from '@/offline/outboxPolicy';
+import { isSuspended } from '@/offline/outboxPolicy';
 import { useAllOutboxItems } from '@/offline/useOutbox';
 import { formatRecentTime } from '@/utils/dateFormat';
 
@@ -19,7 +19,7 @@ export function StaleDataBanner({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isDataStale = useIsDataStale(query);
-  const pendingCount = useAllOutboxItems().filter((item) => !isSetAside(item)).length;
+  const pendingCount = useAllOutboxItems().filter((item) => !isSuspended(item)).length;
 
   if (!isDataStale) {
     return null;

@@ -1,6 +1,6 @@
 import type { TaskResponse } from '@roostdesk/contracts';
 
-import { isSetAside } from '@/offline/outboxPolicy';
+import { isSuspended } from '@/offline/outboxPolicy';
 import type { OutboxItem } from '@/offline/outboxTypes';
 import { useOutboxItems } from '@/offline/useOutbox';
 
@@ -15,7 +15,7 @@ export interface LocalTask extends TaskResponse {
 }
 
 function applyQueuedItem(task: TaskResponse, item: QueuedItem): TaskResponse {
-  if (isSetAside(item) || !isTaskOpen(task)) {
+  if (isSuspended(item) || !isTaskOpen(task)) {
     return task;
   }
   const { change } = item.payload;

@@ -66,6 +66,7 @@ export const forms = {
 export const states = {
   checkConnection: 'Check your connection and try again.',
   clearFilter: 'Clear filter',
+  listIncomplete: 'The rest of this list needs an internet connection.',
   noMatchTitle: 'No matches',
   noMatchMessage: 'Nothing fits this filter right now.',
   offline: 'No internet. Last updated {{time}}.',

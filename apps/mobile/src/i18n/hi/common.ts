@@ -68,6 +68,7 @@ export const forms: typeof en.forms = {
 export const states: typeof en.states = {
   checkConnection: 'इंटरनेट देखकर फिर कोशिश करें।',
   clearFilter: 'फ़िल्टर हटाएँ',
+  listIncomplete: 'बाकी लिस्ट देखने के लिए इंटरनेट चाहिए।',
   noMatchTitle: 'कुछ नहीं मिला',
   noMatchMessage: 'इस फ़िल्टर में अभी कुछ नहीं है।',
   offline: 'इंटरनेट नहीं है। आखिरी अपडेट: {{time}}।',

@@ -21,7 +21,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 
 import { useIsOnline } from '@/api/connectivity';
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback } from '@/api/queryState';
+import { isInvalidated, withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
 import { isStaying } from '@/features/bookings/bookingFilters';
 import { useScope } from '@/session/scope';
@@ -64,11 +64,16 @@ export function useNoticeQuery(id: string) {
 
 /** The open notice of a staying tenant, or the notice that a former tenant exited with. */
 export function useBookingNotice(booking: BookingResponse): NoticeResponse | undefined {
+  const { isAllProperties } = useScope();
   const hasExited = booking.status === 'exited';
   const options = hasExited
     ? getNoticeListOptions({ bookingId: booking.id, status: ['exited'] }, true)
-    : getNoticesOptions(booking.propertyId);
-  const { data } = useInfiniteQuery({ ...options, enabled: hasExited || isStaying(booking) });
+    : getNoticesOptions(isAllProperties ? undefined : booking.propertyId);
+  const { data } = useInfiniteQuery({
+    ...options,
+    enabled: hasExited || isStaying(booking),
+    refetchOnMount: isInvalidated,
+  });
   return data?.find(({ bookingId }) => bookingId === booking.id && booking.status !== 'cancelled');
 }
 

@@ -2,20 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
 import { IconTile } from '@/components/display/IconTile';
-import { RowGroup } from '@/components/layout/Card';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
+import { VirtualList } from '@/components/lists/VirtualList';
 import { OutboxBadge } from '@/components/states/OutboxBadge';
 import { StateMessage } from '@/components/states/StateMessage';
-import { isSetAside, listSendableItems } from '@/offline/outboxPolicy';
+import { isSuspended, listSendableItems } from '@/offline/outboxPolicy';
 import type { OutboxItem } from '@/offline/outboxTypes';
 import { useAllOutboxItems } from '@/offline/useOutbox';
 import { formatRecentTime } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/text';
 
-import { SetAsideItemCard } from '../components/SetAsideItemCard';
+import { SuspendedItemRow } from '../components/SuspendedItemRow';
 import { formatOutboxSummary } from '../formatOutboxSummary';
 import { getOutboxEntity } from '../outboxEntities';
 
@@ -23,45 +21,35 @@ export function UnsentChangesScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const items = useAllOutboxItems();
-  const sendableItems = listSendableItems(items);
-  const blockedItems = items.filter((item) => !isSetAside(item) && !sendableItems.includes(item));
+  const sendableItems = new Set(listSendableItems(items));
+  const blockedItems = items.filter((item) => !isSuspended(item) && !sendableItems.has(item));
+
+  function getSectionTitle(item: OutboxItem): string | undefined {
+    if (sendableItems.has(item)) {
+      return t(isOnline ? 'outbox.waitingToSend' : 'outbox.waitingForInternet');
+    }
+    return isSuspended(item) ? undefined : t('outbox.waitingForEarlier');
+  }
 
   return (
     <ScreenLayout title={t('outbox.title')} subtitle={formatOutboxSummary(items)}>
-      <ScrollContent>
-        {items.length === 0 && (
+      <VirtualList
+        items={[...items.filter(isSuspended), ...blockedItems, ...sendableItems]}
+        getKey={({ id }) => id}
+        getSectionTitle={getSectionTitle}
+        renderItem={(item) =>
+          isSuspended(item) ? <SuspendedItemRow item={item} /> : <PendingItemRow item={item} />
+        }
+        ListEmptyComponent={
           <StateMessage
             icon="cloud-done-outline"
             tone="success"
             title={t('outbox.emptyTitle')}
             message={t('outbox.emptyMessage')}
           />
-        )}
-        {items.filter(isSetAside).map((item) => (
-          <SetAsideItemCard key={item.id} item={item} />
-        ))}
-        <PendingSection title={t('outbox.waitingForEarlier')} items={blockedItems} />
-        <PendingSection
-          title={t(isOnline ? 'outbox.waitingToSend' : 'outbox.waitingForInternet')}
-          items={sendableItems}
-        />
-      </ScrollContent>
+        }
+      />
     </ScreenLayout>
-  );
-}
-
-function PendingSection({ title, items }: { title: string; items: OutboxItem[] }) {
-  if (items.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={title}>
-      <RowGroup>
-        {items.map((item) => (
-          <PendingItemRow key={item.id} item={item} />
-        ))}
-      </RowGroup>
-    </Section>
   );
 }
 

@@ -13,7 +13,7 @@ import { confirmAction } from '@/components/overlays/confirmAction';
 import { showOutcomeToast } from '@/components/overlays/toastStore';
 import { openTab } from '@/utils/navigation';
 
-import { useDeletePropertyMutation } from '../hooks/propertyQueries';
+import { useDeletePropertyMutation, usePropertiesQuery } from '../hooks/propertyQueries';
 import type { PropertyFormInput } from '../propertySchema';
 import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 
@@ -30,6 +30,8 @@ export function OwnerSection({ property, form }: OwnerSectionProps) {
     'managerCanCompleteExit',
   );
   const [isTransferring, setIsTransferring] = useState(false);
+  // Refetches the bed counts of `property`.
+  usePropertiesQuery();
   const bookingCount = property.reservedBedCount + property.occupiedBedCount;
   const isDeletable = bookingCount === 0;
 

@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '@/components/controls/Button';
 import { ReasonSheet } from '@/components/forms/ReasonSheet';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { showErrorToast } from '@/components/overlays/toastStore';
-import { isSetAside } from '@/offline/outboxPolicy';
+import { isSuspended } from '@/offline/outboxPolicy';
 
 import { useQueueStatusChange } from '../hooks/useQueueStatusChange';
 import type { LocalTask } from '../queuedChanges';
@@ -20,7 +20,7 @@ interface TaskButtonProps extends Pick<ButtonProps, 'variant'> {
 
 /** The single action of an open task's card. */
 export function NextStepButton({ task }: { task: LocalTask }) {
-  if (task.queuedItems.some(isSetAside)) {
+  if (task.queuedItems.some(isSuspended)) {
     return <ReviewButton />;
   }
   return task.status === 'started' ? (
@@ -32,7 +32,7 @@ export function NextStepButton({ task }: { task: LocalTask }) {
 
 /** Every action of an open task, with the next step as the main one. */
 export function TaskFooter({ task }: { task: LocalTask }) {
-  if (task.queuedItems.some(isSetAside)) {
+  if (task.queuedItems.some(isSuspended)) {
     return <ReviewButton />;
   }
   const isStarted = task.status === 'started';

@@ -1,6 +1,6 @@
 import type { TicketResponse, UserResponse } from '@roostdesk/contracts';
 
-import { isSetAside } from '@/offline/outboxPolicy';
+import { isSuspended } from '@/offline/outboxPolicy';
 import type { OutboxItem } from '@/offline/outboxTypes';
 import { useAllOutboxItems, useOutboxItems } from '@/offline/useOutbox';
 import { useSession } from '@/session/stores';
@@ -42,7 +42,7 @@ export function useTicketOutbox(): {
 
   function applyPendingChanges(ticket: TicketResponse): TicketView {
     const statusItem = statusItems.findLast(
-      (item) => item.payload.ticket.id === ticket.id && !isSetAside(item),
+      (item) => item.payload.ticket.id === ticket.id && !isSuspended(item),
     );
     return {
       ...ticket,

@@ -5,7 +5,6 @@ import { getFailureMessage } from '@/api/errors';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/display/Banner';
 import { IconTile } from '@/components/display/IconTile';
-import { RowGroup } from '@/components/layout/Card';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { ListRow } from '@/components/lists/ListRow';
 import { confirmAction } from '@/components/overlays/confirmAction';
@@ -16,7 +15,7 @@ import { joinDetails } from '@/utils/text';
 
 import { getOutboxEntity } from '../outboxEntities';
 
-export function SetAsideItemCard({ item }: { item: OutboxItem }) {
+export function SuspendedItemRow({ item }: { item: OutboxItem }) {
   const { t } = useTranslation();
   const { removeItem, retryItem } = useOutboxActions();
   const entity = getOutboxEntity(item);
@@ -35,23 +34,21 @@ export function SetAsideItemCard({ item }: { item: OutboxItem }) {
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        title={title}
-        subtitle={subtitle}
-        leading={<IconTile icon={icon} tone="danger" />}
-        trailing={<OutboxBadge items={[item]} />}
-      >
-        {item.lastError && <Banner tone="danger" message={getFailureMessage(item.lastError)} />}
-        <EqualColumns>
-          <Button label={t('common.discard')} variant="outline" onPress={discardItem} />
-          {editHref ? (
-            <Button label={t('outbox.editAndResend')} onPress={() => router.navigate(editHref)} />
-          ) : (
-            <Button label={t('common.retry')} onPress={() => retryItem(item.id)} />
-          )}
-        </EqualColumns>
-      </ListRow>
-    </RowGroup>
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone="danger" />}
+      trailing={<OutboxBadge items={[item]} />}
+    >
+      {item.lastError && <Banner tone="danger" message={getFailureMessage(item.lastError)} />}
+      <EqualColumns>
+        <Button label={t('common.discard')} variant="outline" onPress={discardItem} />
+        {editHref ? (
+          <Button label={t('outbox.editAndResend')} onPress={() => router.navigate(editHref)} />
+        ) : (
+          <Button label={t('common.retry')} onPress={() => retryItem(item.id)} />
+        )}
+      </EqualColumns>
+    </ListRow>
   );
 }
