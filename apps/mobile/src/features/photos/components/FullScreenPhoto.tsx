@@ -9,6 +9,8 @@ import { IconButton } from '@/components/controls/IconButton';
 import { useAndroidBack } from '@/components/overlays/useAndroidBack';
 import { spacing } from '@/design-system';
 
+import { ZoomableView } from './ZoomableView';
+
 interface FullScreenPhotoProps {
   source: ImageSource | undefined;
   onClose(): void;
@@ -23,12 +25,14 @@ export function FullScreenPhoto({ source, onClose }: FullScreenPhotoProps) {
   return (
     <View role="dialog" aria-label={t('photos.photo')} style={styles.backdrop}>
       <StatusBar style="light" />
-      <Image
-        source={source}
-        cachePolicy="memory"
-        contentFit="contain"
-        style={StyleSheet.absoluteFill}
-      />
+      <ZoomableView>
+        <Image
+          source={source}
+          cachePolicy="memory"
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      </ZoomableView>
       <View style={[styles.closeButton, { top: insets.top + spacing.md }]}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
