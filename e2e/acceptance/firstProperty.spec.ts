@@ -1,8 +1,13 @@
 import {
+  callApi,
+  createAccount,
+  createOwnerWithProperty,
   expect,
   fillField,
   generateEmail,
+  getButton,
   getVisibleText,
+  openAppAs,
   pressButton,
   signInThroughApp,
   test,
@@ -12,6 +17,7 @@ test('a new owner creates a property and a room, and sees 2 vacant beds', async 
   await signInThroughApp(page, generateEmail(), 'Asha Kulkarni');
   await expect(getVisibleText(page, 'Create your first property')).toBeVisible();
 
+  await pressButton(page, 'Get started');
   await fillField(page, 'Property name', 'Maple House');
   await fillField(page, 'City', 'Bengaluru');
   await pressButton(page, 'Create property');
@@ -22,4 +28,22 @@ test('a new owner creates a property and a room, and sees 2 vacant beds', async 
   await pressButton(page, 'Save room');
 
   await expect(getVisibleText(page, '2 vacant beds')).toBeVisible();
+});
+
+test('an invite reaches a new account without a restart', async ({ page }) => {
+  const { account: owner, propertyId } = await createOwnerWithProperty();
+  const account = await createAccount();
+  const firstFrame = page
+    .waitForEvent('websocket')
+    .then((socket) => socket.waitForEvent('framereceived'));
+  await openAppAs(page, account);
+  await firstFrame;
+
+  await callApi(owner, 'POST', '/memberships', {
+    email: account.user.email,
+    role: 'staff',
+    propertyIds: [propertyId],
+  });
+
+  await expect(getButton(page, /Maple House/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { renderWithErrorBoundary } from '@/components/states/ScreenErrorBoundary';
 import { useReturnToInterruptedForm } from '@/features/photos/hooks/useFormSnapshot';
-import { NewPropertyScreen } from '@/features/properties/screens/NewPropertyScreen';
+import { FirstPropertyScreen } from '@/features/properties/screens/FirstPropertyScreen';
 import { PropertyPickerScreen } from '@/features/properties/screens/PropertyPickerScreen';
 import { TabBar } from '@/features/shell/components/TabBar';
 import { useScope } from '@/session/scope';
@@ -17,7 +17,7 @@ export function MainLayout() {
   useReturnToInterruptedForm();
 
   if (properties.length === 0) {
-    return <NewPropertyScreen />;
+    return <FirstPropertyScreen />;
   }
   if (!hasSelection) {
     return <PropertyPickerScreen isInitial />;

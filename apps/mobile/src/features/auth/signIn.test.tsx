@@ -63,3 +63,17 @@ it('revokes the token on sign-out', async () => {
     expect(api.getRequests('POST /auth/logout')).toMatchObject([{ headers: expectedHeaders }]),
   );
 });
+
+it.each([
+  ['the name step', { session: buildSession(buildUser({ name: null })) }],
+  ['a failed start-up', { routes: { 'GET /properties': failWithStatus(500) } }],
+  ['a first start-up without a connection', { isOnline: false }],
+  ['"Create your first property"', { properties: [] }],
+])('signs out from %s', async (_description, options) => {
+  await renderApp(options);
+
+  await pressButton(/^Use another account/);
+  await pressButton('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import type { PropertyResponse } from '@roostdesk/contracts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage } from '@/testing/fakeApi';
 import { buildProperty } from '@/testing/fixtures/account';
@@ -30,6 +30,16 @@ async function saveProperty() {
   await screen.findByText('Property saved');
 }
 
+async function transferOwnership() {
+  await pressButton(/Transfer ownership/);
+  await selectOption('New owner', /Meera Shah/);
+  await pressButton('Make them the owner');
+}
+
+async function allowManagerExits() {
+  fireEvent(screen.getByLabelText('Managers can complete exits'), 'valueChange', true);
+}
+
 it.each([
   [' MapleHouse@OKBank ', 'maplehouse@okbank'],
   ['', null],
@@ -39,6 +49,14 @@ it.each([
   await saveProperty();
 
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toMatchObject({ upiId: expectedUpiId });
+});
+
+it('sends only the edited fields, so that a change by a colleague survives', async () => {
+  const api = await renderEditProperty({ upiId: 'old@bank' });
+  await fillField('City', 'Mysuru');
+  await saveProperty();
+
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ city: 'Mysuru' });
 });
 
 it('rejects a UPI ID without a bank', async () => {
@@ -51,7 +69,7 @@ it('rejects a UPI ID without a bank', async () => {
 
 it('lets the owner allow managers to complete exits', async () => {
   const api = await renderEditProperty();
-  fireEvent(screen.getByLabelText('Managers can complete exits'), 'valueChange', true);
+  await allowManagerExits();
   await saveProperty();
 
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toMatchObject({ managerCanCompleteExit: true });
@@ -65,12 +83,23 @@ it("hides the owner's settings from a head", async () => {
 
 it('transfers ownership to the chosen member', async () => {
   const api = await renderEditProperty();
-  await pressButton(/Transfer ownership/);
-  await selectOption('New owner', /Meera Shah/);
-  await pressButton('Make them the owner');
+  await transferOwnership();
 
   await screen.findByText('Ownership transferred');
   expect(api.getRequests(TRANSFER_ROUTE)[0]?.body).toEqual({ userId: 'user-2' });
+});
+
+it("omits the owner's unsaved setting after a transfer", async () => {
+  const api = await renderEditProperty();
+  await allowManagerExits();
+  api.stubRoutes({ 'GET /properties': createPage([buildProperty({ role: 'head' })]) });
+  await transferOwnership();
+  await waitFor(() =>
+    expect(screen.queryByText('Owner settings', { includeHiddenElements: true })).toBeNull(),
+  );
+  await saveProperty();
+
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({});
 });
 
 it('explains why a property with a booking cannot be deleted', async () => {

@@ -4,7 +4,7 @@ import { compareRoles } from '@/session/roles';
 
 /** One person, with their memberships in every property whose team the user manages. */
 export interface Member {
-  /** The id of one of the memberships. It stands for the person in a route. */
+  /** The id of one of the memberships. It identifies the person in a route. */
   id: string;
   userId: string | null;
   email: string;

@@ -78,6 +78,12 @@ describe('the invite form', () => {
     });
   });
 
+  it('preselects the only property under "All properties"', async () => {
+    await renderApp({ path: '/team/invite', selection: 'all' });
+
+    expect(await screen.findByRole('checkbox', { name: 'Maple House' })).toBeChecked();
+  });
+
   it('requires a property', async () => {
     await renderTeam('/team/invite', {}, 'all');
     await fillField('E-mail', 'kavya@example.com');

@@ -1,4 +1,4 @@
-import type { Role } from '@roostdesk/contracts';
+import type { PropertyResponse, Role } from '@roostdesk/contracts';
 import { t } from 'i18next';
 import { z } from 'zod';
 
@@ -17,4 +17,9 @@ export const inviteSchema = accessSchema.extend({ email: emailSchema });
 /** Ownership is only transferred, so an owner's nearest assignable role is head. */
 export function toAssignableRole(role: Role): (typeof ASSIGNABLE_ROLES)[number] {
   return role === 'owner' ? 'head' : role;
+}
+
+/** Access is preselected only when there is a single candidate. */
+export function getDefaultPropertyIds(candidates: PropertyResponse[]): string[] {
+  return candidates.length === 1 ? candidates.map(({ id }) => id) : [];
 }

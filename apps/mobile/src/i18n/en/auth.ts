@@ -18,6 +18,8 @@ export const auth = {
   name: 'Your name',
   nameSaved: 'Name saved',
   profile: 'Profile',
+  switchAccount: 'Use another account',
+  signedInAs: 'Signed in as {{email}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'You will need a new e-mail code to sign in again.',

@@ -20,6 +20,8 @@ export const auth: typeof en.auth = {
   name: 'आपका नाम',
   nameSaved: 'नाम सेव हो गया',
   profile: 'प्रोफ़ाइल',
+  switchAccount: 'दूसरे अकाउंट से आएँ',
+  signedInAs: '{{email}} से साइन इन हैं',
   signOut: 'साइन आउट करें',
   signOutTitle: 'साइन आउट करें?',
   signOutMessage: 'दोबारा साइन इन करने के लिए ईमेल पर नया कोड मँगाना होगा।',

@@ -11,11 +11,14 @@ import { spacing } from '@/design-system';
 /** Keeps the button below the focused field above the keyboard. */
 const BUTTON_CLEARANCE = 120;
 
-export function AuthLayout({
-  title,
-  message,
-  children,
-}: PropsWithChildren<{ title: string; message: ReactNode }>) {
+interface AuthLayoutProps extends PropsWithChildren {
+  title: string;
+  message: ReactNode;
+  /** Sits at the bottom of a tall screen, and scrolls with the content on a short one. */
+  footer?: ReactNode;
+}
+
+export function AuthLayout({ title, message, footer, children }: AuthLayoutProps) {
   const styles = useStyles();
 
   return (
@@ -33,6 +36,11 @@ export function AuthLayout({
           <Text color="secondaryText">{message}</Text>
         </Column>
         <Column gap="lg">{children}</Column>
+        {footer ? (
+          <Column gap="xl" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
       </KeyboardAwareScrollView>
     </SafeAreaView>
   );
@@ -40,6 +48,7 @@ export function AuthLayout({
 
 const useStyles = makeStyles(({ palette }) => ({
   screen: { flex: 1, backgroundColor: palette.surface },
-  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: 56 },
+  content: { flexGrow: 1, gap: spacing.xl, padding: spacing.xl, paddingTop: 56 },
   logo: { width: 64, height: 64 },
+  footer: { marginTop: 'auto' },
 }));

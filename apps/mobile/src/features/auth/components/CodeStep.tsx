@@ -8,6 +8,7 @@ import { Text } from '@/components/display/Text';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { Row } from '@/components/layout/Flex';
+import { useAndroidBack } from '@/components/overlays/useAndroidBack';
 
 import { sendSignInCode, useSignIn } from '../hooks/authActions';
 import { useCountdown } from '../hooks/useCountdown';
@@ -29,6 +30,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
     defaultValues: { code: '' },
     saveValues: ({ code }) => signIn(email, code),
   });
+  useAndroidBack(onChangeEmail);
 
   function resendCode() {
     restartCountdown();

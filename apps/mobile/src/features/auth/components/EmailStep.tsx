@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner } from '@/components/display/Banner';
+import { StreetIllustration } from '@/components/display/StreetIllustration';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { EmailField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
@@ -31,7 +32,16 @@ export function EmailStep({
   });
 
   return (
-    <AuthLayout title={t('auth.welcomeTitle')} message={t('auth.welcomeMessage')}>
+    <AuthLayout
+      title={t('auth.welcomeTitle')}
+      message={t('auth.welcomeMessage')}
+      footer={
+        <>
+          <StreetIllustration />
+          <LanguageControl />
+        </>
+      }
+    >
       {hasExpired && (
         <Banner tone="warning" icon="time-outline" message={t('auth.sessionExpired')} />
       )}
@@ -44,7 +54,6 @@ export function EmailStep({
         onDone={form.submitForm}
       />
       <FormFooter form={form} submitLabel={t('auth.sendCode')} />
-      <LanguageControl />
     </AuthLayout>
   );
 }

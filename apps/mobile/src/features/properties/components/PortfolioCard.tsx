@@ -10,13 +10,13 @@ import { Column, Row } from '@/components/layout/Flex';
 import { radius } from '@/design-system';
 import { joinDetails } from '@/utils/text';
 
-export function PortfolioCard({
-  properties,
-  onPress,
-}: {
+interface PortfolioCardProps {
   properties: PropertyResponse[];
+  isSelected: boolean;
   onPress(): void;
-}) {
+}
+
+export function PortfolioCard({ properties, isSelected, onPress }: PortfolioCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const vacantBedCount = properties.reduce((total, property) => total + property.vacantBedCount, 0);
@@ -26,7 +26,7 @@ export function PortfolioCard({
     <Card variant="summary" onPress={onPress}>
       <Row>
         <View style={styles.iconTile}>
-          <Icon name="albums-outline" color="onPrimary" />
+          <Icon name={isSelected ? 'checkmark-circle' : 'albums-outline'} color="onPrimary" />
         </View>
         <Column gap="none" fill>
           <Text variant="heading" color="onPrimary">

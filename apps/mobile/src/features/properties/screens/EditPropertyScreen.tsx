@@ -1,10 +1,12 @@
 import type { PropertyResponse } from '@roostdesk/contracts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { openTab } from '@/utils/navigation';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { OwnerSection } from '../components/OwnerSection';
 import { PropertyFields } from '../components/PropertyFields';
@@ -25,6 +27,8 @@ export function EditPropertyScreen() {
 function EditPropertyForm({ property }: { property: PropertyResponse }) {
   const { t } = useTranslation();
   const updateMutation = useUpdatePropertyMutation(property.id);
+  const [originalProperty] = useState(property);
+  const isOwner = property.permissions.includes('own_property');
   const form = useAppForm({
     schema: propertySchema,
     defaultValues: {
@@ -36,7 +40,12 @@ function EditPropertyForm({ property }: { property: PropertyResponse }) {
       rentDueDay: String(property.rentDueDay),
       upiId: property.upiId ?? '',
     },
-    saveValues: updateMutation.mutateAsync,
+    saveValues: ({ managerCanCompleteExit, ...values }) =>
+      updateMutation.mutateAsync({
+        ...pickChanges(originalProperty, values),
+        // Ownership can be transferred while the form is open.
+        managerCanCompleteExit: isOwner ? managerCanCompleteExit : undefined,
+      }),
     onSaved: () => {
       showSuccessToast(t('properties.saved'));
       openTab('/');
@@ -51,9 +60,7 @@ function EditPropertyForm({ property }: { property: PropertyResponse }) {
       submitLabel={t('common.saveChanges')}
     >
       <PropertyFields form={form} />
-      {property.permissions.includes('own_property') && (
-        <OwnerSection property={property} form={form} />
-      )}
+      {isOwner && <OwnerSection property={property} form={form} />}
     </FormScreen>
   );
 }

@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/controls/IconButton';
-import { Banner } from '@/components/display/Banner';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
-import { useSignOut } from '@/features/auth/hooks/authActions';
-import { useScope, useSelectProperty } from '@/session/scope';
-import { useSession } from '@/session/stores';
+import { useSelectProperty } from '@/session/scope';
 import { openTab } from '@/utils/navigation';
 
 import { PropertyFields } from '../components/PropertyFields';
@@ -16,10 +12,7 @@ import { propertySchema } from '../propertySchema';
 
 export function NewPropertyScreen() {
   const { t } = useTranslation();
-  const { user } = useSession();
-  const isFirstProperty = useScope().properties.length === 0;
   const selectProperty = useSelectProperty();
-  const signOut = useSignOut();
   const createMutation = useCreatePropertyMutation();
   const form = useAppForm({
     schema: propertySchema,
@@ -36,32 +29,13 @@ export function NewPropertyScreen() {
     onSaved: (property) => {
       showSuccessToast(t('properties.created'));
       selectProperty(property.id);
-      if (!isFirstProperty) {
-        openTab('/');
-      }
+      openTab('/');
     },
   });
 
   return (
-    <FormScreen
-      form={form}
-      title={t(isFirstProperty ? 'properties.firstTitle' : 'properties.add')}
-      hasBackButton={!isFirstProperty}
-      actions={
-        isFirstProperty && (
-          <IconButton icon="log-out-outline" label={t('auth.signOut')} onPress={signOut} />
-        )
-      }
-      submitLabel={t('properties.create')}
-    >
+    <FormScreen form={form} title={t('properties.add')} submitLabel={t('properties.create')}>
       <PropertyFields form={form} />
-      {isFirstProperty && (
-        <Banner
-          tone="info"
-          icon="people-outline"
-          message={t('properties.joinHint', { email: user.email })}
-        />
-      )}
     </FormScreen>
   );
 }

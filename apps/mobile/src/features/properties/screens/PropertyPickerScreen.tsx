@@ -2,15 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { IconTile } from '@/components/display/IconTile';
 import { RowGroup } from '@/components/layout/Card';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { ListRow } from '@/components/lists/ListRow';
 import { QueryView } from '@/components/states/QueryView';
-import { useSignOut } from '@/features/auth/hooks/authActions';
+import { SwitchAccountCard } from '@/features/auth/components/SwitchAccountCard';
 import { ALL_PROPERTIES } from '@/session/preferencesStore';
 import { useScope, useSelectProperty } from '@/session/scope';
-import { useSession } from '@/session/stores';
 import { goBack } from '@/utils/navigation';
 import { joinDetails } from '@/utils/text';
 
@@ -18,14 +15,12 @@ import { PortfolioCard } from '../components/PortfolioCard';
 import { PropertyRow } from '../components/PropertyRow';
 import { usePropertiesQuery } from '../hooks/propertyQueries';
 
-/** With `isInitial`, it stands in for the tabs until a property is selected. */
+/** With `isInitial`, it replaces the tabs until a property is selected. */
 export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolean }) {
   const { t } = useTranslation();
-  const { properties, propertyId, canSelectAllProperties } = useScope();
+  const { properties, propertyId, isAllProperties, canSelectAllProperties } = useScope();
   const propertiesQuery = usePropertiesQuery();
   const selectProperty = useSelectProperty();
-  const { user } = useSession();
-  const signOut = useSignOut();
   const bedCount = properties.reduce((total, property) => total + property.bedCount, 0);
 
   function openSelection(selection: string) {
@@ -50,6 +45,7 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
             {canSelectAllProperties && (
               <PortfolioCard
                 properties={properties}
+                isSelected={isAllProperties}
                 onPress={() => openSelection(ALL_PROPERTIES)}
               />
             )}
@@ -69,16 +65,7 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
               variant="outline"
               onPress={() => router.navigate('/properties/new')}
             />
-            {isInitial && (
-              <RowGroup>
-                <ListRow
-                  title={t('properties.switchAccount')}
-                  subtitle={t('properties.signedInAs', { email: user.email })}
-                  leading={<IconTile icon="log-out-outline" tone="neutral" />}
-                  onPress={signOut}
-                />
-              </RowGroup>
-            )}
+            {isInitial && <SwitchAccountCard />}
           </>
         )}
       </QueryView>

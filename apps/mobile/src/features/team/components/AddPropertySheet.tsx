@@ -7,7 +7,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 
 import { useInviteMutation } from '../hooks/teamQueries';
 import type { Member } from '../members';
-import { accessSchema, toAssignableRole } from '../teamSchemas';
+import { accessSchema, getDefaultPropertyIds, toAssignableRole } from '../teamSchemas';
 import { PropertiesField } from './PropertiesField';
 import { RoleField } from './RoleField';
 
@@ -25,7 +25,7 @@ export function AddPropertySheet({ member, properties, onClose }: AddPropertyShe
     schema: accessSchema,
     defaultValues: {
       role: toAssignableRole(member.role),
-      propertyIds: properties.length === 1 ? properties.map(({ id }) => id) : [],
+      propertyIds: getDefaultPropertyIds(properties),
     },
     saveValues: (values) => inviteMutation.mutateAsync({ ...values, email: member.email }),
     onSaved: () => {

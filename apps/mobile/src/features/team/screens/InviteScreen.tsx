@@ -11,16 +11,20 @@ import { PropertiesField } from '../components/PropertiesField';
 import { RoleField } from '../components/RoleField';
 import { useInviteMutation } from '../hooks/teamQueries';
 import { useManagedProperties } from '../hooks/useManagedProperties';
-import { inviteSchema } from '../teamSchemas';
+import { getDefaultPropertyIds, inviteSchema } from '../teamSchemas';
 
 export function InviteScreen() {
   const { t } = useTranslation();
-  const { propertyId } = useScope();
   const properties = useManagedProperties();
+  const selectedProperties = useScope().getPermittedProperties('manage_team');
   const inviteMutation = useInviteMutation();
   const form = useAppForm({
     schema: inviteSchema,
-    defaultValues: { email: '', role: 'staff', propertyIds: propertyId ? [propertyId] : [] },
+    defaultValues: {
+      email: '',
+      role: 'staff',
+      propertyIds: getDefaultPropertyIds(selectedProperties),
+    },
     saveValues: inviteMutation.mutateAsync,
     onSaved: (_result, { email }) => {
       showSuccessToast(t('team.inviteSent', { email }));
