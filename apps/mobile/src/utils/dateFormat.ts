@@ -47,6 +47,14 @@ export function formatRelativeDate(date: string, formatOtherDate = formatShortDa
   }
 }
 
+/** "Today", or "Tue 12 Jan" for a date further away. */
+export function formatRelativeWeekday(date: string): string {
+  return formatRelativeDate(
+    date,
+    () => `${formatWithPattern(date, 'EEE')} ${formatShortDate(date)}`,
+  );
+}
+
 /** "January 2027" */
 export function formatPeriod(period: string): string {
   return formatWithPattern(period, 'MMMM yyyy');

@@ -48,15 +48,29 @@ it('keeps the input when the photo is refused', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lift 1');
 });
 
-it('leaves an untouched condition out of an edit', async () => {
-  const { api } = await renderApp({
-    path: '/assets/asset-1/edit',
-    routes: { 'GET /assets/asset-1': buildAsset() },
-  });
-  await fillField('Name', 'Lift A');
-  await pressButton('Save changes');
+describe('an edit', () => {
+  function renderEditForm() {
+    return renderApp({
+      path: '/assets/asset-1/edit',
+      routes: { 'GET /assets/asset-1': buildAsset({ photoId: 'photo-1' }) },
+    });
+  }
 
-  expect(api.getRequests('PATCH /assets/asset-1')[0]?.body).not.toHaveProperty('condition');
+  it('sends only the edited fields', async () => {
+    const { api } = await renderEditForm();
+    await fillField('Name', 'Lift A');
+    await pressButton('Save changes');
+
+    expect(api.getRequests('PATCH /assets/asset-1')[0]?.body).toEqual({ name: 'Lift A' });
+  });
+
+  it('removes the photo', async () => {
+    const { api } = await renderEditForm();
+    await pressButton('Remove photo');
+    await pressButton('Save changes');
+
+    expect(api.getRequests('PATCH /assets/asset-1')[0]?.body).toEqual({ photoId: null });
+  });
 });
 
 it('removes an asset after confirmation', async () => {

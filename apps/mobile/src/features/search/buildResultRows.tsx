@@ -48,7 +48,7 @@ export function buildResultRows(results: Partial<SearchResponse>): ResultRow[] {
       trailing: (
         <Badge
           tone={room.vacantBedCount > 0 ? 'success' : 'neutral'}
-          label={t('properties.free', { count: room.vacantBedCount })}
+          label={t('dashboard.legend.vacant', { count: room.vacantBedCount })}
         />
       ),
     })),

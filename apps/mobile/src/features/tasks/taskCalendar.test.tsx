@@ -91,6 +91,17 @@ it('loads a past day that is chosen in the date picker', async () => {
   expect(api.getRequests('GET /task-calendar/tasks')[0]?.query.day).toBe('2026-12-02');
 });
 
+it('opens a task of a past day while offline', async () => {
+  const task = buildTask({ id: 'past', roomNumber: '305', dueDate: '2027-01-18' });
+  await renderCalendar({ 'GET /task-calendar/tasks': createPage([task]) });
+  await pressOption('Monday 18 January');
+  await screen.findByText(/Room 305/);
+  await setOnline(false);
+  await pressButton(/Room 305/);
+
+  expect(await screen.findByLabelText('Assigned to: Sunita Devi')).toBeOnTheScreen();
+});
+
 it('shows every open task in the list view', async () => {
   await renderCalendar();
   await pressButton('Show list');

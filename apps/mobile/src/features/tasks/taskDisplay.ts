@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import type { IconName } from '@/components/display/Icon';
 import type { Tone } from '@/design-system';
-import { formatRelativeDate, formatShortDate, formatWithPattern } from '@/utils/dateFormat';
+import { formatWorkLocation } from '@/features/work/formatWorkLocation';
 import { joinDetails } from '@/utils/text';
 
 import { formatTaskType } from './taskTypes';
@@ -17,27 +17,17 @@ export const TASK_STATUS_STYLES: Record<TaskStatus, { tone: Tone; icon: IconName
   skipped: { tone: 'neutral', icon: 'play-skip-forward-outline' },
 };
 
-/** "Room 102" or "Lift 1". It is empty for work in the common areas. */
-export function formatTaskLocation({ roomNumber, assetName }: TaskName): string {
-  return joinDetails(roomNumber && t('rooms.roomName', { number: roomNumber }), assetName);
-}
-
 /** The location, or the type of a task that has none. */
 export function formatTaskHeadline(task: TaskName): string {
-  return formatTaskLocation(task) || formatTaskType(task.type);
+  return formatWorkLocation(task) || formatTaskType(task.type);
 }
 
 /** The part of the name that `formatTaskHeadline` leaves out. */
 export function formatTaskSubheading(task: TaskName): string {
-  return formatTaskLocation(task) ? formatTaskType(task.type) : t('tasks.commonAreas');
+  return formatWorkLocation(task) ? formatTaskType(task.type) : t('tasks.commonAreas');
 }
 
 /** "Room 102 · Cleaning" */
 export function formatTaskName(task: TaskName): string {
-  return joinDetails(formatTaskLocation(task), formatTaskType(task.type));
-}
-
-/** "Today", or "Tue 12 Jan" for a day further away. */
-export function formatTaskDay(day: string): string {
-  return formatRelativeDate(day, () => `${formatWithPattern(day, 'EEE')} ${formatShortDate(day)}`);
+  return joinDetails(formatWorkLocation(task), formatTaskType(task.type));
 }

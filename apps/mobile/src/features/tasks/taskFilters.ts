@@ -20,7 +20,7 @@ export function isTaskOverdue(task: TaskResponse): boolean {
 }
 
 /** A day has the tasks that are due or were finished on it. Today also has the overdue ones. */
-export function isTaskOnDay(task: TaskResponse, day: string): boolean {
+function isTaskOnDay(task: TaskResponse, day: string): boolean {
   return (
     task.dueDate === day ||
     (task.completedAt !== null && toIndiaDate(task.completedAt) === day) ||

@@ -2,6 +2,7 @@ import type { WorkOptionsResponse } from '@roostdesk/contracts';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
+import { emitChange } from '@/testing/emitChange';
 import { failWithStatus, type RouteStubs } from '@/testing/fakeApi';
 import { buildTask } from '@/testing/fixtures/tasks';
 import { renderApp } from '@/testing/renderApp';
@@ -100,6 +101,26 @@ it('changes the recurrence of a series', async () => {
 
   const [request] = api.getRequests('PATCH /task-series/series-1');
   expect(request?.body).toMatchObject({ recurrence: 'weekly' });
+});
+
+it('sends only the edited fields of a task', async () => {
+  const { api } = await renderForm('/tasks/task-1/edit');
+  await fillField('Task', 'Mopping');
+  await pressButton('Save changes');
+
+  expect(api.getRequests('PATCH /tasks/task-1')[0]?.body).toEqual({ type: 'Mopping' });
+});
+
+it('keeps an assignee that a colleague set during the edit of a series', async () => {
+  const { api, services } = await renderForm('/tasks/task-1/edit');
+  await pressOption('This and future');
+  api.stubRoutes({ 'GET /tasks/task-1': buildTask({ type: 'Mopping', assigneeId: 'user-3' }) });
+  await emitChange(services, 'tasks');
+  await screen.findByText('Room 101 · Mopping');
+  await pressButton('Save changes');
+
+  const [request] = api.getRequests('PATCH /task-series/series-1');
+  expect(request?.body).toMatchObject({ assigneeId: 'user-3' });
 });
 
 it('keeps the input when an edit is refused', async () => {

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { photoSchema } from '@/features/photos/photoSchema';
+import { optionalIdSchema } from '@/features/work/workSchemas';
 import { createOptionalTextSchema, createTextSchema } from '@/utils/fieldSchemas';
 
 import { parseTaskType } from './taskTypes';
@@ -11,8 +12,6 @@ export const LOCATIONS = ['rooms', 'asset', 'commonAreas'] as const;
 export const EDIT_SCOPES = ['task', 'series'] as const;
 
 export type EditScope = (typeof EDIT_SCOPES)[number];
-
-const optionalIdSchema = z.string().transform((id) => id || null);
 
 const taskFields = {
   type: createTextSchema(80).transform(parseTaskType),

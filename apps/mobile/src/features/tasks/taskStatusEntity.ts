@@ -56,7 +56,7 @@ export const taskStatusEntity: OutboxEntity<TaskStatusPayload> = {
   describePayload: ({ task, change }) => ({
     icon: TASK_STATUS_STYLES[change.status].icon,
     title: t(`tasks.changeSaved.${change.status}`, { name: formatTaskHeadline(task) }),
-    subtitle: joinDetails(formatTaskSubheading(task), getPhotoId(change) && t('tasks.hasPhoto')),
+    subtitle: joinDetails(formatTaskSubheading(task), getPhotoId(change) && t('photos.photo')),
   }),
   getEditHref: ({ id, payload }) =>
     payload.change.status === 'started' ? undefined : `/unsent-changes/task?itemId=${id}`,

@@ -34,6 +34,39 @@ it('shows only the tickets of the selected tab', async () => {
   expect(screen.queryByText('Tap leaking')).not.toBeOnTheScreen();
 });
 
+it('leaves a tab for the tickets of every kind', async () => {
+  await openServiceDesk();
+  await pressButton('All tickets');
+
+  expect(await screen.findAllByText(/Tap leaking|Fan noisy/)).toHaveLength(2);
+});
+
+it('opens every ticket that the Operations tab counts', async () => {
+  await renderApp({ path: '/operations', routes: { 'GET /tickets': createPage(TICKETS) } });
+  await pressButton('Service desk');
+
+  expect(await screen.findByText('Open 2')).toBeOnTheScreen();
+});
+
+it('opens a listed resolved ticket while offline', async () => {
+  await openServiceDesk({
+    'GET /tickets': ({ query }) =>
+      createPage(query.status === 'resolved' ? [buildTicket({ status: 'resolved' })] : []),
+  });
+  await pressOption('Resolved');
+  await screen.findByText('Tap leaking');
+  await setOnline(false);
+  await pressButton(/Tap leaking/);
+
+  expect(await screen.findByText('It drips all night.')).toBeOnTheScreen();
+});
+
+it('redirects a manager from "My tickets" to the Dashboard', async () => {
+  await renderApp({ path: '/my-tickets' });
+
+  expect(await screen.findByRole('tab', { name: /Home/, selected: true })).toBeOnTheScreen();
+});
+
 it('offers a retry when the list fails to load', async () => {
   const { api } = await openServiceDesk({ 'GET /tickets': failWithStatus(503) });
   await screen.findByText('Could not load tickets');

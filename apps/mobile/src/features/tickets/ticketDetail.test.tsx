@@ -1,7 +1,9 @@
 import type { TicketResponse } from '@roostdesk/contracts';
 import { screen } from '@testing-library/react-native';
 
+import { emitChange } from '@/testing/emitChange';
 import { createPage, failWithStatus, type RouteStubs } from '@/testing/fakeApi';
+import { readOutboxItems } from '@/testing/fixtures/outbox';
 import { buildTicket, WORK_OPTIONS } from '@/testing/fixtures/tickets';
 import { renderApp, setOnline } from '@/testing/renderApp';
 import { fillField, pressButton, selectOption } from '@/testing/userActions';
@@ -40,6 +42,56 @@ it('sends the asset condition with the resolution', async () => {
   expect(api.getRequests(STATUS_ROUTE)).toMatchObject([
     { body: { status: 'resolved', assetCondition: 'out_of_service' } },
   ]);
+});
+
+it('does not resolve when a double tap on "Start work" reaches the button that replaces it', async () => {
+  const { services } = await openTicket();
+  await pressButton('Start work');
+  await pressButton('Resolve');
+
+  expect(readOutboxItems(services)).toMatchObject([
+    { payload: { change: { status: 'in_progress' } } },
+  ]);
+});
+
+it('queues what was done as a comment after the resolution', async () => {
+  const { services } = await openTicket();
+  await pressButton('Resolve');
+  await fillField(/^What was done/, ' Washer replaced ');
+  await pressButton('Resolve ticket');
+
+  expect(readOutboxItems(services).map(({ payload }) => payload)).toMatchObject([
+    { change: { status: 'resolved' } },
+    { comment: { body: 'Washer replaced' } },
+  ]);
+});
+
+it('keeps the resolve sheet when a colleague resolves the ticket', async () => {
+  const { api, services } = await openTicket();
+  await pressButton('Resolve');
+  await fillField(/^What was done/, 'Washer replaced');
+
+  api.stubRoutes({ 'GET /tickets/ticket-1': buildTicket({ status: 'resolved' }) });
+  await emitChange(services, 'tickets');
+  await screen.findByText('Resolved', { includeHiddenElements: true });
+
+  expect(screen.getByLabelText(/^What was done/)).toHaveDisplayValue('Washer replaced');
+});
+
+it('reports a status change that the phone could not store', async () => {
+  const { services } = await openTicket();
+  jest.spyOn(services.keyValueStorage, 'setItem').mockImplementation(() => {
+    throw new Error('Disk full');
+  });
+  await pressButton('Start work');
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+});
+
+it('names the property of the ticket', async () => {
+  await openTicket();
+
+  expect(screen.getByText('Tenant · Maple House')).toBeOnTheScreen();
 });
 
 it('returns to the saved status when a change is rejected', async () => {

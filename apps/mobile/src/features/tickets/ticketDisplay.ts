@@ -1,8 +1,7 @@
-import type { TicketKind, TicketResponse } from '@roostdesk/contracts';
+import type { TicketKind } from '@roostdesk/contracts';
 import { t } from 'i18next';
 
 import type { IconName } from '@/components/display/Icon';
-import { joinDetails } from '@/utils/text';
 
 export const TICKET_KINDS = ['tenant', 'to_marketplace', 'reactive'] as const;
 export const TICKET_PRIORITIES = ['low', 'medium', 'high'] as const;
@@ -26,14 +25,6 @@ export function formatTicketCategory(category: string): string {
     .flat()
     .find((name) => name === category);
   return knownCategory ? t(`tickets.categories.${knownCategory}`) : category;
-}
-
-/** "Room 101 · Lift 1", or an empty string for a ticket with neither. */
-export function formatTicketLocation({
-  roomNumber,
-  assetName,
-}: Pick<TicketResponse, 'roomNumber' | 'assetName'>): string {
-  return joinDetails(roomNumber && t('work.roomNumber', { number: roomNumber }), assetName);
 }
 
 export function parseTicketKind(value: string | undefined): TicketKind | undefined {

@@ -7,10 +7,11 @@ import {
 } from '@roostdesk/contracts';
 import { t } from 'i18next';
 
+import { formatWorkLocation } from '@/features/work/formatWorkLocation';
 import type { OutboxEntity } from '@/offline/outboxTypes';
 import { joinDetails } from '@/utils/text';
 
-import { formatTicketLocation, TICKET_ICONS } from './ticketDisplay';
+import { TICKET_ICONS } from './ticketDisplay';
 
 export interface TicketPayload {
   ticket: Pick<
@@ -51,7 +52,7 @@ export const ticketEntity: OutboxEntity<TicketPayload> = {
   describePayload: ({ ticket, names }) => ({
     icon: TICKET_ICONS[ticket.kind],
     title: t('tickets.queuedTicket', { title: ticket.title }),
-    subtitle: joinDetails(formatTicketLocation(names), ticket.photoId && t('photos.photo')),
+    subtitle: joinDetails(formatWorkLocation(names), ticket.photoId && t('photos.photo')),
   }),
   getEditHref: (item) => `/unsent-changes/ticket?itemId=${item.id}`,
 };

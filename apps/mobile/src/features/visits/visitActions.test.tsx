@@ -34,6 +34,16 @@ it("shows the server's reason when accepting is refused", async () => {
   expect(await screen.findByText(reason)).toBeOnTheScreen();
 });
 
+it('accepts once when pressed again before the visit is refetched', async () => {
+  const route = 'POST /visits/visit-1/accept';
+  const { api } = await renderVisit({}, { [route]: buildVisit({ status: 'accepted' }) });
+  await pressButton('Accept');
+  await screen.findByText('Visit accepted');
+  await pressButton('Accept');
+
+  expect(api.getRequests(route)).toHaveLength(1);
+});
+
 it('reschedules to a time in India', async () => {
   const { api } = await renderVisit();
   await pressButton('Reschedule');

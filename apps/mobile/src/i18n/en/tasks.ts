@@ -19,7 +19,6 @@ export const tasks = {
   overdue: 'Overdue',
   daysLate_one: '{{count}} day late',
   daysLate_other: '{{count}} days late',
-  hasPhoto: 'Photo',
   openCount_one: '{{count}} open task',
   openCount_other: '{{count}} open tasks',
   progress: '{{doneCount}} of {{totalCount}} done',

@@ -1,5 +1,6 @@
 export const tickets = {
   title: 'Service desk',
+  allTickets: 'All tickets',
   myTickets: 'My tickets',
   openTile_one: 'Open ticket',
   openTile_other: 'Open tickets',
@@ -73,6 +74,7 @@ export const tickets = {
   closeTitle: 'Close this ticket?',
   closeMessage: '“{{title}}” cannot be reopened once it is closed.',
   resolveTitle: 'Resolve ticket',
+  resolutionComment: 'What was done? (optional)',
   assetCondition: 'Condition of {{name}}',
   noConditionChange: 'No change',
   assign: 'Assign ticket',

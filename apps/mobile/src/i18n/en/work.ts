@@ -1,6 +1,5 @@
 export const work = {
   room: 'Room',
-  roomNumber: 'Room {{number}}',
   asset: 'Asset',
   assignTo: 'Assign to',
   assignedTo: 'Assigned to',

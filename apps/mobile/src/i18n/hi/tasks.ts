@@ -21,7 +21,6 @@ export const tasks: typeof en.tasks = {
   overdue: 'लेट',
   daysLate_one: '{{count}} दिन लेट',
   daysLate_other: '{{count}} दिन लेट',
-  hasPhoto: 'फ़ोटो',
   openCount_one: '{{count}} काम बाकी',
   openCount_other: '{{count}} काम बाकी',
   progress: '{{totalCount}} में से {{doneCount}} पूरे',

@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const tickets: typeof en.tickets = {
   title: 'शिकायतें',
+  allTickets: 'सभी शिकायतें',
   myTickets: 'मेरी शिकायतें',
   openTile_one: 'खुली शिकायत',
   openTile_other: 'खुली शिकायतें',
@@ -70,6 +71,7 @@ export const tickets: typeof en.tickets = {
   closeTitle: 'यह शिकायत बंद करें?',
   closeMessage: 'बंद होने के बाद “{{title}}” को दोबारा नहीं खोल सकेंगे।',
   resolveTitle: 'शिकायत हल करें',
+  resolutionComment: 'क्या किया? (ज़रूरी नहीं)',
   assetCondition: '{{name}} की हालत',
   noConditionChange: 'पहले जैसी',
   assign: 'शिकायत सौंपें',

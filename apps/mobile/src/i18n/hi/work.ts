@@ -2,7 +2,6 @@ import type * as en from '../en';
 
 export const work: typeof en.work = {
   room: 'कमरा',
-  roomNumber: 'कमरा {{number}}',
   asset: 'सामान',
   assignTo: 'किसे सौंपें',
   assignedTo: 'किसे सौंपा',

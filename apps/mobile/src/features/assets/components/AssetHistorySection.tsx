@@ -9,6 +9,7 @@ import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
 import { QueryContent } from '@/components/states/QueryView';
 import { TaskStatusBadge } from '@/features/tasks/components/TaskBadges';
+import { formatTaskType } from '@/features/tasks/taskTypes';
 import { TicketStatusBadge } from '@/features/tickets/components/TicketStatusBadge';
 import { formatRelativeDate, formatShortDate } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
@@ -57,7 +58,7 @@ function AssetHistoryRow({ entry }: { entry: AssetHistoryPage['items'][number] }
       const dueDate = t('assets.dueOn', { date: formatShortDate(entry.dueDate) });
       return (
         <ListRow
-          title={entry.title}
+          title={formatTaskType(entry.title)}
           subtitle={joinDetails(isOpen ? dueDate : date, firstName)}
           leading={<IconTile icon="construct-outline" />}
           trailing={<TaskStatusBadge status={entry.status} />}

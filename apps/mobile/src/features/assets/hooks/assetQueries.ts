@@ -12,13 +12,12 @@ import {
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useListFallback } from '@/api/useListFallback';
 import type { PhotoValue } from '@/features/photos/photoSchema';
 import { uploadLocalPhoto } from '@/offline/localPhotos';
 import { useServices } from '@/services/ServicesContext';
 import type { PhotoService } from '@/services/types';
-import { useScope } from '@/session/scope';
 
 import type { AssetFormValues } from '../assetSchema';
 
@@ -36,15 +35,11 @@ export function useAssetsQuery(propertyId: string | undefined) {
 }
 
 export function useAssetQuery(id: string) {
-  const { propertyId } = useScope();
   const assetQuery = useQuery({
     ...getAssetOptions({ path: { id } }),
     meta: { topics: ['assets'] },
   });
-  const listQuery = useInfiniteQuery({ ...getAssetsOptions(propertyId), enabled: false });
-  return withListFallback(assetQuery, listQuery, (assets) =>
-    assets.find((asset) => asset.id === id),
-  );
+  return useListFallback(assetQuery, listAssetsQueryKey(), id);
 }
 
 export function useAssetHistoryQuery(id: string) {
@@ -58,7 +53,11 @@ export function useAssetHistoryQuery(id: string) {
   );
 }
 
-async function uploadNewPhoto(photos: PhotoService, photo: PhotoValue | null, propertyId: string) {
+async function uploadNewPhoto(
+  photos: PhotoService,
+  photo: PhotoValue | null | undefined,
+  propertyId: string,
+) {
   if (photo && !photo.isUploaded) {
     await uploadLocalPhoto(photos, { id: photo.id, propertyId });
   }
@@ -72,15 +71,14 @@ export function useCreateAssetMutation(propertyId: string) {
   });
 }
 
-type AssetChanges = Partial<AssetFormValues> & Pick<AssetFormValues, 'photo'>;
-
 export function useUpdateAssetMutation({ id, propertyId }: AssetResponse) {
   const { photos } = useServices();
   return useApiMutation(
     ['assets', 'tasks', 'tickets'],
-    async (_options, { photo, ...fields }: AssetChanges) => {
+    async (_options, { photo, ...fields }: Partial<AssetFormValues>) => {
       await uploadNewPhoto(photos, photo, propertyId);
-      return updateAsset({ path: { id }, body: { ...fields, photoId: photo?.id ?? null } });
+      // An undefined photoId keeps the photo, and null removes it.
+      return updateAsset({ path: { id }, body: { ...fields, photoId: photo && photo.id } });
     },
   );
 }

@@ -9,6 +9,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueryGate } from '@/components/states/QueryGate';
 import { toUploadedPhoto } from '@/features/photos/photoSchema';
 import { goBack } from '@/utils/navigation';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { assetSchema } from '../assetSchema';
 import { AssetFields } from '../components/AssetFields';
@@ -32,22 +33,21 @@ export function EditAssetScreen() {
 function EditAssetForm({ asset }: { asset: AssetResponse }) {
   const { t } = useTranslation();
   const updateMutation = useUpdateAssetMutation(asset);
-  const [initialCondition] = useState(asset.condition);
+  const [originalAsset] = useState({ ...asset, photo: toUploadedPhoto(asset.photoId) });
   const form = useAppForm({
     schema: assetSchema,
     defaultValues: {
       name: asset.name,
       category: asset.category,
-      condition: initialCondition,
+      condition: asset.condition,
       location: asset.location,
       purchaseDate: asset.purchaseDate ?? '',
-      photo: toUploadedPhoto(asset.photoId),
+      photo: originalAsset.photo,
     },
-    saveValues: ({ condition, ...values }) =>
+    saveValues: ({ photo, ...values }) =>
       updateMutation.mutateAsync({
-        ...values,
-        // An untouched field must not undo a condition that a ticket has set since.
-        condition: condition === initialCondition ? undefined : condition,
+        ...pickChanges(originalAsset, values),
+        photo: photo?.id === originalAsset.photo?.id ? undefined : photo,
       }),
     onSaved: ({ name }) => {
       showSuccessToast(t('assets.saved', { name }));

@@ -41,7 +41,7 @@ export function WorkSection({ dashboard }: { dashboard: DashboardResponse | unde
               />
             )
           }
-          href="/operations/tickets"
+          href="/operations/tickets?kind=all"
         />
       </RowGroup>
     </Section>

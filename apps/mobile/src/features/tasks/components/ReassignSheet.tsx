@@ -19,7 +19,7 @@ export function ReassignSheet({ task, onClose }: { task: TaskResponse; onClose()
     schema: reassignSchema,
     defaultValues: {
       assigneeId: task.assigneeId ?? '',
-      // Repeating work that has nobody usually needs a regular assignee, not cover for one day.
+      // An unassigned series usually needs an assignee for every occurrence.
       scope: isRepeating && task.assigneeId === null ? 'series' : 'task',
     },
     saveValues: (values) => updateMutation.mutateAsync(values),

@@ -5,11 +5,11 @@ import { RowGroup } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
 import { QueryContent } from '@/components/states/QueryView';
+import { formatRelativeWeekday } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/text';
 
 import { useLatestSeriesTasksQuery } from '../hooks/taskQueries';
 import { useLocalTasks } from '../queuedChanges';
-import { formatTaskDay } from '../taskDisplay';
 import { TaskBadge } from './TaskBadges';
 import { TaskIcon } from './TaskIcon';
 
@@ -30,10 +30,10 @@ export function SeriesSection({ seriesId, taskId }: { seriesId: string; taskId: 
             {otherTasks.map((task) => (
               <ListRow
                 key={task.id}
-                title={formatTaskDay(task.dueDate)}
+                title={formatRelativeWeekday(task.dueDate)}
                 subtitle={joinDetails(
                   task.completedByName ?? task.assigneeName ?? t('work.unassigned'),
-                  task.photoId && t('tasks.hasPhoto'),
+                  task.photoId && t('photos.photo'),
                 )}
                 leading={<TaskIcon task={task} />}
                 trailing={<TaskBadge task={task} />}

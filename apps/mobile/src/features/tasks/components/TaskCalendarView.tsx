@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryList } from '@/components/lists/QueryList';
 import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
+import { formatRelativeWeekday } from '@/utils/dateFormat';
 import { getToday } from '@/utils/dates';
 
 import { isRepeat, useCalendarDay, type CalendarEntry } from '../hooks/useCalendarDay';
-import { formatTaskDay } from '../taskDisplay';
 import { isTaskOverdue } from '../taskFilters';
 import { AssigneeChips } from './AssigneeChips';
 import { ProgressCard } from './ProgressCard';
@@ -29,7 +29,7 @@ export function TaskCalendarView(props: TaskViewProps) {
     if (isRepeat(entry)) {
       return t('tasks.repeats');
     }
-    return isTaskOverdue(entry) ? t('tasks.overdue') : formatTaskDay(day);
+    return isTaskOverdue(entry) ? t('tasks.overdue') : formatRelativeWeekday(day);
   }
 
   return (

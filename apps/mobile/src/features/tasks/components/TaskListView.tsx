@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { QueryList } from '@/components/lists/QueryList';
 import { StateMessage } from '@/components/states/StateMessage';
+import { formatRelativeWeekday } from '@/utils/dateFormat';
 import { getToday } from '@/utils/dates';
 
 import { useTaskListQuery, type TaskListTab } from '../hooks/taskQueries';
 import { useLocalTasks } from '../queuedChanges';
-import { formatTaskDay } from '../taskDisplay';
 import { filterByAssignee, isTaskOpen } from '../taskFilters';
 import { AssigneeChips } from './AssigneeChips';
 import { NoTasksState, TaskModuleLayout, type TaskViewProps } from './TaskModuleLayout';
@@ -47,7 +47,7 @@ export function TaskListView(props: TaskViewProps) {
         items={tasks}
         getKey={(task) => task.id}
         getSectionTitle={({ dueDate }) =>
-          !isHistory && dueDate < getToday() ? t('tasks.overdue') : formatTaskDay(dueDate)
+          !isHistory && dueDate < getToday() ? t('tasks.overdue') : formatRelativeWeekday(dueDate)
         }
         renderItem={(task) => <TaskRow task={task} />}
         header={<AssigneeChips scope={scope} onChange={onAssigneeChange} />}

@@ -42,7 +42,7 @@ export function TaskRow({ task }: { task: LocalTask }) {
     task.completedAt
       ? formatCompletionTime(task.completedAt, task.dueDate)
       : t(`tasks.recurrences.${task.recurrence}`),
-    task.photoId && t('tasks.hasPhoto'),
+    task.photoId && t('photos.photo'),
   );
 
   return (

@@ -6,9 +6,10 @@ import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Flex';
 import { OutboxBadge } from '@/components/states/OutboxBadge';
+import { formatRelativeWeekday } from '@/utils/dateFormat';
 
 import type { LocalTask } from '../queuedChanges';
-import { formatTaskDay, formatTaskHeadline, formatTaskSubheading } from '../taskDisplay';
+import { formatTaskHeadline, formatTaskSubheading } from '../taskDisplay';
 import { isTaskOverdue } from '../taskFilters';
 import { getTaskTypeIcon } from '../taskTypes';
 import { OverdueBadge, TaskStatusBadge } from './TaskBadges';
@@ -36,7 +37,7 @@ export function TaskSummaryCard({ task }: { task: LocalTask }) {
           facts={[
             {
               label: t('tasks.due'),
-              value: formatTaskDay(task.dueDate),
+              value: formatRelativeWeekday(task.dueDate),
               color: isOverdue ? 'danger' : undefined,
             },
             { label: t('work.assignedTo'), value: task.assigneeName ?? t('work.unassigned') },

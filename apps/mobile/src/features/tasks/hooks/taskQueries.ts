@@ -14,9 +14,8 @@ import {
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback } from '@/api/queryState';
 import type { Topic } from '@/api/topics';
-import { useScope } from '@/session/scope';
+import { useListFallback } from '@/api/useListFallback';
 import { getToday } from '@/utils/dates';
 
 import type { AssigneeFilter } from '../taskFilters';
@@ -24,6 +23,8 @@ import type { AssigneeFilter } from '../taskFilters';
 // A task shows the names of its room, asset and assignee, and changes when they are removed.
 const TOPICS: Topic[] = ['tasks', 'tenancy', 'assets', 'team'];
 const SERIES_TASK_COUNT = 6;
+/** Matches the list of every day. The generated key function requires one day. */
+const DAY_LISTS_QUERY_KEY = [{ _id: 'listDayTasks' }];
 
 export type TaskListTab = 'open' | 'finished';
 
@@ -105,10 +106,12 @@ export function getProgressOptions(query: {
 }
 
 export function useTaskQuery(id: string) {
-  const { propertyId } = useScope();
   const taskQuery = useQuery({ ...getTaskOptions({ path: { id } }), meta: { topics: TOPICS } });
-  const listQuery = useInfiniteQuery({ ...getCurrentTasksOptions(propertyId), enabled: false });
-  return withListFallback(taskQuery, listQuery, (tasks) => tasks.find((task) => task.id === id));
+  return useListFallback(
+    useListFallback(taskQuery, listTasksQueryKey(), id),
+    DAY_LISTS_QUERY_KEY,
+    id,
+  );
 }
 
 export function useLatestSeriesTasksQuery(seriesId: string) {

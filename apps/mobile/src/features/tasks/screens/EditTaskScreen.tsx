@@ -1,5 +1,6 @@
 import type { TaskResponse } from '@roostdesk/contracts';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import { QueryGate } from '@/components/states/QueryGate';
 import { AssetField, AssigneeField, RoomField } from '@/features/work/components/WorkSelectFields';
 import { goBack } from '@/utils/navigation';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { EditScopeField, RecurrenceField, TaskTypeField } from '../components/TaskFields';
 import { useUpdateTaskMutation } from '../hooks/taskMutations';
@@ -34,6 +36,7 @@ export function EditTaskScreen() {
 function EditTaskForm({ task }: { task: TaskResponse }) {
   const { t } = useTranslation();
   const updateMutation = useUpdateTaskMutation(task);
+  const [originalTask] = useState(task);
   const { propertyId } = task;
   const isRepeating = task.recurrence !== 'none';
   const canSetRecurrence = (scope: EditScope) => scope === 'series' || !isRepeating;
@@ -48,10 +51,17 @@ function EditTaskForm({ task }: { task: TaskResponse }) {
       dueDate: task.dueDate,
       recurrence: task.recurrence,
     },
-    saveValues: ({ recurrence, ...values }) =>
-      updateMutation.mutateAsync(
-        canSetRecurrence(values.scope) ? { ...values, recurrence } : values,
-      ),
+    saveValues: ({ scope, ...values }) => {
+      const { recurrence, ...changes } = pickChanges(originalTask, values);
+      const { type, roomId, assetId, assigneeId } = task;
+      return updateMutation.mutateAsync({
+        scope,
+        // The series takes the untouched fields too, since this task can differ from it.
+        ...(scope === 'series' && { type, roomId, assetId, assigneeId }),
+        ...changes,
+        recurrence: canSetRecurrence(scope) ? recurrence : undefined,
+      });
+    },
     onSaved: () => {
       showSuccessToast(t('tasks.saved'));
       goBack();

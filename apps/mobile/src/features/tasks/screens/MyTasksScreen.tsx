@@ -5,13 +5,13 @@ import { QueryList } from '@/components/lists/QueryList';
 import { StateMessage } from '@/components/states/StateMessage';
 import { TabScreenLayout } from '@/features/shell/components/TabScreenLayout';
 import { useScope } from '@/session/scope';
+import { formatRelativeWeekday } from '@/utils/dateFormat';
 
 import { CompletionSheetHost } from '../components/CompletionSheet';
 import { ProgressCard } from '../components/ProgressCard';
 import { TaskCard } from '../components/TaskCard';
 import { useMyTasks } from '../hooks/useMyTasks';
 import type { LocalTask } from '../queuedChanges';
-import { formatTaskDay } from '../taskDisplay';
 import { countProgress, isTaskOpen, isTaskOverdue } from '../taskFilters';
 
 export function MyTasksScreen() {
@@ -27,7 +27,7 @@ function MyTaskList() {
     if (isTaskOverdue(task)) {
       return t('tasks.overdue');
     }
-    return isTaskOpen(task) ? formatTaskDay(task.dueDate) : t('common.today');
+    return isTaskOpen(task) ? formatRelativeWeekday(task.dueDate) : t('common.today');
   }
 
   return (

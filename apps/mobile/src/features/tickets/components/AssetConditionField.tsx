@@ -1,23 +1,19 @@
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/forms/SelectField';
-import type { AppForm } from '@/components/forms/useAppForm';
+import type { FieldProps } from '@/components/forms/useField';
 import { getConditionOptions } from '@/features/assets/assetDisplay';
 
-import type { StatusChangeInput } from '../ticketSchemas';
-
-interface AssetConditionFieldProps {
-  form: AppForm<StatusChangeInput>;
-  assetName: string | null;
-}
-
-export function AssetConditionField({ form, assetName }: AssetConditionFieldProps) {
+export function AssetConditionField<TInput extends FieldValues>({
+  assetName,
+  ...field
+}: Pick<FieldProps<TInput>, 'form' | 'name'> & { assetName: string | null }) {
   const { t } = useTranslation();
 
   return (
     <SelectField
-      form={form}
-      name="assetCondition"
+      {...field}
       label={t('tickets.assetCondition', { name: assetName })}
       options={[{ value: '', label: t('tickets.noConditionChange') }, ...getConditionOptions()]}
     />

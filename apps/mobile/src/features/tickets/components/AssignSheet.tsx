@@ -1,6 +1,5 @@
 import type { TicketResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useAppForm } from '@/components/forms/useAppForm';
@@ -8,8 +7,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import { AssigneeField } from '@/features/work/components/WorkSelectFields';
 
 import { useAssignTicketMutation } from '../hooks/ticketQueries';
-
-const assignmentSchema = z.object({ assigneeId: z.string() });
+import { assignmentSchema } from '../ticketSchemas';
 
 export function AssignSheet({ ticket, onClose }: { ticket: TicketResponse; onClose(): void }) {
   const { t } = useTranslation();
@@ -17,7 +15,7 @@ export function AssignSheet({ ticket, onClose }: { ticket: TicketResponse; onClo
   const form = useAppForm({
     schema: assignmentSchema,
     defaultValues: { assigneeId: ticket.assigneeId ?? '' },
-    saveValues: ({ assigneeId }) => assignMutation.mutateAsync(assigneeId || null),
+    saveValues: ({ assigneeId }) => assignMutation.mutateAsync(assigneeId),
     onSaved: ({ assigneeName: name }) => {
       showSuccessToast(name ? t('tickets.assigned', { name }) : t('tickets.unassigned'));
       onClose();

@@ -1,6 +1,5 @@
 import { makeStyles } from '@rneui/themed';
 import type { TicketResponse } from '@roostdesk/contracts';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
@@ -13,9 +12,8 @@ import { useDiscardPrompt } from '@/components/forms/useDiscardPrompt';
 import { useField } from '@/components/forms/useField';
 import { Row } from '@/components/layout/Flex';
 import { spacing, typography, usePalette } from '@/design-system';
-import { useOutboxActions } from '@/offline/useOutbox';
 
-import { commentEntity } from '../ticketEntities';
+import { useTicketActions } from '../hooks/useTicketActions';
 import { commentSchema } from '../ticketSchemas';
 
 const MAX_INPUT_HEIGHT = 120;
@@ -25,16 +23,15 @@ interface CommentComposerProps {
   onQueued(): void;
 }
 
-export function CommentComposer({ ticket: { id, title, kind }, onQueued }: CommentComposerProps) {
+export function CommentComposer({ ticket, onQueued }: CommentComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { enqueueItem } = useOutboxActions();
+  const { queueComment } = useTicketActions(ticket);
   const form = useAppForm({
     schema: commentSchema,
     defaultValues: { body: '' },
-    saveValues: ({ body }) =>
-      enqueueItem(commentEntity, { ticket: { id, title }, comment: { id: randomUUID(), body } }),
+    saveValues: ({ body }) => queueComment(body),
     onSaved: () => {
       form.reset();
       onQueued();
@@ -45,7 +42,9 @@ export function CommentComposer({ ticket: { id, title, kind }, onQueued }: Comme
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError: Boolean(error) });
   // Comments are not forwarded to the marketplace.
-  const label = t(kind === 'to_marketplace' ? 'tickets.writeTeamNote' : 'tickets.writeComment');
+  const label = t(
+    ticket.kind === 'to_marketplace' ? 'tickets.writeTeamNote' : 'tickets.writeComment',
+  );
 
   return (
     <>

@@ -2,19 +2,25 @@ import type { TicketResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/forms/FormSheet';
+import { TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
 
-import { useTicketStatusActions } from '../hooks/useTicketStatusActions';
-import { statusChangeSchema } from '../ticketSchemas';
+import { useTicketActions } from '../hooks/useTicketActions';
+import { canSetAssetCondition, resolutionSchema } from '../ticketSchemas';
 import { AssetConditionField } from './AssetConditionField';
 
 export function ResolveSheet({ ticket, onClose }: { ticket: TicketResponse; onClose(): void }) {
   const { t } = useTranslation();
-  const { changeStatus } = useTicketStatusActions(ticket);
+  const { queueComment, queueStatusChange } = useTicketActions(ticket);
   const form = useAppForm({
-    schema: statusChangeSchema,
-    defaultValues: { status: 'resolved', assetCondition: '' },
-    saveValues: changeStatus,
+    schema: resolutionSchema,
+    defaultValues: { assetCondition: '', comment: '' },
+    saveValues: ({ assetCondition, comment }) => {
+      queueStatusChange({ status: 'resolved', assetCondition });
+      if (comment) {
+        queueComment(comment);
+      }
+    },
     onSaved: onClose,
   });
 
@@ -27,7 +33,10 @@ export function ResolveSheet({ ticket, onClose }: { ticket: TicketResponse; onCl
       worksOffline
       onClose={onClose}
     >
-      <AssetConditionField form={form} assetName={ticket.assetName} />
+      {canSetAssetCondition(ticket) && (
+        <AssetConditionField form={form} name="assetCondition" assetName={ticket.assetName} />
+      )}
+      <TextField form={form} name="comment" label={t('tickets.resolutionComment')} multiline />
     </FormSheet>
   );
 }

@@ -10,13 +10,13 @@ import { PhotoField } from '@/features/photos/components/PhotoField';
 import { AssetField, AssigneeField, RoomField } from '@/features/work/components/WorkSelectFields';
 import { useScope } from '@/session/scope';
 
-import type { TicketFormInput } from '../hooks/useTicketForm';
 import {
   CATEGORIES_BY_KIND,
   formatTicketCategory,
   TICKET_KINDS,
   TICKET_PRIORITIES,
 } from '../ticketDisplay';
+import type { TicketFormInput } from '../ticketSchemas';
 
 interface TicketFieldsProps {
   form: AppForm<TicketFormInput>;

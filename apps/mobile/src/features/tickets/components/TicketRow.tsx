@@ -5,11 +5,12 @@ import { Badge } from '@/components/display/Badge';
 import { IconTile } from '@/components/display/IconTile';
 import { ListRow } from '@/components/lists/ListRow';
 import { OutboxBadge } from '@/components/states/OutboxBadge';
+import { formatWorkLocation } from '@/features/work/formatWorkLocation';
 import { useScope } from '@/session/scope';
 import { getFirstName, joinDetails } from '@/utils/text';
 
 import type { TicketView } from '../hooks/useTicketOutbox';
-import { formatTicketCategory, formatTicketLocation, TICKET_ICONS } from '../ticketDisplay';
+import { formatTicketCategory, TICKET_ICONS } from '../ticketDisplay';
 import { TicketStatusBadge } from './TicketStatusBadge';
 
 export function TicketRow({ ticket }: { ticket: TicketView }) {
@@ -21,7 +22,7 @@ export function TicketRow({ ticket }: { ticket: TicketView }) {
       title={ticket.title}
       subtitle={joinDetails(
         isAllProperties && ticket.propertyName,
-        formatTicketLocation(ticket) || formatTicketCategory(ticket.category),
+        formatWorkLocation(ticket) || formatTicketCategory(ticket.category),
         t(`tickets.priorities.${ticket.priority}`),
         hasPermission('manage_work') && ticket.assigneeName && getFirstName(ticket.assigneeName),
       )}

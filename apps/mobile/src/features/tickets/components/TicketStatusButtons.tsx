@@ -5,56 +5,50 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 
-import { useTicketStatusActions } from '../hooks/useTicketStatusActions';
-import { canSetAssetCondition } from '../ticketSchemas';
+import { useTicketActions } from '../hooks/useTicketActions';
 import { ResolveSheet } from './ResolveSheet';
 
+/** Resolve opens a sheet, so that the second press of a double tap changes no status. */
 export function TicketStatusButtons({ ticket }: { ticket: TicketResponse }) {
-  const { t } = useTranslation();
-  const { changeStatus, closeTicket } = useTicketStatusActions(ticket);
   const [isResolving, setIsResolving] = useState(false);
-  const isStarted = ticket.status === 'in_progress';
 
-  function resolveTicket() {
-    if (canSetAssetCondition(ticket)) {
-      setIsResolving(true);
-    } else {
-      changeStatus({ status: 'resolved' });
-    }
-  }
-
-  if (ticket.status === 'closed') {
-    return null;
-  }
-  if (ticket.status === 'resolved') {
-    return (
-      <EqualColumns>
-        <Button
-          label={t('tickets.actions.open')}
-          variant="outline"
-          onPress={() => changeStatus({ status: 'open' })}
-        />
-        <Button label={t('tickets.actions.closed')} variant="tonal" onPress={closeTicket} />
-      </EqualColumns>
-    );
-  }
   return (
     <>
-      <EqualColumns>
-        <Button
-          label={t('tickets.actions.resolved')}
-          icon={isStarted ? 'checkmark' : undefined}
-          variant={isStarted ? 'primary' : 'outline'}
-          onPress={resolveTicket}
-        />
-        {!isStarted && (
-          <Button
-            label={t('tickets.actions.in_progress')}
-            onPress={() => changeStatus({ status: 'in_progress' })}
-          />
-        )}
-      </EqualColumns>
+      <NextStatusButtons ticket={ticket} onResolve={() => setIsResolving(true)} />
       {isResolving && <ResolveSheet ticket={ticket} onClose={() => setIsResolving(false)} />}
     </>
   );
+}
+
+function NextStatusButtons({ ticket, onResolve }: { ticket: TicketResponse; onResolve(): void }) {
+  const { t } = useTranslation();
+  const { changeStatus, closeTicket } = useTicketActions(ticket);
+
+  switch (ticket.status) {
+    case 'open':
+      return (
+        <EqualColumns>
+          <Button label={t('tickets.actions.resolved')} variant="outline" onPress={onResolve} />
+          <Button
+            label={t('tickets.actions.in_progress')}
+            onPress={() => changeStatus('in_progress')}
+          />
+        </EqualColumns>
+      );
+    case 'in_progress':
+      return <Button label={t('tickets.actions.resolved')} icon="checkmark" onPress={onResolve} />;
+    case 'resolved':
+      return (
+        <EqualColumns>
+          <Button
+            label={t('tickets.actions.open')}
+            variant="outline"
+            onPress={() => changeStatus('open')}
+          />
+          <Button label={t('tickets.actions.closed')} variant="tonal" onPress={closeTicket} />
+        </EqualColumns>
+      );
+    case 'closed':
+      return null;
+  }
 }

@@ -12,9 +12,9 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback, type QueryState } from '@/api/queryState';
+import type { QueryState } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useScope } from '@/session/scope';
+import { useListFallback } from '@/api/useListFallback';
 
 import { useTicketOutbox, type TicketView } from './useTicketOutbox';
 
@@ -46,7 +46,6 @@ export function getTicketsOptions(
 }
 
 export function useTicketQuery(id: string): QueryState<TicketView> {
-  const { propertyId } = useScope();
   const { queuedTickets, applyPendingChanges } = useTicketOutbox();
   const queuedTicket = queuedTickets.find((ticket) => ticket.id === id);
   // Keeps the screen and its typed comment mounted between the send and the first fetch.
@@ -56,10 +55,7 @@ export function useTicketQuery(id: string): QueryState<TicketView> {
     meta: { topics: ['tickets', 'team'] },
     enabled: !queuedTicket,
   });
-  const listQuery = useInfiniteQuery({ ...getTicketsOptions(propertyId), enabled: false });
-  const query = withListFallback(detailQuery, listQuery, (tickets) =>
-    tickets.find((ticket) => ticket.id === id),
-  );
+  const query = useListFallback(detailQuery, listTicketsQueryKey(), id);
   const ticket = query.data ?? queuedTicket ?? initialQueuedTicket;
   return { ...query, data: ticket && applyPendingChanges(ticket) };
 }

@@ -1,32 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import { z } from 'zod';
 
 import { useAppForm, type AppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
-import { photoSchema, toQueuedPhoto } from '@/features/photos/photoSchema';
+import { toQueuedPhoto } from '@/features/photos/photoSchema';
 import { useWorkOptionsQuery } from '@/features/work/hooks/workOptionQueries';
-import { createOptionalTextSchema, createTextSchema } from '@/utils/fieldSchemas';
 import { goBack } from '@/utils/navigation';
 
-import { TICKET_KINDS, TICKET_PRIORITIES } from '../ticketDisplay';
 import type { TicketPayload } from '../ticketEntities';
-
-const optionalIdSchema = z.string().transform((id) => id || null);
-
-const ticketSchema = z.object({
-  kind: z.enum(TICKET_KINDS),
-  title: createTextSchema(80),
-  description: createOptionalTextSchema(2000).transform((description) => description ?? ''),
-  category: z.string(),
-  priority: z.enum(TICKET_PRIORITIES),
-  roomId: optionalIdSchema,
-  assetId: optionalIdSchema,
-  assigneeId: optionalIdSchema,
-  photo: photoSchema,
-});
-
-export type TicketFormInput = z.input<typeof ticketSchema>;
+import { ticketSchema, type TicketFormInput } from '../ticketSchemas';
 
 type TicketDraft = TicketPayload['ticket'];
 

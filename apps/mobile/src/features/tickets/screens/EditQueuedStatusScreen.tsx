@@ -47,7 +47,7 @@ function StatusDraftForm({ draftItem }: { draftItem: OutboxItem<TicketStatusPayl
         options={TICKET_STATUSES.map((value) => ({ value, label: t(`tickets.statuses.${value}`) }))}
       />
       {status === 'resolved' && canSetAssetCondition(ticket) && (
-        <AssetConditionField form={form} assetName={ticket.assetName} />
+        <AssetConditionField form={form} name="assetCondition" assetName={ticket.assetName} />
       )}
     </DraftFormScreen>
   );

@@ -2,9 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LinkButton } from '@/components/controls/LinkButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useScope, useScopeName } from '@/session/scope';
+import { joinDetails } from '@/utils/text';
 
 import { TicketList } from '../components/TicketList';
 import type { TicketFilters } from '../hooks/ticketQueries';
@@ -15,6 +17,7 @@ import { parseTicketKind, TICKET_KINDS } from '../ticketDisplay';
 export function ServiceDeskScreen() {
   const { t } = useTranslation();
   const { isAllProperties } = useScope();
+  const scopeName = useScopeName();
   const params = useLocalSearchParams<{ kind?: string }>();
   const [kind, setKind] = useState(parseTicketKind(params.kind ?? 'tenant'));
   const [status, setStatus] = useState<TicketFilters['status']>('current');
@@ -27,7 +30,10 @@ export function ServiceDeskScreen() {
   return (
     <ScreenLayout
       title={t('tickets.title')}
-      subtitle={useScopeName()}
+      subtitle={joinDetails(scopeName, !kind && t('tickets.allTickets'))}
+      actions={
+        kind && <LinkButton label={t('tickets.allTickets')} onPress={() => setKind(undefined)} />
+      }
       toolbar={
         <SegmentedControl
           options={TICKET_KINDS.map((value) => ({ value, label: t(`tickets.kinds.${value}`) }))}

@@ -11,6 +11,7 @@ import { StaleDataBanner } from '@/components/states/StaleDataBanner';
 import { useRefreshControl } from '@/components/states/useRefreshControl';
 import { spacing } from '@/design-system';
 import { useScope } from '@/session/scope';
+import { joinDetails } from '@/utils/text';
 
 import { AssignSheet } from '../components/AssignSheet';
 import { CommentComposer } from '../components/CommentComposer';
@@ -18,7 +19,7 @@ import { CommentThread } from '../components/CommentThread';
 import { TicketCard } from '../components/TicketCard';
 import { useTicketQuery } from '../hooks/ticketQueries';
 import type { TicketView } from '../hooks/useTicketOutbox';
-import { useTicketStatusActions } from '../hooks/useTicketStatusActions';
+import { useTicketActions } from '../hooks/useTicketActions';
 
 export function TicketDetailScreen() {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function TicketDetailScreen() {
 
 function TicketDetail({ ticket, query }: { ticket: TicketView; query: QueryState<unknown> }) {
   const { t } = useTranslation();
-  const { closeTicket } = useTicketStatusActions(ticket);
+  const { closeTicket } = useTicketActions(ticket);
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const shouldScrollToEndRef = useRef(false);
   const [isAssigning, setIsAssigning] = useState(false);
@@ -58,7 +59,7 @@ function TicketDetail({ ticket, query }: { ticket: TicketView; query: QueryState
   return (
     <ScreenLayout
       title={t('tickets.detailTitle')}
-      subtitle={t(`tickets.kinds.${ticket.kind}`)}
+      subtitle={joinDetails(t(`tickets.kinds.${ticket.kind}`), ticket.propertyName)}
       actions={
         <ActionMenu
           title={ticket.title}

@@ -10,20 +10,19 @@ import { hideToast, showOutcomeToast } from '@/components/overlays/toastStore';
 
 import { useAcceptVisitMutation, useCloseVisitMutation } from '../hooks/visitQueries';
 import { OutcomeSheet } from './OutcomeSheet';
-import { RescheduleSheet } from './RescheduleSheet';
 
 interface VisitActionsProps {
   visit: VisitResponse;
   mainVariant: 'primary' | 'tonal';
+  onReschedule(): void;
 }
 
 /** Reschedule, and the next step of an open visit: Accept or Close. */
-export function VisitActions({ visit, mainVariant }: VisitActionsProps) {
+export function VisitActions({ visit, mainVariant, onReschedule }: VisitActionsProps) {
   const { t } = useTranslation();
   const acceptMutation = useAcceptVisitMutation(visit.id);
   const closeMutation = useCloseVisitMutation(visit.id);
-  const [activeSheet, setActiveSheet] = useState<'reschedule' | 'outcome' | null>(null);
-  const closeSheet = () => setActiveSheet(null);
+  const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
 
   async function offerBooking() {
     // The toast would cover the sheet's message.
@@ -50,30 +49,30 @@ export function VisitActions({ visit, mainVariant }: VisitActionsProps) {
   return (
     <>
       <EqualColumns minWidth={120}>
-        <Button
-          label={t('visits.reschedule')}
-          variant="outline"
-          onPress={() => setActiveSheet('reschedule')}
-        />
+        <Button label={t('visits.reschedule')} variant="outline" onPress={onReschedule} />
+        {/* A saved step stays busy until the refetched visit replaces its button. */}
         {visit.status === 'requested' ? (
           <Button
             label={t('visits.accept')}
             variant={mainVariant}
-            isLoading={acceptMutation.isPending}
+            isLoading={acceptMutation.isPending || acceptMutation.isSuccess}
             onPress={() => showOutcomeToast(acceptMutation.mutateAsync(), t('visits.accepted'))}
           />
         ) : (
           <Button
             label={t('visits.close')}
             variant={mainVariant}
-            isLoading={closeMutation.isPending}
-            onPress={() => setActiveSheet('outcome')}
+            isLoading={closeMutation.isPending || closeMutation.isSuccess}
+            onPress={() => setIsChoosingOutcome(true)}
           />
         )}
       </EqualColumns>
-      {activeSheet === 'reschedule' && <RescheduleSheet visit={visit} onClose={closeSheet} />}
-      {activeSheet === 'outcome' && (
-        <OutcomeSheet visitorName={visit.visitorName} onSelect={closeVisit} onClose={closeSheet} />
+      {isChoosingOutcome && (
+        <OutcomeSheet
+          visitorName={visit.visitorName}
+          onSelect={closeVisit}
+          onClose={() => setIsChoosingOutcome(false)}
+        />
       )}
     </>
   );

@@ -17,7 +17,7 @@ import { VisitActions } from './VisitActions';
 import { VisitTime } from './VisitTime';
 
 /** An open visit, with its actions. */
-export function VisitCard({ visit }: { visit: VisitResponse }) {
+export function VisitCard({ visit, onReschedule }: { visit: VisitResponse; onReschedule(): void }) {
   const { t } = useTranslation();
   const { isAllProperties } = useScope();
   const openDetail = () => router.navigate(`/visits/${visit.id}`);
@@ -43,7 +43,7 @@ export function VisitCard({ visit }: { visit: VisitResponse }) {
       </Row>
       <VisitTime visit={visit} onPress={openDetail} />
       {/* The key drops the state of the previous visit when the list recycles this cell. */}
-      <VisitActions key={visit.id} visit={visit} mainVariant="tonal" />
+      <VisitActions key={visit.id} visit={visit} mainVariant="tonal" onReschedule={onReschedule} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { VisitResponse } from '@roostdesk/contracts';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListQueryState } from '@/api/queryState';
@@ -12,6 +12,7 @@ import { useScopeName } from '@/session/scope';
 
 import type { VisitFilter } from '../visitFilters';
 import { ClosedVisitRow } from './ClosedVisitRow';
+import { RescheduleSheet } from './RescheduleSheet';
 import { VisitCard } from './VisitCard';
 import { VisitListSkeleton } from './VisitListSkeleton';
 
@@ -27,6 +28,8 @@ export function VisitListLayout(props: VisitListLayoutProps) {
   const { filter, query, visits, listHeader, getSectionTitle, ...headerProps } = props;
   const { t } = useTranslation();
   const scopeName = useScopeName();
+  // The sheet is outside the card, which a live update can remove from the list.
+  const [rescheduledVisit, setRescheduledVisit] = useState<VisitResponse | null>(null);
   const isClosed = filter === 'closed';
   const addAction = { label: t('visits.addWalkIn'), onPress: () => router.navigate('/visits/new') };
 
@@ -44,7 +47,11 @@ export function VisitListLayout(props: VisitListLayoutProps) {
         getKey={(visit) => visit.id}
         getSectionTitle={getSectionTitle}
         renderItem={(visit) =>
-          isClosed ? <ClosedVisitRow visit={visit} /> : <VisitCard visit={visit} />
+          isClosed ? (
+            <ClosedVisitRow visit={visit} />
+          ) : (
+            <VisitCard visit={visit} onReschedule={() => setRescheduledVisit(visit)} />
+          )
         }
         header={listHeader}
         skeleton={isClosed ? undefined : <VisitListSkeleton />}
@@ -58,6 +65,9 @@ export function VisitListLayout(props: VisitListLayoutProps) {
           />
         }
       />
+      {rescheduledVisit && (
+        <RescheduleSheet visit={rescheduledVisit} onClose={() => setRescheduledVisit(null)} />
+      )}
     </ScreenLayout>
   );
 }

@@ -6,25 +6,15 @@ import { Icon } from '@/components/display/Icon';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Flex';
-import {
-  formatRelativeDate,
-  formatShortDate,
-  formatTime,
-  formatWithPattern,
-} from '@/utils/dateFormat';
+import { formatRelativeWeekday, formatTime } from '@/utils/dateFormat';
 import { getToday, toIndiaDate } from '@/utils/dates';
 
 import { isOpenVisit } from '../visitFilters';
 
-/** "Tue 12 Jan" */
-function formatDateWithWeekday(date: string): string {
-  return `${formatWithPattern(date, 'EEE')} ${formatShortDate(date)}`;
-}
-
 export function VisitTime({ visit, onPress }: { visit: VisitResponse; onPress?(): void }) {
   const { t } = useTranslation();
   const date = toIndiaDate(visit.scheduledAt);
-  const text = `${formatRelativeDate(date, formatDateWithWeekday)}, ${formatTime(visit.scheduledAt)}`;
+  const text = `${formatRelativeWeekday(date)}, ${formatTime(visit.scheduledAt)}`;
 
   return (
     <Card variant="inset" onPress={onPress}>

@@ -10,13 +10,12 @@ import {
   type VisitCreate,
   type VisitOutcome,
   type VisitReschedule,
-  type VisitResponse,
 } from '@roostdesk/contracts';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useListFallback } from '@/api/useListFallback';
 import { useScope } from '@/session/scope';
 import { getToday } from '@/utils/dates';
 
@@ -48,22 +47,11 @@ export function useVisitsQuery(filter: VisitFilter) {
 }
 
 export function useVisitQuery(id: string) {
-  const { propertyId } = useScope();
   const visitQuery = useQuery({
     ...getVisitOptions({ path: { id } }),
     meta: { topics: ['visits'] },
   });
-  const openQuery = useInfiniteQuery({ ...getVisitsOptions(propertyId), enabled: false });
-  const closedQuery = useInfiniteQuery({
-    ...getVisitsOptions(propertyId, 'closed'),
-    enabled: false,
-  });
-  const findVisit = (visits: VisitResponse[]) => visits.find((visit) => visit.id === id);
-  return withListFallback(
-    withListFallback(visitQuery, openQuery, findVisit),
-    closedQuery,
-    findVisit,
-  );
+  return useListFallback(visitQuery, listVisitsQueryKey(), id);
 }
 
 export function useCreateVisitMutation() {

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactFields } from '@/components/forms/ContactFields';
 import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { PhoneField, TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { PropertyPrompt } from '@/features/properties/components/PropertyPrompt';
@@ -45,16 +45,12 @@ function WalkInForm({ property }: { property: PropertyResponse }) {
       subtitle={property.name}
       submitLabel={t('visits.save')}
     >
-      <TextField
+      <ContactFields
         form={form}
-        name="visitorName"
-        label={t('visits.visitorName')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus
-        nextField="visitorPhone"
+        nameLabel={t('visits.visitorName')}
+        nameField="visitorName"
+        phoneField="visitorPhone"
       />
-      <PhoneField form={form} name="visitorPhone" label={t('common.phone')} />
       <DateField
         form={form}
         name="scheduledAt"

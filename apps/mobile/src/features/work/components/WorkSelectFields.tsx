@@ -42,7 +42,7 @@ export function RoomField<TInput extends FieldValues>(props: WorkFieldProps<TInp
       label={t('work.room')}
       emptyLabel={t('work.none')}
       getOptions={({ rooms }) =>
-        rooms.map(({ id, number }) => ({ value: id, label: t('work.roomNumber', { number }) }))
+        rooms.map(({ id, number }) => ({ value: id, label: t('rooms.roomName', { number }) }))
       }
     />
   );
