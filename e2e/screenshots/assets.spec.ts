@@ -1,11 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { createOwnerWithProperty, pressButton } from '../support';
-import { defineScenes } from './support/scenes';
+import { defineScenes, type StepContext } from './support/scenes';
 
 const path = '/operations/assets';
 
-function openLift({ page }: { page: Page }) {
+function openLift({ page }: StepContext) {
   return pressButton(page, /Lift 1/);
 }
 
@@ -13,6 +11,8 @@ defineScenes([
   { name: 'assets', role: 'manager', path },
   { name: 'assets-empty', arrange: createOwnerWithProperty, path },
   { name: 'assets-loading', role: 'manager', path, loading: '/assets' },
+  { name: 'assets-failed', role: 'manager', path, failing: '/assets' },
+  { name: 'assets-all-offline', role: 'owner', property: 'all', path, offline: true },
   { name: 'asset-new', role: 'manager', path: '/assets/new' },
   { name: 'asset-detail', role: 'manager', path, steps: openLift },
   {
@@ -20,7 +20,7 @@ defineScenes([
     role: 'manager',
     path,
     steps: async ({ page, t }) => {
-      await openLift({ page });
+      await openLift({ page, t });
       await pressButton(page, t('common.moreActions'));
       await pressButton(page, t('assets.edit'));
     },

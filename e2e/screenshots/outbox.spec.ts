@@ -19,4 +19,15 @@ defineScenes([
       await pressButton(page, t('outbox.review'));
     },
   },
+  {
+    name: 'unsent-changes-pending',
+    role: 'staff',
+    offline: true,
+    steps: async ({ page, t }) => {
+      await pressButton(page, t('tasks.markDone'));
+      await pressButton(page, t('common.done'));
+      await pressButton(page, t('tasks.start'));
+      await pressButton(page, t('common.view'));
+    },
+  },
 ]);

@@ -1,14 +1,16 @@
-import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { createOwnerWithRoom, fillField, getButton, pressButton, pressOption } from '../support';
+import {
+  createOwnerWithRoom,
+  fillField,
+  getButton,
+  pressButton,
+  pressOption,
+  stubApiError,
+} from '../support';
+import { createStaffWithoutWork } from '../support/members';
 import { addPhoto, PHOTO_CONTENT } from '../support/photos';
-import { defineScenes, type Scene } from './support/scenes';
-
-interface StepContext {
-  page: Page;
-  t: TFunction;
-}
+import { defineScenes, type Scene, type StepContext } from './support/scenes';
 
 const path = '/operations/housekeeping';
 const calendar = { role: 'manager', path } satisfies Partial<Scene>;
@@ -41,6 +43,12 @@ async function completeWithPhoto({ page, t }: StepContext) {
 defineScenes([
   { name: 'operations', role: 'manager', path: '/operations' },
   { name: 'operations-empty', arrange: createOwnerWithRoom, path: '/operations' },
+  {
+    name: 'operations-failed',
+    role: 'manager',
+    path: '/operations',
+    failing: /dashboard|progress/,
+  },
   { name: 'tasks-calendar', ...calendar },
   { name: 'tasks-maintenance', role: 'manager', path: '/operations/maintenance' },
   { name: 'tasks-all-properties', role: 'owner', property: 'all', path },
@@ -98,16 +106,23 @@ defineScenes([
     name: 'tasks-rejected-draft',
     role: 'staff',
     steps: async ({ page, t }) => {
-      await page.route('**/tasks/*/complete', (route) =>
-        route.fulfill({
-          status: 422,
-          headers: { 'Access-Control-Allow-Origin': '*' },
-          json: { code: 'task_already_done', reason: 'This task was already marked done' },
-        }),
-      );
+      await stubApiError(page, /\/complete$/, 422, {
+        code: 'task_already_done',
+        reason: 'This task was already marked done',
+      });
       await completeWithPhoto({ page, t });
       await pressButton(page, t('outbox.review'));
       await pressButton(page, t('outbox.editAndResend'));
+    },
+  },
+  { name: 'tasks-staff-empty', arrange: createStaffWithoutWork, path: '/my-tasks' },
+  { name: 'tasks-staff-loading', role: 'staff', path: '/my-tasks', loading: '/tasks' },
+  {
+    name: 'tasks-skip',
+    role: 'staff',
+    steps: async ({ page, t }) => {
+      await pressButton(page, /102/);
+      await pressButton(page, t('tasks.skip'));
     },
   },
 ]);

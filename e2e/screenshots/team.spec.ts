@@ -1,4 +1,4 @@
-import { createOwnerWithProperty, getDemoAccount, pressButton } from '../support';
+import { createOwnerWithProperty, pressButton } from '../support';
 import { defineScenes } from './support/scenes';
 
 const TEAM = { role: 'owner', path: '/more/team' } as const;
@@ -35,24 +35,5 @@ defineScenes([
       await pressButton(page, /Vivek/);
       await pressButton(page, t('team.removeFromTeam'));
     },
-  },
-  { name: 'property-picker-initial', arrange: async () => ({ account: getDemoAccount('head') }) },
-  {
-    name: 'property-owner-settings',
-    role: 'owner',
-    path: '/properties/edit',
-    steps: ({ page, t }) => page.getByText(t('properties.delete')).scrollIntoViewIfNeeded(),
-  },
-  {
-    name: 'property-transfer',
-    role: 'owner',
-    path: '/properties/edit',
-    steps: ({ page, t }) => pressButton(page, new RegExp(t('properties.transfer'))),
-  },
-  {
-    name: 'property-delete',
-    path: '/properties/edit',
-    arrange: createOwnerWithProperty,
-    steps: ({ page, t }) => pressButton(page, t('properties.delete')),
   },
 ]);

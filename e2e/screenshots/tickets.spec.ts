@@ -1,8 +1,9 @@
-import { createOwnerWithRoom, fillField, pressButton } from '../support';
-import { addPhoto, PHOTO_CONTENT } from '../support/photos';
-import { defineScenes, type Scene } from './support/scenes';
+import { randomUUID } from 'node:crypto';
 
-type StepContext = Parameters<NonNullable<Scene['steps']>>[0];
+import { createOwnerWithRoom, fillField, pressButton, stubApiError } from '../support';
+import { createStaffWithoutWork } from '../support/members';
+import { addPhoto, PHOTO_CONTENT } from '../support/photos';
+import { defineScenes, type StepContext } from './support/scenes';
 
 const path = '/operations/tickets';
 const allKindsPath = `${path}?kind=all`;
@@ -16,6 +17,11 @@ async function raiseTicket({ page, t }: StepContext, photoContent: Buffer) {
   await fillField(page, t('tickets.fields.title'), 'Wall paint is peeling behind the water cooler');
   await addPhoto(page, photoContent, t('photos.sources.library'));
   await pressButton(page, t('tickets.raise'));
+}
+
+async function openRejectedDraft({ page, t }: StepContext) {
+  await pressButton(page, t('outbox.review'));
+  await pressButton(page, t('outbox.editAndResend'));
 }
 
 defineScenes([
@@ -61,8 +67,7 @@ defineScenes([
     path,
     steps: async ({ page, t }) => {
       await raiseTicket({ page, t }, Buffer.from('Rent list'));
-      await pressButton(page, t('outbox.review'));
-      await pressButton(page, t('outbox.editAndResend'));
+      await openRejectedDraft({ page, t });
     },
   },
   {
@@ -72,6 +77,55 @@ defineScenes([
     steps: async ({ page, t }) => {
       await addPhoto(page, PHOTO_CONTENT, t('photos.sources.library'));
       await pressButton(page, t('photos.view'));
+    },
+  },
+  { name: 'my-tickets-empty', arrange: createStaffWithoutWork, path: '/my-tickets' },
+  { name: 'ticket-new-staff', role: 'staff', path: '/tickets/new' },
+  { name: 'ticket-unavailable', role: 'staff', path: `/tickets/${randomUUID()}` },
+  {
+    name: 'ticket-loading',
+    role: 'staff',
+    path: `/tickets/${randomUUID()}`,
+    loading: /^\/tickets/,
+  },
+  {
+    name: 'ticket-assign',
+    role: 'manager',
+    path: allKindsPath,
+    steps: async ({ page, t }) => {
+      await openLiftTicket({ page, t });
+      await pressButton(page, new RegExp(`^${t('work.assignedTo')}: `));
+    },
+  },
+  {
+    name: 'ticket-rejected-status',
+    role: 'manager',
+    path: allKindsPath,
+    steps: async ({ page, t }) => {
+      await stubApiError(page, /\/status$/, 422, {
+        code: 'ticket_closed',
+        reason: 'This ticket is already closed',
+      });
+      await openLiftTicket({ page, t });
+      await pressButton(page, t('tickets.actions.resolved'));
+      await pressButton(page, t('tickets.resolveTitle'));
+      await openRejectedDraft({ page, t });
+    },
+  },
+  {
+    name: 'ticket-rejected-comment',
+    role: 'manager',
+    path: allKindsPath,
+    steps: async ({ page, t }) => {
+      await stubApiError(page, /\/comments$/, 403, { code: 'forbidden', reason: 'forbidden' });
+      await openLiftTicket({ page, t });
+      await fillField(
+        page,
+        t('tickets.writeComment'),
+        'The technician needs the machine room key.',
+      );
+      await pressButton(page, t('tickets.sendComment'));
+      await openRejectedDraft({ page, t });
     },
   },
 ]);

@@ -6,25 +6,19 @@ import {
   pickDate,
   pressButton,
   pressOption,
-  sendVisitRequest,
 } from '../support';
 import { createOwnerWithFailedSyncs } from '../support/failedSyncs';
-import { defineScenes, type Scene } from './support/scenes';
-
-type Steps = NonNullable<Scene['steps']>;
+import { createOwnerWithVisitRequest } from '../support/visits';
+import { defineScenes, type StepContext } from './support/scenes';
 
 const path = '/tenants/visits';
 const todayPath = '/tenants/visits/today';
 
-async function createPastRequest() {
-  const owner = await createOwnerWithProperty();
-  await sendVisitRequest({
-    propertyId: owner.propertyId,
+function createPastRequest() {
+  return createOwnerWithVisitRequest({
     visitorName: 'Venkata Naga Sai Lakshmi Narasimha Subrahmanyam Chintalapati',
-    visitorPhone: '9000000007',
-    scheduledAt: `${getIndiaDate(-3)}T12:30:00+05:30`,
+    dayOffset: -3,
   });
-  return owner;
 }
 
 async function createWalkIn() {
@@ -38,11 +32,11 @@ async function createWalkIn() {
   return { ...owner, path: `/visits/${visit.id}` };
 }
 
-const convertVisit: Steps = async ({ page, t }) => {
+async function convertVisit({ page, t }: StepContext) {
   await pressButton(page, t('visits.close'));
   await pressButton(page, new RegExp(`^${t('visits.outcomes.converted')}`));
   await page.getByText(t('visits.bookTitle')).waitFor();
-};
+}
 
 defineScenes([
   { name: 'visits', role: 'manager', path },

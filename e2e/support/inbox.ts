@@ -1,7 +1,7 @@
 import { INBOX_URL } from './environment';
 import { requestJson } from './http';
 
-export interface MailMessage {
+interface MailMessage {
   recipient: string;
   subject: string;
   body: string;

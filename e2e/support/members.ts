@@ -28,3 +28,8 @@ export async function createStaffWithTask(fields: Partial<TaskCreate> = {}) {
   });
   return { owner, account, propertyId, task };
 }
+
+export async function createStaffWithoutWork() {
+  const { account: owner, propertyId } = await createOwnerWithRoom();
+  return { account: await addMember(owner, propertyId, 'staff'), propertyId };
+}

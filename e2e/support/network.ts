@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { ErrorResponse } from '@roostdesk/contracts';
 
 import { API_BASE_URL } from './environment';
 
@@ -16,17 +17,26 @@ export async function stallApiRequests(page: Page, apiPath: ApiPath): Promise<vo
   await page.route(createUrlMatcher(apiPath), () => undefined);
 }
 
-/** Answers the requests to `apiPath` as the server does when its database is unavailable. */
-export async function failApiRequests(page: Page, apiPath: ApiPath): Promise<void> {
+/** Answers the requests to `apiPath` with `status` and an error in the API's format. */
+export async function stubApiError(
+  page: Page,
+  apiPath: ApiPath,
+  status: number,
+  error: Pick<ErrorResponse, 'code' | 'reason'>,
+): Promise<void> {
   await page.route(createUrlMatcher(apiPath), (route) =>
     route.fulfill({
-      status: 503,
+      status,
       headers: { 'Access-Control-Allow-Origin': '*' },
-      json: {
-        code: 'database_unavailable',
-        reason: 'Roostdesk is not available right now. Try again in a moment.',
-        params: {},
-      },
+      json: { ...error, params: {} },
     }),
   );
+}
+
+/** Answers the requests to `apiPath` as the server does when its database is unavailable. */
+export function failApiRequests(page: Page, apiPath: ApiPath): Promise<void> {
+  return stubApiError(page, apiPath, 503, {
+    code: 'database_unavailable',
+    reason: 'Roostdesk is not available right now. Try again in a moment.',
+  });
 }

@@ -2,13 +2,16 @@ import { getIndiaDate } from './dates';
 import { sendVisitRequest } from './marketplace';
 import { createOwnerWithRoom } from './records';
 
-export async function createOwnerWithVisitRequest() {
+export async function createOwnerWithVisitRequest({
+  visitorName = 'Karan Malhotra',
+  dayOffset = 2,
+} = {}) {
   const owner = await createOwnerWithRoom();
   await sendVisitRequest({
     propertyId: owner.propertyId,
-    visitorName: 'Karan Malhotra',
+    visitorName,
     visitorPhone: '9000000007',
-    scheduledAt: `${getIndiaDate(2)}T16:30:00+05:30`,
+    scheduledAt: `${getIndiaDate(dayOffset)}T16:30:00+05:30`,
   });
   return owner;
 }

@@ -24,6 +24,11 @@ interface SceneSetup {
   path?: string;
 }
 
+export interface StepContext {
+  page: Page;
+  t: TFunction;
+}
+
 export interface Scene {
   /** The file name, unique across all specs. */
   name: string;
@@ -40,7 +45,7 @@ export interface Scene {
   failing?: ApiPath;
   /** Disconnects after the screen has loaded and before the steps. */
   offline?: boolean;
-  steps?: (context: { page: Page; t: TFunction }) => Promise<unknown>;
+  steps?: (context: StepContext) => Promise<unknown>;
 }
 
 async function arrangeScene({ arrange, role, property }: Scene): Promise<SceneSetup> {
