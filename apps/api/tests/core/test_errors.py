@@ -1,7 +1,9 @@
 import json
+import traceback
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
 from roostdesk.core.errors import list_error_classes
 from roostdesk.main import build_api
@@ -98,3 +100,22 @@ def test_unknown_id_is_not_found(owner_client, method, path):
 
 def test_unknown_route_is_not_found(owner_client):
     assert_error(owner_client.get("/unknown"), "not_found", status=404)
+
+
+@pytest.fixture
+def failing_booking_constraint(resources):
+    with resources.engine.begin() as connection:
+        connection.execute(text("ALTER TABLE bookings ADD CONSTRAINT ck_failing CHECK (false)"))
+    yield
+    with resources.engine.begin() as connection:
+        connection.execute(text("ALTER TABLE bookings DROP CONSTRAINT ck_failing"))
+
+
+@pytest.mark.usefixtures("failing_booking_constraint")
+def test_traceback_of_a_constraint_violation_omits_the_phone_number(owner_client, bed):
+    phone_number = "9000000042"
+
+    with pytest.raises(Exception, match="ck_failing") as error_info:
+        post_booking(owner_client, bed, tenantPhone=phone_number)
+
+    assert phone_number not in "".join(traceback.format_exception(error_info.value))

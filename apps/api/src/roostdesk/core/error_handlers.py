@@ -113,7 +113,9 @@ def register_error_handlers(app: FastAPI) -> None:
         # A unique index rejects the second of two requests that both passed a service's check.
         if isinstance(error.orig, UniqueViolation):
             return build_error_response(errors.DuplicateRecordError())
-        raise error
+        # After its first line, PostgreSQL's message quotes the row, which can hold a phone number.
+        summary = str(error.orig).partition("\n")[0]
+        raise RuntimeError(summary).with_traceback(error.__traceback__) from None
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
