@@ -25,4 +25,20 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Devanagari vowel marks extend above and below the line heights that suit Latin text. */
-export const DEVANAGARI_LINE_HEIGHT_RATIO = 1.55;
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.55;
+
+const FONT_WEIGHT_BY_FAMILY = {
+  [fontFamilies.regular]: '400',
+  [fontFamilies.semibold]: '600',
+  [fontFamilies.bold]: '700',
+} as const;
+
+/** Inter has no Devanagari, and fallback glyphs lose its weight, so this uses the system font. */
+export function getDevanagariFont(variant: TextVariant) {
+  const { fontFamily, fontSize } = typography[variant];
+  return {
+    fontSize,
+    fontWeight: FONT_WEIGHT_BY_FAMILY[fontFamily],
+    lineHeight: Math.ceil(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
+  };
+}

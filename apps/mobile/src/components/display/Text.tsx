@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
-  DEVANAGARI_LINE_HEIGHT_RATIO,
+  getDevanagariFont,
   typography,
   usePalette,
   type ColorName,
@@ -26,17 +26,13 @@ export function Text({
   ...props
 }: TextProps) {
   const palette = usePalette();
-  const font = typography[variant];
-  const lineHeight =
-    i18next.language === 'hi'
-      ? Math.ceil(font.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO)
-      : font.lineHeight;
+  const font = i18next.language === 'hi' ? getDevanagariFont(variant) : typography[variant];
 
   return (
     <NativeText
       style={StyleSheet.flatten([
         font,
-        { lineHeight, color: palette[color], textAlign: align },
+        { color: palette[color], textAlign: align },
         // Without flexShrink, Yoga lets long text overflow a row instead of wrapping.
         fill ? { flex: 1 } : { flexShrink: 1 },
         style,
