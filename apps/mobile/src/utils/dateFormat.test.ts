@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { formatPeriod, formatTime } from './dateFormat';
+import { formatDate, formatPeriod, formatTime } from './dateFormat';
 
 it.each([
   ['en', '00:05', '12:05 am'],
@@ -16,6 +16,12 @@ it.each([
   await i18next.changeLanguage(language);
 
   expect(formatTime(`2027-01-20T${wallTime}:00+05:30`)).toBe(expectedText);
+});
+
+it('formats a date with the full Hindi month name', async () => {
+  await i18next.changeLanguage('hi');
+
+  expect(formatDate('2027-01-20')).toBe('20 जनवरी 2027');
 });
 
 it('formats a period with a Hindi month name and ASCII digits', async () => {

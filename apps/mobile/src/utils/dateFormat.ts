@@ -25,12 +25,14 @@ function isNearToday(value: string): boolean {
 
 /** "20 Jan 2027" */
 export function formatDate(date: string): string {
-  return formatWithPattern(date, 'd MMM yyyy');
+  return formatWithPattern(date, t('datePatterns.withYear'));
 }
 
 /** "20 Jan", with the year when it is far from today. */
 export function formatShortDate(date: string): string {
-  return isNearToday(date) ? formatWithPattern(date, 'd MMM') : formatDate(date);
+  return isNearToday(date)
+    ? formatWithPattern(date, t('datePatterns.withoutYear'))
+    : formatDate(date);
 }
 
 /** "Today", "Tomorrow", "Yesterday", or else the result of `formatOtherDate`. */

@@ -37,6 +37,9 @@ export const common = {
   yesterday: 'Yesterday',
 };
 
+/** Patterns for date-fns. */
+export const datePatterns = { withYear: 'd MMM yyyy', withoutYear: 'd MMM' };
+
 export const times = {
   lateNight: '{{time}} am',
   morning: '{{time}} am',

@@ -40,6 +40,12 @@ export const common: typeof en.common = {
   yesterday: 'बीता कल',
 };
 
+/** Hindi month names are short, and are rarely abbreviated in a date. */
+export const datePatterns: typeof en.datePatterns = {
+  withYear: 'd MMMM yyyy',
+  withoutYear: 'd MMMM',
+};
+
 export const times: typeof en.times = {
   lateNight: 'रात {{time}}',
   morning: 'सुबह {{time}}',
