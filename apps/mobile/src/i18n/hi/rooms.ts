@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const rooms: typeof en.rooms = {
   title: 'कमरे और बेड',
-  lastSynced: 'आखिरी सिंक: {{time}}',
+  lastSynced: 'सिंक: {{time}}',
   loadFailed: 'कमरे लोड नहीं हुए',
   emptyTitle: 'अभी कोई कमरा नहीं',
   emptyMessage: 'कमरे जोड़ें, ताकि उनके बेड मार्केटप्लेस पर दिखें।',
