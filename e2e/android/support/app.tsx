@@ -12,9 +12,10 @@ import { readSignInCode } from '../../support/inbox';
 function loadRootComponent(): ComponentType {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../../apps/mobile/index');
-  const getComponent = registerComponent.mock.calls.find(([appKey]) => appKey === 'main')?.[1];
+  // Expo registers an error screen first.
+  const getComponent = registerComponent.mock.lastCall?.[1];
   if (!getComponent) {
-    throw new Error('index.tsx registered no component with the key "main"');
+    throw new Error('index.tsx registered no component');
   }
   return getComponent();
 }
