@@ -21,3 +21,8 @@ export function getInitials(name: string): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Puts each non-empty part of a subtitle on its own line. */
+export function joinLines(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join('\n');
+}

@@ -21,6 +21,7 @@ type InputOptions = Pick<
   | 'autoCorrect'
   | 'autoFocus'
   | 'inputMode'
+  | 'keyboardType'
   | 'multiline'
   | 'placeholder'
 >;

@@ -15,10 +15,18 @@ export interface QueryPlaceholderProps {
   skeleton?: ReactElement;
   /** Shows a failure as a banner, for one section of a larger screen. */
   isInline?: boolean;
+  /** For a failure below other content. */
+  isCompact?: boolean;
 }
 
 /** What stands in for a query that has no data: a skeleton, or why it could not load. */
-export function QueryPlaceholder({ query, errorTitle, skeleton, isInline }: QueryPlaceholderProps) {
+export function QueryPlaceholder({
+  query,
+  errorTitle,
+  skeleton,
+  isInline,
+  isCompact,
+}: QueryPlaceholderProps) {
   const { t } = useTranslation();
   const retryAction = { label: t('common.tryAgain'), onPress: () => void query.refetch() };
 
@@ -38,6 +46,7 @@ export function QueryPlaceholder({ query, errorTitle, skeleton, isInline }: Quer
   if (isUnavailable(query)) {
     return (
       <StateMessage
+        isCompact={isCompact}
         icon="eye-off-outline"
         tone="neutral"
         title={t('states.unavailableTitle')}
@@ -49,6 +58,7 @@ export function QueryPlaceholder({ query, errorTitle, skeleton, isInline }: Quer
   const hasServerAnswered = normalizeError(query.error).status !== null;
   return (
     <StateMessage
+      isCompact={isCompact}
       icon="cloud-offline-outline"
       tone="danger"
       title={errorTitle}

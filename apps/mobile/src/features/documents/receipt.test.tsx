@@ -23,6 +23,16 @@ it('shares a PDF named after the receipt number', async () => {
   });
 });
 
+it('names the bed at the time of the payment after a move', async () => {
+  const sharing = await renderPayment(
+    buildPayment({ previousBed: { roomNumber: '104', bedLabel: 'D' } }),
+  );
+
+  await pressButton('Print');
+
+  expect(sharing.printHtml).toHaveBeenCalledWith(expect.stringContaining('<dd>Room 104 D</dd>'));
+});
+
 it('shows an error when printing fails', async () => {
   const sharing = await renderPayment();
   jest.mocked(sharing.printHtml).mockRejectedValue(new Error('No print service'));

@@ -41,7 +41,7 @@ export function buildReceipt(
       { label: t('corrections.receiptNumber'), value: String(receiptNumber) },
       { label: t('documents.receipt.paidOn'), value: formatDate(payment.paidOn) },
       { label: t('documents.receipt.receivedFrom'), value: tenant.tenantName },
-      { label: t('common.bed'), value: formatBedName(tenant) },
+      { label: t('common.bed'), value: formatBedName(payment.previousBed ?? tenant) },
       { label: t('payments.paidBy'), value: formatPaymentMode(payment.mode) },
       { label: t('corrections.referenceNumber'), value: payment.reference },
       { label: t('corrections.recordedBy'), value: payment.recordedByName },

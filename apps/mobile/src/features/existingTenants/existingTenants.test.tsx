@@ -1,6 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { useToastStore } from '@/components/overlays/toastStore';
 import { setTestClock } from '@/testing/clock';
 import { createPage } from '@/testing/fakeApi';
 import { buildBooking } from '@/testing/fixtures/bookings';
@@ -67,13 +66,10 @@ it('suggests an advance for a bed that was chosen before the switch', async () =
 it('confirms the save with a toast', async () => {
   await fillExistingTenantForm();
   await pressOption('Yes, or it is already paid');
-  const messages: (string | undefined)[] = [];
-  const unsubscribe = useToastStore.subscribe(({ toast }) => messages.push(toast?.message));
 
   await pressButton('Add tenant');
 
-  await waitFor(() => expect(messages).toContain('Tenant added'));
-  unsubscribe();
+  expect(await screen.findByText('Tenant added')).toBeOnTheScreen();
 });
 
 it('requires a choice of the first month to bill', async () => {

@@ -1,13 +1,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Date, and_, bindparam, select
+from sqlalchemy import Date, and_, bindparam, func, select
 from sqlalchemy.orm import Session, aliased
 
 from roostdesk.core.clock import get_today
 from roostdesk.core.database import fetch_rows
 from roostdesk.core.pagination import PageParams, fetch_page
-from roostdesk.models import Due, Payment, User
+from roostdesk.models import AuditEvent, Due, Payment, User
 from roostdesk.modules.billing.schemas import DuePage, DueResponse, PaymentPage, PaymentResponse
 
 # callable_ reads the clock at each execution.
@@ -19,6 +19,26 @@ DUE_SELECT = select(Due.__table__, Due.balance.label("balance"), IS_OVERDUE.labe
 
 VoidingUser = aliased(User)
 
+# The first transfer after a payment starts from the bed that the tenant had at that payment.
+PREVIOUS_BED = (
+    select(
+        func.jsonb_build_object(
+            "room_number",
+            AuditEvent.details["previousRoomNumber"],
+            "bed_label",
+            AuditEvent.details["previousBedLabel"],
+        )
+    )
+    .where(
+        AuditEvent.booking_id == Payment.booking_id,
+        AuditEvent.action == "bed_transferred",
+        AuditEvent.created_at > Payment.created_at,
+    )
+    .order_by(AuditEvent.sequence_number)
+    .limit(1)
+    .scalar_subquery()
+)
+
 PAYMENT_SELECT = (
     select(
         Payment.__table__,
@@ -26,6 +46,7 @@ PAYMENT_SELECT = (
         Due.description.label("due_description"),
         User.display_name.label("recorded_by_name"),
         VoidingUser.display_name.label("voided_by_name"),
+        PREVIOUS_BED.label("previous_bed"),
     )
     .select_from(Payment)
     .join(Due, Due.id == Payment.due_id)

@@ -109,7 +109,14 @@ class PaymentVoid(Schema):
     reason: Reason
 
 
+class PreviousBed(Schema):
+    room_number: str
+    bed_label: str
+
+
 class PaymentResponse(Schema):
+    """previousBed is the tenant's bed when the payment was recorded, if they have moved since."""
+
     id: UUID
     property_id: UUID
     booking_id: UUID
@@ -127,6 +134,7 @@ class PaymentResponse(Schema):
     voided_at: datetime | None
     voided_by_name: str | None
     void_reason: str | None
+    previous_bed: PreviousBed | None
     created_at: datetime
 
 

@@ -3,10 +3,12 @@ import { useMemo } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Text } from '@/components/display/Text';
 import { SelectField } from '@/components/forms/SelectField';
 import type { FieldProps } from '@/components/forms/useField';
 import { BED_STATUSES, formatBedCode } from '@/features/rooms/bedDisplay';
 import { BedStatusBadge } from '@/features/rooms/components/BedStatusBadge';
+import { formatAmount } from '@/utils/money';
 
 export interface BedFieldProps<TInput extends FieldValues> extends FieldProps<TInput> {
   rooms: RoomResponse[];
@@ -37,7 +39,14 @@ export function BedField<TInput extends FieldValues>({
     <SelectField
       {...fieldProps}
       options={options}
-      renderTrailing={({ bed }) => <BedStatusBadge status={bed.status} />}
+      renderTrailing={({ bed }) => (
+        <>
+          <Text variant="small" color="secondaryText">
+            {formatAmount(bed.monthlyRent)}
+          </Text>
+          <BedStatusBadge status={bed.status} />
+        </>
+      )}
       onSelect={({ bed }) => onSelect?.(bed)}
     />
   );

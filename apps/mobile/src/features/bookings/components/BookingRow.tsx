@@ -9,7 +9,7 @@ import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { useScope } from '@/session/scope';
 import { formatShortDate } from '@/utils/dateFormat';
 import { formatAmount } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, joinLines } from '@/utils/text';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 
@@ -30,10 +30,9 @@ export function BookingRow({ booking }: { booking: BookingResponse }) {
   return (
     <ListRow
       title={booking.tenantName}
-      subtitle={joinDetails(
+      subtitle={joinLines(
         isAllProperties && booking.propertyName,
-        formatBedCode(booking),
-        formatKeyDate(booking),
+        joinDetails(formatBedCode(booking), formatKeyDate(booking)),
       )}
       leading={<Avatar name={booking.tenantName} />}
       trailing={

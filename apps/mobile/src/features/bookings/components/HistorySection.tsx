@@ -10,7 +10,7 @@ import { ListRow } from '@/components/lists/ListRow';
 import { QueryContent } from '@/components/states/QueryView';
 import { formatRelativeDate } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
-import { getFirstName, joinDetails } from '@/utils/text';
+import { getFirstName, joinDetails, joinLines } from '@/utils/text';
 
 import { describeHistoryEvent, getHistoryEventHref } from '../describeHistoryEvent';
 import { useBookingHistoryQuery } from '../hooks/bookingQueries';
@@ -47,7 +47,7 @@ function HistoryRow({ event, bookingId }: { event: AuditEventResponse; bookingId
   return (
     <ListRow
       title={title}
-      subtitle={note ? `${note}\n${byline}` : byline}
+      subtitle={joinLines(note, byline)}
       leading={<IconTile icon={icon} tone={tone} />}
       hasChevron={href !== undefined}
       onPress={href ? () => router.navigate(href) : undefined}

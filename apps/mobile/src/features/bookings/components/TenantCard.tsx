@@ -1,6 +1,5 @@
 import type { BookingResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { CallButton } from '@/components/controls/CallButton';
 import { Avatar } from '@/components/display/Avatar';
@@ -14,22 +13,17 @@ import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { formatDate } from '@/utils/dateFormat';
 import { formatAmount } from '@/utils/money';
 import { formatPhoneNumber } from '@/utils/phone';
-import { joinDetails } from '@/utils/text';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { CheckInButton } from './CheckInButton';
 
-/** On a narrower screen, the name needs the avatar's space. */
-const MIN_WIDTH_FOR_AVATAR = 356;
-
 export function TenantCard({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Card>
       <Row>
-        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={booking.tenantName} isLarge />}
+        <Avatar name={booking.tenantName} isLarge />
         <Column gap="xs" fill>
           <Text variant="title">{booking.tenantName}</Text>
           <Row gap="xs" wrap>
@@ -37,10 +31,6 @@ export function TenantCard({ booking }: { booking: BookingResponse }) {
             <Badge tone="neutral" label={t(`bookings.sources.${booking.source}`)} />
           </Row>
         </Column>
-        <Row gap="sm">
-          <CallButton name={booking.tenantName} phoneNumber={booking.tenantPhone} />
-          <WhatsAppButton name={booking.tenantName} phoneNumber={booking.tenantPhone} />
-        </Row>
       </Row>
       <Card variant="inset">
         <FactRow
@@ -51,12 +41,18 @@ export function TenantCard({ booking }: { booking: BookingResponse }) {
           ]}
         />
       </Card>
-      <Text variant="small" color="secondaryText" selectable>
-        {joinDetails(
-          formatPhoneNumber(booking.tenantPhone),
-          t('bookings.checkInOn', { date: formatDate(booking.checkInDate) }),
-        )}
-      </Text>
+      <Row gap="sm">
+        <Column gap="none" fill>
+          <Text variant="bodyStrong" selectable>
+            {formatPhoneNumber(booking.tenantPhone)}
+          </Text>
+          <Text variant="small" color="secondaryText">
+            {t('bookings.checkInOn', { date: formatDate(booking.checkInDate) })}
+          </Text>
+        </Column>
+        <CallButton name={booking.tenantName} phoneNumber={booking.tenantPhone} />
+        <WhatsAppButton name={booking.tenantName} phoneNumber={booking.tenantPhone} />
+      </Row>
       {booking.status === 'reserved' && <CheckInButton booking={booking} />}
     </Card>
   );

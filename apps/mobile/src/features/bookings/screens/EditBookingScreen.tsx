@@ -12,6 +12,7 @@ import { formatBedName } from '@/features/rooms/bedDisplay';
 import { amountSchema } from '@/utils/fieldSchemas';
 import { toAmountInput, toDecimal, toPaise } from '@/utils/money';
 import { goBack } from '@/utils/navigation';
+import { formatPhoneNumber } from '@/utils/phone';
 import { pickChanges } from '@/utils/pickChanges';
 
 import { isCurrentBooking } from '../bookingFilters';
@@ -55,6 +56,7 @@ function ReservedBookingForm({ booking }: { booking: BookingResponse }) {
     schema: bookingSchema,
     defaultValues: {
       ...booking,
+      tenantPhone: formatPhoneNumber(booking.tenantPhone),
       rent: toAmountInput(booking.rent),
       advance: toAmountInput(booking.advance),
       firstRent: savedFirstRent,
@@ -89,7 +91,11 @@ function CheckedInBookingForm({ booking }: { booking: BookingResponse }) {
   const updateMutation = useUpdateBookingMutation(booking.id);
   const form = useAppForm({
     schema: checkedInBookingSchema,
-    defaultValues: { ...booking, rent: toAmountInput(booking.rent) },
+    defaultValues: {
+      ...booking,
+      tenantPhone: formatPhoneNumber(booking.tenantPhone),
+      rent: toAmountInput(booking.rent),
+    },
     saveValues: (values) => updateMutation.mutateAsync(pickChanges(booking, values)),
     onSaved: closeSavedForm,
   });

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/lists/ListRow';
 import { useScope } from '@/session/scope';
 import { formatRelativeDate } from '@/utils/dateFormat';
 import { formatAmount } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, joinLines } from '@/utils/text';
 
 const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
   food: 'restaurant-outline',
@@ -31,10 +31,9 @@ export function ExpenseRow({ expense }: { expense: ExpenseResponse }) {
   return (
     <ListRow
       title={expense.description ?? categoryName}
-      subtitle={joinDetails(
+      subtitle={joinLines(
         isAllProperties && expense.propertyName,
-        expense.description && categoryName,
-        formatRelativeDate(expense.spentOn),
+        joinDetails(expense.description && categoryName, formatRelativeDate(expense.spentOn)),
       )}
       leading={<IconTile icon={CATEGORY_ICONS[expense.category]} />}
       trailing={<Text variant="bodyStrong">{formatAmount(expense.amount)}</Text>}

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/lists/ListRow';
 import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { useScope } from '@/session/scope';
 import { formatShortDate } from '@/utils/dateFormat';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, joinLines } from '@/utils/text';
 
 import { isExitDue } from '../noticeFilters';
 import { NoticeStatusBadge } from './NoticeStatusBadge';
@@ -21,10 +21,9 @@ export function NoticeRow({ notice }: { notice: NoticeResponse }) {
   return (
     <ListRow
       title={notice.tenantName}
-      subtitle={joinDetails(
+      subtitle={joinLines(
         isAllProperties && notice.propertyName,
-        formatBedCode(notice),
-        t(`notices.keyDates.${notice.status}`, { date }),
+        joinDetails(formatBedCode(notice), t(`notices.keyDates.${notice.status}`, { date })),
       )}
       leading={<Avatar name={notice.tenantName} />}
       trailing={

@@ -12,7 +12,7 @@ import { useScope } from '@/session/scope';
 import { formatShortDate } from '@/utils/dateFormat';
 import { countDaysBetween, getToday } from '@/utils/dates';
 import { formatAmount, toPaise } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, joinLines } from '@/utils/text';
 
 import { formatDueList } from '../dueDisplay';
 import { useQueuedPayments } from '../hooks/useQueuedPayments';
@@ -31,18 +31,17 @@ export function BalanceRow({ balance, isOverdueOnly, onPress }: BalanceRowProps)
   const dues = balance.unpaidDues.filter(({ dueDate }) => !isOverdueOnly || dueDate < getToday());
   const location =
     balance.bookingStatus === 'exited' ? t('payments.formerTenant') : formatBedCode(balance);
-  const details = joinDetails(
-    isAllProperties && balance.propertyName,
-    location,
-    formatDueList(dues),
-  );
   const reminder =
     dues.length > 0 && balance.reminderOpenedAt && formatReminderDate(balance.reminderOpenedAt);
 
   return (
     <ListRow
       title={balance.tenantName}
-      subtitle={reminder ? `${details}\n${reminder}` : details}
+      subtitle={joinLines(
+        isAllProperties && balance.propertyName,
+        joinDetails(location, formatDueList(dues)),
+        reminder,
+      )}
       leading={<Avatar name={balance.tenantName} />}
       trailing={
         <>

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { FilterChips } from '@/components/controls/FilterChips';
 import { Badge } from '@/components/display/Badge';
@@ -16,12 +17,22 @@ import { ALL_DUES, getTargetDues, sumPayable } from '../paymentAllocation';
 import { PAYMENT_MODES } from '../paymentSchema';
 import { PaymentBreakdown } from './PaymentBreakdown';
 
+/** With a narrower screen or a longer amount, a badge inside the field would cover digits. */
+const BADGE_LIMITS = { minScreenWidth: 356, maxAmountLength: 6 };
+
 export function PaymentFields({ form, payableDues, target, selectTarget }: PaymentFormState) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const amount = useWatch({ control: form.control, name: 'amount' });
   const targetDues = getTargetDues(payableDues, target);
   const amountPaise = parseAmount(amount) ?? 0;
   const isFullPayment = amountPaise > 0 && amountPaise === sumPayable(targetDues);
+  const fullPaymentNote = isFullPayment
+    ? t('payments.clears', { count: targetDues.length })
+    : undefined;
+  const canFitBadge =
+    width / fontScale >= BADGE_LIMITS.minScreenWidth &&
+    amount.length <= BADGE_LIMITS.maxAmountLength;
   const hasOtherTarget = payableDues.length > Math.min(targetDues.length, 1);
 
   return (
@@ -29,8 +40,8 @@ export function PaymentFields({ form, payableDues, target, selectTarget }: Payme
       {hasOtherTarget && (
         <FilterChips
           options={[
-            ...payableDues.map(({ due }) => ({ value: due.id, label: formatDueName(due) })),
             { value: ALL_DUES, label: t('payments.allDues') },
+            ...payableDues.map(({ due }) => ({ value: due.id, label: formatDueName(due) })),
           ]}
           value={target}
           onChange={(value) => selectTarget(value, sumPayable(getTargetDues(payableDues, value)))}
@@ -42,10 +53,9 @@ export function PaymentFields({ form, payableDues, target, selectTarget }: Payme
         name="amount"
         label={t('common.amount')}
         isLarge
+        hint={canFitBadge ? undefined : fullPaymentNote}
         trailing={
-          isFullPayment && (
-            <Badge tone="success" label={t('payments.clears', { count: targetDues.length })} />
-          )
+          canFitBadge && fullPaymentNote && <Badge tone="success" label={fullPaymentNote} />
         }
       />
       <SegmentedField

@@ -16,7 +16,7 @@ import { formatAxisAmount, getAxisMaximum } from '../chartScale';
 import { ReportCard } from './ReportCard';
 
 const PLOT_HEIGHT = 120;
-const BAR_WIDTH = 26;
+const MAX_BAR_WIDTH = 26;
 
 export function DuesByMonthCard({ months }: { months: MonthDues[] }) {
   const { t } = useTranslation();
@@ -95,9 +95,8 @@ const useStyles = makeStyles(({ palette }) => ({
     justifyContent: 'space-between',
   },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end' },
+  plot: { width: '65%', maxWidth: MAX_BAR_WIDTH, height: PLOT_HEIGHT, justifyContent: 'flex-end' },
   bar: {
-    width: BAR_WIDTH,
     justifyContent: 'flex-end',
     borderTopLeftRadius: spacing.xs,
     borderTopRightRadius: spacing.xs,

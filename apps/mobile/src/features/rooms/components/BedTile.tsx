@@ -56,8 +56,9 @@ export function BedTile({ bed, roomNumber, onPress }: BedTileProps) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 64,
-    maxWidth: '50%',
+    // Two tiles per row at any width.
+    flexBasis: '40%',
+    maxWidth: '49%',
     padding: spacing.sm,
     borderRadius: radius.sm,
   },

@@ -8,6 +8,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 
 import { useUpdateRoomMutation } from '../hooks/roomQueries';
 import { roomSchema } from '../roomSchemas';
+import { FloorField } from './FloorField';
 import type { RoomSheetProps } from './roomSheetTypes';
 
 export function EditRoomSheet({ room, onClose }: RoomSheetProps) {
@@ -39,13 +40,7 @@ export function EditRoomSheet({ room, onClose }: RoomSheetProps) {
           autoCapitalize="characters"
           nextField="floor"
         />
-        <TextField
-          form={form}
-          name="floor"
-          label={t('rooms.floor')}
-          hint={t('rooms.floorHint')}
-          inputMode="numeric"
-        />
+        <FloorField form={form} name="floor" />
       </EqualColumns>
     </FormSheet>
   );

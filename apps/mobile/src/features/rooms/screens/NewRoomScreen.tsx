@@ -10,6 +10,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import { PropertyPrompt } from '@/features/properties/components/PropertyPrompt';
 import { goBack } from '@/utils/navigation';
 
+import { FloorField } from '../components/FloorField';
 import { RoomBatchForm, type RoomFormProps } from '../components/RoomBatchForm';
 import { RoomEntryModeControl, type RoomEntryMode } from '../components/RoomEntryModeControl';
 import { useCreateRoomMutation } from '../hooks/roomQueries';
@@ -57,14 +58,7 @@ function NewRoomForm({ property, onModeChange }: RoomFormProps) {
           autoFocus
           nextField="floor"
         />
-        <TextField
-          form={form}
-          name="floor"
-          label={t('rooms.floor')}
-          hint={t('rooms.floorHint')}
-          inputMode="numeric"
-          nextField="sharing"
-        />
+        <FloorField form={form} name="floor" nextField="sharing" />
       </EqualColumns>
       <EqualColumns>
         <TextField
