@@ -6,8 +6,8 @@ import { spacing } from '@/design-system';
 
 import { Text } from '../display/Text';
 import { Column } from '../layout/Flex';
-import { ListSkeleton } from '../states/Skeleton';
 import { QueryPlaceholder } from '../states/QueryPlaceholder';
+import { ListSkeleton } from '../states/Skeleton';
 import { StaleDataBanner, useIsDataStale } from '../states/StaleDataBanner';
 import { useRefreshControl } from '../states/useRefreshControl';
 import { VirtualList, type ListRowsProps } from './VirtualList';
@@ -62,7 +62,12 @@ export function QueryList<TItem>(props: QueryListProps<TItem>) {
         hasData ? (
           props.emptyState
         ) : (
-          <QueryPlaceholder query={query} errorTitle={props.errorTitle} skeleton={props.skeleton} />
+          <QueryPlaceholder
+            query={query}
+            errorTitle={props.errorTitle}
+            skeleton={props.skeleton}
+            isCompact={Boolean(header)}
+          />
         )
       }
       ListFooterComponent={query.hasNextPage ? nextPagePlaceholder : null}

@@ -34,3 +34,20 @@ it('opens a detail from the cached list while offline', async () => {
 
   expect(await screen.findByLabelText('Advance held: ₹9,000')).toBeOnTheScreen();
 });
+
+it('opens a former tenant from the Exited list while offline', async () => {
+  await renderApp({
+    path: '/tenants',
+    routes: {
+      'GET /bookings': ({ query }) =>
+        createPage(query.status === 'exited' ? [buildBooking({ status: 'exited' })] : []),
+    },
+  });
+  await pressOption('Exited');
+  await screen.findByText('Rohan Iyer');
+  await setOnline(false);
+
+  await pressButton(/Rohan Iyer/);
+
+  expect(await screen.findByLabelText('Rent: ₹9,000')).toBeOnTheScreen();
+});

@@ -144,12 +144,9 @@ export function describeHistoryEvent({ action, details }: AuditEventResponse): H
 }
 
 /** The screen of the payment or notice that the event is about. */
-export function getHistoryEventHref(
-  { details }: AuditEventResponse,
-  bookingId: string,
-): Href | undefined {
+export function getHistoryEventHref({ details }: AuditEventResponse): Href | undefined {
   if (details.paymentId) {
-    return `/payments/${details.paymentId}?bookingId=${bookingId}`;
+    return `/payments/${details.paymentId}`;
   }
   return details.noticeId ? `/notices/${details.noticeId}` : undefined;
 }

@@ -25,7 +25,7 @@ export function HistorySection({ bookingId }: { bookingId: string }) {
         {(events) => (
           <RowGroup>
             {events.map((event) => (
-              <HistoryRow key={event.id} event={event} bookingId={bookingId} />
+              <HistoryRow key={event.id} event={event} />
             ))}
             {historyQuery.hasNextPage && (
               <LinkButton label={t('common.showEarlier')} onPress={historyQuery.fetchNextPage} />
@@ -37,10 +37,10 @@ export function HistorySection({ bookingId }: { bookingId: string }) {
   );
 }
 
-function HistoryRow({ event, bookingId }: { event: AuditEventResponse; bookingId: string }) {
+function HistoryRow({ event }: { event: AuditEventResponse }) {
   const { t } = useTranslation();
   const { title, note, icon, tone } = describeHistoryEvent(event);
-  const href = getHistoryEventHref(event, bookingId);
+  const href = getHistoryEventHref(event);
   const author = event.actorName && t('history.by', { name: getFirstName(event.actorName) });
   const byline = joinDetails(formatRelativeDate(toIndiaDate(event.createdAt)), author);
 

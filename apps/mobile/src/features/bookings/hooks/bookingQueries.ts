@@ -17,9 +17,8 @@ import {
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useScope } from '@/session/scope';
+import { useListFallback } from '@/api/useListFallback';
 
 import {
   DEFAULT_FILTERS,
@@ -50,16 +49,12 @@ export function useBookingsQuery(propertyId: string | undefined, filters?: Booki
 }
 
 export function useBookingQuery(id: string) {
-  const { propertyId } = useScope();
   const bookingQuery = useQuery({
     ...getBookingOptions({ path: { id } }),
     enabled: id !== '',
     meta: { topics: ['tenancy', 'ledger'] },
   });
-  const listQuery = useInfiniteQuery({ ...getBookingsOptions(propertyId), enabled: false });
-  return withListFallback(bookingQuery, listQuery, (bookings) =>
-    bookings.find((booking) => booking.id === id),
-  );
+  return useListFallback(bookingQuery, listBookingsQueryKey(), id);
 }
 
 export function useBookingHistoryQuery(id: string) {

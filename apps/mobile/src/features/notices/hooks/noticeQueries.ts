@@ -21,8 +21,9 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 
 import { useIsOnline } from '@/api/connectivity';
 import { createListOptions } from '@/api/listOptions';
-import { isInvalidated, withListFallback } from '@/api/queryState';
+import { isInvalidated } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useListFallback } from '@/api/useListFallback';
 import { isStaying } from '@/features/bookings/bookingFilters';
 import { useScope } from '@/session/scope';
 
@@ -51,15 +52,11 @@ export function useNoticesQuery(propertyId: string | undefined, filter?: NoticeF
 }
 
 export function useNoticeQuery(id: string) {
-  const { propertyId } = useScope();
   const noticeQuery = useQuery({
     ...getNoticeOptions({ path: { id } }),
     meta: { topics: ['tenancy'] },
   });
-  const listQuery = useInfiniteQuery({ ...getNoticesOptions(propertyId), enabled: false });
-  return withListFallback(noticeQuery, listQuery, (notices) =>
-    notices.find((notice) => notice.id === id),
-  );
+  return useListFallback(noticeQuery, listNoticesQueryKey(), id);
 }
 
 /** The open notice of a staying tenant, or the notice that a former tenant exited with. */

@@ -20,7 +20,7 @@ export function DuePayments({ due, onNavigate }: { due: DueResponse; onNavigate(
 
   function openPayment({ id }: PaymentResponse) {
     onNavigate();
-    router.navigate(`/payments/${id}?bookingId=${due.bookingId}`);
+    router.navigate(`/payments/${id}`);
   }
 
   return (

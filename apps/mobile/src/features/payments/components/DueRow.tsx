@@ -29,12 +29,12 @@ export function DueRow({ due, payments, onPress }: DueRowProps) {
   const { t } = useTranslation();
   const amount = formatAmount(due.amount);
   const lastPayment = payments.find(({ dueId, voidedAt }) => dueId === due.id && !voidedAt);
+  const isPartlyWaived = toPaise(due.waivedAmount) > 0 && due.waivedAmount !== due.amount;
   const subtitle = joinDetails(
     due.status !== 'paid' && toPaise(due.paidAmount) > 0
       ? t('payments.partlyPaid', { paid: formatAmount(due.paidAmount), amount })
       : amount,
-    toPaise(due.waivedAmount) > 0 &&
-      t('payments.waivedAmount', { amount: formatAmount(due.waivedAmount) }),
+    isPartlyWaived && t('payments.waivedAmount', { amount: formatAmount(due.waivedAmount) }),
     due.status === 'paid' && lastPayment
       ? formatModeAndDate(lastPayment)
       : t('payments.dueOn', { date: formatShortDate(due.dueDate) }),

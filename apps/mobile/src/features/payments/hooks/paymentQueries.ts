@@ -7,33 +7,27 @@ import {
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
-
-function getBookingPaymentsOptions(bookingId: string | undefined) {
-  return createListOptions({
-    queryKey: listPaymentsQueryKey({ query: { bookingId } }),
-    fetchPage: (page) => listPayments({ query: { bookingId, ...page } }),
-    topics: ['ledger'],
-    isLoadedWhole: true,
-  });
-}
+import { useListFallback } from '@/api/useListFallback';
 
 /** Every payment of a booking, voided ones included, latest first. */
 export function useBookingPaymentsQuery(bookingId: string) {
-  return useInfiniteQuery(getBookingPaymentsOptions(bookingId));
+  return useInfiniteQuery(
+    createListOptions({
+      queryKey: listPaymentsQueryKey({ query: { bookingId } }),
+      fetchPage: (page) => listPayments({ query: { bookingId, ...page } }),
+      topics: ['tenancy', 'ledger'],
+      isLoadedWhole: true,
+    }),
+  );
 }
 
-/** With `bookingId`, the payment can also come from that booking's cached list. */
-export function usePaymentQuery(id: string, bookingId: string | undefined) {
+export function usePaymentQuery(id: string) {
   const paymentQuery = useQuery({
     ...getPaymentOptions({ path: { id } }),
-    meta: { topics: ['ledger'] },
+    meta: { topics: ['tenancy', 'ledger'] },
   });
-  const listQuery = useInfiniteQuery({ ...getBookingPaymentsOptions(bookingId), enabled: false });
-  return withListFallback(paymentQuery, listQuery, (payments) =>
-    payments.find((payment) => payment.id === id),
-  );
+  return useListFallback(paymentQuery, listPaymentsQueryKey(), id);
 }
 
 export function useVoidPaymentMutation(id: string) {

@@ -23,8 +23,8 @@ import { formatVoidReason } from '../paymentDisplay';
 
 export function PaymentDetailScreen() {
   const { t } = useTranslation();
-  const { id, bookingId } = useLocalSearchParams<{ id: string; bookingId?: string }>();
-  const paymentQuery = usePaymentQuery(id, bookingId);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const paymentQuery = usePaymentQuery(id);
 
   return (
     <QueryGate

@@ -20,9 +20,8 @@ import {
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { createListOptions } from '@/api/listOptions';
-import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useScope } from '@/session/scope';
+import { useListFallback } from '@/api/useListFallback';
 
 export function getRoomsOptions(propertyId: string | undefined) {
   return createListOptions({
@@ -38,13 +37,11 @@ export function useRoomsQuery(propertyId: string | undefined) {
 }
 
 export function useRoomQuery(id: string) {
-  const { propertyId } = useScope();
   const roomQuery = useQuery({
     ...getRoomOptions({ path: { id } }),
     meta: { topics: ['tenancy'] },
   });
-  const listQuery = useInfiniteQuery({ ...getRoomsOptions(propertyId), enabled: false });
-  return withListFallback(roomQuery, listQuery, (rooms) => rooms.find((room) => room.id === id));
+  return useListFallback(roomQuery, listRoomsQueryKey(), id);
 }
 
 export function useCreateRoomMutation() {
