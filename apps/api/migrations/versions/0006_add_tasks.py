@@ -143,9 +143,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("series_id", "due_date", name=op.f("uq_tasks_series_id_due_date")),
     )
     op.create_index(
-        op.f("ix_tasks_asset_id"),
+        "ix_tasks_asset_history",
         "tasks",
-        ["asset_id"],
+        ["asset_id", sa.literal_column("coalesce(completed_at, created_at)")],
         unique=False,
         postgresql_where="asset_id IS NOT NULL",
     )
@@ -201,7 +201,7 @@ def downgrade() -> None:
     op.drop_index("ix_tasks_open", table_name="tasks", postgresql_where="is_open")
     op.drop_index(op.f("ix_tasks_due_date_id"), table_name="tasks")
     op.drop_index(
-        op.f("ix_tasks_asset_id"), table_name="tasks", postgresql_where="asset_id IS NOT NULL"
+        "ix_tasks_asset_history", table_name="tasks", postgresql_where="asset_id IS NOT NULL"
     )
     op.drop_table("tasks")
     op.drop_index(op.f("ix_task_series_property_id"), table_name="task_series")

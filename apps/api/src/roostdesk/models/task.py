@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roostdesk.models.base import PropertyRecord, build_enum_check
@@ -72,7 +72,12 @@ class Task(TaskTemplate):
         Index(None, "property_id", "due_date", "id"),
         Index(None, "due_date", "id"),
         Index(None, "property_id", "completed_at"),
-        Index(None, "asset_id", postgresql_where="asset_id IS NOT NULL"),
+        Index(
+            "ix_tasks_asset_history",
+            "asset_id",
+            text("coalesce(completed_at, created_at)"),
+            postgresql_where="asset_id IS NOT NULL",
+        ),
         Index(None, "photo_id", postgresql_where="photo_id IS NOT NULL"),
     )
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, literal, null, select, union_all
+from sqlalchemy import func, literal, null, select, true, union_all
 from sqlalchemy.orm import Session
 from sqlalchemy.types import Text
 
@@ -11,6 +11,7 @@ from roostdesk.models import AssetConditionChange, Task, TaskModule, Ticket
 from roostdesk.modules.assets.schemas import AssetHistoryPage
 from roostdesk.modules.work.queries import select_user_name
 
+# A branch with a WHERE of its own would be sorted whole instead of read in index order.
 ENTRIES = union_all(
     select(
         Task.id,
@@ -21,7 +22,8 @@ ENTRIES = union_all(
         Task.status.cast(Text).label("status"),
         Task.type.label("title"),
         Task.due_date,
-    ).where(Task.module == TaskModule.MAINTENANCE),
+        (Task.module == TaskModule.MAINTENANCE).label("is_listed"),
+    ),
     select(
         Ticket.id,
         Ticket.asset_id,
@@ -31,6 +33,7 @@ ENTRIES = union_all(
         Ticket.status.cast(Text),
         Ticket.title,
         null().label("due_date"),
+        true(),
     ),
     select(
         AssetConditionChange.id,
@@ -41,6 +44,7 @@ ENTRIES = union_all(
         AssetConditionChange.condition.cast(Text),
         null().label("title"),
         null().label("due_date"),
+        true(),
     ),
 ).subquery()
 ENTRY_SELECT = select(ENTRIES, select_user_name(ENTRIES.c.user_id).label("user_name"))
@@ -51,7 +55,7 @@ def list_asset_history(
 ) -> AssetHistoryPage:
     page = fetch_page(
         session,
-        ENTRY_SELECT.where(ENTRIES.c.asset_id == asset_id),
+        ENTRY_SELECT.where(ENTRIES.c.asset_id == asset_id, ENTRIES.c.is_listed),
         page_params=page_params,
         sort_keys=[ENTRIES.c.occurred_at, ENTRIES.c.id],
         is_descending=True,
