@@ -1,7 +1,11 @@
+import type { AssetTaskEntry } from '@roostdesk/contracts';
 import { screen } from '@testing-library/react-native';
 
+import { tasks as hindiTasks } from '@/i18n/hi/tasks';
+import { createPreferencesStore } from '@/session/preferencesStore';
 import { createPage, failWithStatus } from '@/testing/fakeApi';
 import { PICKED_PHOTO_ID } from '@/testing/fakePhotos';
+import { createFakeServices } from '@/testing/fakeServices';
 import { buildAsset } from '@/testing/fixtures/tickets';
 import { renderApp, setOnline } from '@/testing/renderApp';
 import { fillField, pressButton } from '@/testing/userActions';
@@ -84,4 +88,29 @@ it('removes an asset after confirmation', async () => {
   await pressButton('Remove asset');
 
   expect(await screen.findByText('Lift 1 removed')).toBeOnTheScreen();
+});
+
+it('translates a common task type in the history', async () => {
+  const entry: AssetTaskEntry = {
+    id: 'task-1',
+    kind: 'task',
+    title: 'Lift check',
+    status: 'done',
+    dueDate: '2027-01-03',
+    occurredAt: '2027-01-03T05:00:00Z',
+    userName: null,
+  };
+  const services = createFakeServices();
+  createPreferencesStore(services.keyValueStorage).getState().selectLanguage('hi');
+
+  await renderApp({
+    services,
+    path: '/assets/asset-1',
+    routes: {
+      'GET /assets/asset-1': buildAsset(),
+      'GET /assets/asset-1/history': createPage([entry]),
+    },
+  });
+
+  expect(await screen.findByText(hindiTasks.types.liftCheck)).toBeOnTheScreen();
 });

@@ -1,5 +1,8 @@
+import { Card } from '@/components/layout/Card';
 import { EqualColumns } from '@/components/layout/EqualColumns';
+import { Column, Row } from '@/components/layout/Flex';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { radius } from '@/design-system';
 
 export function DashboardSkeleton() {
   return (
@@ -8,10 +11,22 @@ export function DashboardSkeleton() {
       <SkeletonBlock width={72} height={16} />
       <EqualColumns minWidth={136}>
         {Array.from({ length: 6 }, (_, index) => (
-          <SkeletonBlock key={index} height={66} />
+          <Card key={index}>
+            <Row>
+              <SkeletonBlock width={38} height={38} borderRadius={radius.md} />
+              <Column gap="sm" fill>
+                <SkeletonBlock width="45%" />
+                <SkeletonBlock />
+              </Column>
+            </Row>
+          </Card>
         ))}
       </EqualColumns>
-      <SkeletonBlock height={92} />
+      <Card>
+        <SkeletonBlock width="35%" />
+        <SkeletonBlock width="50%" height={20} />
+        <SkeletonBlock height={8} />
+      </Card>
     </Skeleton>
   );
 }

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { MODULE_ICONS } from '@/features/tasks/taskTypes';
-import { formatAmount } from '@/utils/money';
+import { formatAmount, toPaise } from '@/utils/money';
 
 import { DashboardTile } from './DashboardTile';
 
 export function DashboardTiles({ dashboard }: { dashboard: DashboardResponse }) {
   const { t } = useTranslation();
+  const hasOverdueDues = toPaise(dashboard.overdueAmount) > 0;
 
   return (
     <EqualColumns minWidth={136}>
@@ -22,8 +23,8 @@ export function DashboardTiles({ dashboard }: { dashboard: DashboardResponse }) 
       <DashboardTile
         label={t('dashboard.overdueDues')}
         value={formatAmount(dashboard.overdueAmount)}
-        icon="alert-circle-outline"
-        tone="danger"
+        icon={hasOverdueDues ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+        tone={hasOverdueDues ? 'danger' : 'success'}
         href="/payments?filter=overdue"
       />
       <DashboardTile
