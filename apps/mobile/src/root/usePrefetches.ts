@@ -15,7 +15,11 @@ import {
 import { getRoomsOptions } from '@/features/rooms/hooks/roomQueries';
 import { getBedSyncOptions } from '@/features/rooms/hooks/syncQueries';
 import { getProfileOptions } from '@/features/settings/hooks/settingsQueries';
-import { getCurrentTasksOptions, getProgressOptions } from '@/features/tasks/hooks/taskQueries';
+import {
+  getCurrentTasksOptions,
+  getDayTasksOptions,
+  getProgressOptions,
+} from '@/features/tasks/hooks/taskQueries';
 import { getTicketsOptions } from '@/features/tickets/hooks/ticketQueries';
 import { TICKET_KINDS } from '@/features/tickets/ticketDisplay';
 import { getVisitsOptions } from '@/features/visits/hooks/visitQueries';
@@ -69,6 +73,9 @@ function getPortfolioPrefetches(today: string): Prefetch[] {
     prefetchList(getRoomsOptions(propertyId)),
     prefetchList(getAssetsOptions(propertyId)),
     prefetchRecord(getProgressOptions({ propertyId, day: today })),
+    ...(['housekeeping', 'maintenance'] as const).map((module) =>
+      prefetchList(getDayTasksOptions({ propertyId, module, assignee: undefined }, today)),
+    ),
     prefetchList(getTicketsOptions(propertyId)),
     ...TICKET_KINDS.map((kind) =>
       prefetchList(getTicketsOptions(propertyId, { status: 'current', kind })),

@@ -2,14 +2,13 @@ import type { NoticeResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { EntryCard } from '@/components/lists/EntryCard';
-import { useScope } from '@/session/scope';
 
-import { useNoticesQuery } from '../hooks/noticeQueries';
+import { useOpenNotices } from '../hooks/noticeQueries';
 import { filterNotices } from '../noticeFilters';
 
 export function NoticesEntryCard() {
   const { t } = useTranslation();
-  const { data: openNotices } = useNoticesQuery(useScope().propertyId);
+  const openNotices = useOpenNotices();
 
   function formatSummary(notices: NoticeResponse[]): string {
     const submittedCount = filterNotices(notices, 'submitted').length;

@@ -51,6 +51,12 @@ export function useNoticesQuery(propertyId: string | undefined, filter?: NoticeF
   return useInfiniteQuery(getNoticesOptions(propertyId, filter));
 }
 
+/** Reads the prefetched list, which for a portfolio takes several requests to reload. */
+export function useOpenNotices(): NoticeResponse[] | undefined {
+  const options = getNoticesOptions(useScope().propertyId);
+  return useInfiniteQuery({ ...options, refetchOnMount: isInvalidated }).data;
+}
+
 export function useNoticeQuery(id: string) {
   const noticeQuery = useQuery({
     ...getNoticeOptions({ path: { id } }),

@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
-import { RowGroup } from '@/components/layout/Card';
+import { Column } from '@/components/layout/Flex';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
-import { QueryView } from '@/components/states/QueryView';
+import { VirtualList } from '@/components/lists/VirtualList';
+import { StaleDataBanner } from '@/components/states/StaleDataBanner';
+import { useRefreshControl } from '@/components/states/useRefreshControl';
+import { spacing } from '@/design-system';
 import { SwitchAccountCard } from '@/features/auth/components/SwitchAccountCard';
 import { ALL_PROPERTIES } from '@/session/preferencesStore';
 import { useScope, useSelectProperty } from '@/session/scope';
@@ -21,6 +24,7 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
   const { properties, propertyId, isAllProperties, canSelectAllProperties } = useScope();
   const propertiesQuery = usePropertiesQuery();
   const selectProperty = useSelectProperty();
+  const refreshControl = useRefreshControl();
   const bedCount = properties.reduce((total, property) => total + property.bedCount, 0);
 
   function openSelection(selection: string) {
@@ -39,9 +43,19 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
       )}
       hasBackButton={!isInitial}
     >
-      <QueryView query={propertiesQuery} errorTitle={t('properties.loadFailed')}>
-        {() => (
-          <>
+      <VirtualList
+        items={properties}
+        getKey={({ id }) => id}
+        renderItem={(property) => (
+          <PropertyRow
+            property={property}
+            isSelected={property.id === propertyId}
+            onPress={() => openSelection(property.id)}
+          />
+        )}
+        ListHeaderComponent={
+          <Column style={{ paddingBottom: spacing.md }}>
+            <StaleDataBanner query={propertiesQuery} />
             {canSelectAllProperties && (
               <PortfolioCard
                 properties={properties}
@@ -49,16 +63,10 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
                 onPress={() => openSelection(ALL_PROPERTIES)}
               />
             )}
-            <RowGroup>
-              {properties.map((property) => (
-                <PropertyRow
-                  key={property.id}
-                  property={property}
-                  isSelected={property.id === propertyId}
-                  onPress={() => openSelection(property.id)}
-                />
-              ))}
-            </RowGroup>
+          </Column>
+        }
+        ListFooterComponent={
+          <Column>
             <Button
               label={t('properties.add')}
               icon="add"
@@ -66,9 +74,10 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
               onPress={() => router.navigate('/properties/new')}
             />
             {isInitial && <SwitchAccountCard />}
-          </>
-        )}
-      </QueryView>
+          </Column>
+        }
+        refreshControl={refreshControl}
+      />
     </ScreenLayout>
   );
 }

@@ -70,7 +70,7 @@ export function useTaskListQuery(scope: TaskScope, tab: TaskListTab) {
   );
 }
 
-export function useDayTasksQuery(scope: TaskScope, day: string) {
+export function getDayTasksOptions(scope: TaskScope, day: string) {
   const { propertyId } = scope;
   const query = { ...toServerQuery(scope), day };
   const dayOptions = createListOptions({
@@ -79,9 +79,11 @@ export function useDayTasksQuery(scope: TaskScope, day: string) {
     topics: TOPICS,
     isLoadedWhole: propertyId !== undefined,
   });
-  return useInfiniteQuery(
-    propertyId && day >= getToday() ? getCurrentTasksOptions(propertyId) : dayOptions,
-  );
+  return propertyId && day >= getToday() ? getCurrentTasksOptions(propertyId) : dayOptions;
+}
+
+export function useDayTasksQuery(scope: TaskScope, day: string) {
+  return useInfiniteQuery(getDayTasksOptions(scope, day));
 }
 
 export function useTaskRepeatsQuery(scope: TaskScope, day: string) {

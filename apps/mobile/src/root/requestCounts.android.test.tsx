@@ -1,0 +1,128 @@
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createPage, type RouteStubs } from '@/testing/fakeApi';
+import { buildUser } from '@/testing/fixtures/account';
+import { buildBooking } from '@/testing/fixtures/bookings';
+import { buildDashboard } from '@/testing/fixtures/dashboard';
+import { buildBalance, buildDue, buildDueSummary, buildPayment } from '@/testing/fixtures/ledger';
+import { buildNotice, buildSettlement } from '@/testing/fixtures/notices';
+import { buildMonthReport, buildOverviewReport } from '@/testing/fixtures/reports';
+import { buildRoom } from '@/testing/fixtures/rooms';
+import { buildTask } from '@/testing/fixtures/tasks';
+import { buildAsset, buildTicket, WORK_OPTIONS } from '@/testing/fixtures/tickets';
+import { buildVisit } from '@/testing/fixtures/visits';
+import { renderApp } from '@/testing/renderApp';
+
+const MAX_REQUEST_COUNT = 3;
+
+/** Answers the prefetch, and every request that another one depends on. */
+const ROUTES: RouteStubs = {
+  'GET /assets': createPage([buildAsset()]),
+  'GET /assets/asset-1': buildAsset(),
+  'GET /balances': createPage([buildBalance()]),
+  'GET /bookings': createPage([buildBooking()]),
+  'GET /bookings/booking-1': buildBooking(),
+  'GET /dashboard': buildDashboard(),
+  'GET /dues': createPage([buildDue()]),
+  'GET /dues/summary': buildDueSummary(),
+  'GET /me': buildUser(),
+  'GET /notices': createPage([buildNotice()]),
+  'GET /notices/notice-1': buildNotice({ status: 'approved' }),
+  'GET /notices/notice-1/settlement': buildSettlement(),
+  'GET /notifications': createPage([]),
+  'GET /notifications/summary': { unreadCount: 0 },
+  'GET /payments/payment-1': buildPayment(),
+  'GET /reports/month': buildMonthReport(),
+  'GET /reports/overview': buildOverviewReport(),
+  'GET /rooms': createPage([buildRoom()]),
+  'GET /rooms/room-1': buildRoom(),
+  'GET /sync-status': { failedCount: 0, failedPropertyIds: [], lastSyncedAt: null },
+  'GET /task-calendar/progress': { items: [] },
+  'GET /task-calendar/tasks': createPage([buildTask()]),
+  'GET /tasks': createPage([buildTask()]),
+  'GET /tasks/task-1': buildTask(),
+  'GET /tickets': createPage([buildTicket()]),
+  'GET /tickets/ticket-1': buildTicket(),
+  'GET /visits': createPage([buildVisit()]),
+  'GET /visits/visit-1': buildVisit(),
+  'GET /work-options': WORK_OPTIONS,
+};
+
+const LIST_PATHS = [
+  '/',
+  '/tenants',
+  '/tenants/visits',
+  '/tenants/notices',
+  '/payments?filter=overdue',
+  '/operations',
+  '/operations/rooms',
+  '/operations/assets',
+  '/operations/housekeeping',
+  '/operations/tickets',
+  '/more/reports',
+  '/more/expenses',
+];
+const OTHER_PATHS = [
+  '/assets/asset-1',
+  '/bookings/new',
+  '/bookings/booking-1/cancel',
+  '/more/team',
+  '/notices/notice-1',
+  '/notices/notice-1/exit',
+  '/notifications',
+  '/payments/electricity',
+  '/payments/payment-1',
+  '/properties',
+  '/rooms/room-1',
+  '/tasks/task-1',
+  '/tickets/ticket-1',
+  '/visits/visit-1',
+];
+
+async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Each round renders the responses of the last one, which can start further requests. */
+async function settleRequests() {
+  for (let round = 0; round < 5; round += 1) {
+    await advanceTime(10);
+  }
+}
+
+/** Returns the requests that opening `path` makes once all cached data has become stale. */
+async function recordRequests(path: string, selection?: string): Promise<string[]> {
+  const { api } = await renderApp({ path: '/more', routes: ROUTES, selection });
+  await settleRequests();
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+  const launchRequestCount = api.getRequestedRoutes().length;
+
+  await act(async () => router.navigate(path));
+  await settleRequests();
+  return api.getRequestedRoutes().slice(launchRequestCount);
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T04:00:00Z') }));
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  ...[...LIST_PATHS, ...OTHER_PATHS].map((path) => [path, 'property-1']),
+  ...LIST_PATHS.map((path) => [path, 'all']),
+])('opens %s for %s with at most three requests', async (path, selection) => {
+  const routes = await recordRequests(path, selection);
+
+  expect(routes).not.toEqual([]);
+  expect(routes).toEqual(routes.slice(0, MAX_REQUEST_COUNT));
+});
+
+it('loads nothing for a booking but its record, dues, payments and history', async () => {
+  const routes = await recordRequests('/bookings/booking-1');
+
+  expect(routes.sort()).toEqual([
+    'GET /bookings/booking-1',
+    'GET /bookings/booking-1/history',
+    'GET /dues',
+    'GET /payments',
+  ]);
+});
