@@ -16,7 +16,7 @@ export const reminders = {
   noWhatsApp: 'Could not open WhatsApp. The number is {{phoneNumber}}.',
   notRecorded: 'The reminder opened, but its time could not be saved.',
   pendingPayment:
-    'A payment of {{amount}} is waiting to be sent from this phone. The reminder leaves it out.',
+    'A payment of {{amount}} is waiting to be sent from this phone. The reminder counts it as paid.',
   rejectedPayment:
     'A payment of {{amount}} was entered but not saved. Check Unsent changes before you remind.',
   duesChanged: 'The dues changed while you were editing.',
