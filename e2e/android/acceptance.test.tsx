@@ -8,7 +8,7 @@ import { getIndiaDate } from '../support/dates';
 import { createStaffWithTask } from '../support/members';
 import { createOwnerWithVisitRequest } from '../support/visits';
 import { launchAppAs, pickDateInDialogs } from './support/app';
-import { setNetworkConnected } from './support/networking';
+import { setNetworkConnected, waitForResponses } from './support/networking';
 
 async function expectStoredItems(account: Account, path: string, expectedItems: object[]) {
   await waitFor(async () => expect(await listItems(account, path)).toMatchObject(expectedItems));
@@ -17,7 +17,8 @@ async function expectStoredItems(account: Account, path: string, expectedItems: 
 async function acceptAndRescheduleVisit(wallTime: string) {
   const { account } = await createOwnerWithVisitRequest();
   await launchAppAs(account);
-  await pressButton(/^Visits today/);
+  await pressTab('Tenants');
+  await pressButton(/^Visits/);
   await pressButton('Accept');
   await pressOption('Accepted 1');
   await pressButton('Reschedule');
@@ -62,6 +63,7 @@ it('keeps a task and a ticket Pending offline, and saves them after reconnecting
   await launchAppAs(account);
   await pressButton('Start');
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await act(waitForResponses);
   await act(async () => setNetworkConnected(false));
 
   await pressButton('Mark done');

@@ -13,6 +13,8 @@ type HeaderList = [string, string][];
 
 const { FormData: NodeFormData, WebSocket: NodeWebSocket } = globalThis;
 const socketsById = new Map<number, WebSocket>();
+const requestCompletions: Promise<void>[] = [];
+const socketClosures: Promise<unknown>[] = [];
 let hasNetwork = true;
 
 export function setNetworkConnected(isConnected: boolean): void {
@@ -75,11 +77,28 @@ function connectSocket(url: string, _protocols: unknown, _options: unknown, id: 
   socket.onclose = ({ code, reason }) =>
     DeviceEventEmitter.emit('websocketClosed', { id, code, reason });
   socketsById.set(id, socket);
+  socketClosures.push(
+    new Promise((resolve) => {
+      socket.addEventListener('close', resolve);
+      socket.addEventListener('error', resolve);
+    }),
+  );
+}
+
+export async function waitForResponses(): Promise<void> {
+  await Promise.all(requestCompletions);
+}
+
+export async function waitForConnectionsToClose(): Promise<void> {
+  await Promise.all([...requestCompletions, ...socketClosures]);
 }
 
 /** Must run before axios loads, because axios looks for XMLHttpRequest only once. */
 export function installNetworking(): void {
-  Object.assign(NativeModules.Networking, { sendRequest });
+  Object.assign(NativeModules.Networking, {
+    sendRequest: (...request: Parameters<typeof sendRequest>) =>
+      requestCompletions.push(sendRequest(...request)),
+  });
   Object.assign(NativeModules.WebSocketModule, {
     connect: connectSocket,
     send: (message: string, id: number) => socketsById.get(id)?.send(message),

@@ -2,7 +2,7 @@ import '@/testing/nativeModules/dateDialogs';
 
 import { clearNativeStorage } from '@/testing/nativeModules/storage';
 
-import { installNetworking, setNetworkConnected } from './networking';
+import { installNetworking, setNetworkConnected, waitForConnectionsToClose } from './networking';
 
 jest.mock(
   'expo-secure-store',
@@ -14,11 +14,15 @@ jest.mock(
 );
 jest.mock('expo-image-picker', () => jest.requireActual('./camera').imagePickerModule);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./camera').imageManipulatorModule);
-// A build embeds the evaluated app.config.ts in this native module.
+// A release build embeds the evaluated app.config.ts in this native module.
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
   const expoConfig = jest.requireActual('../../../apps/mobile/app.config').default;
-  return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
+  return {
+    ...constants,
+    __esModule: true,
+    default: { ...constants.default, expoConfig, executionEnvironment: 'bare' },
+  };
 });
 
 installNetworking();
@@ -27,5 +31,8 @@ beforeEach(() => {
   clearNativeStorage();
   setNetworkConnected(true);
 });
-// NetInfo keeps a probe timer for as long as there is a connection.
-afterAll(() => setNetworkConnected(false));
+afterAll(async () => {
+  // NetInfo keeps a probe timer for as long as there is a connection.
+  setNetworkConnected(false);
+  await waitForConnectionsToClose();
+});

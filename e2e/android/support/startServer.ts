@@ -21,6 +21,8 @@ export default function startServer(): Promise<void> {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   globalThis.serverProcess = server;
+  // Jest skips its global teardown after a crash.
+  process.once('exit', () => server.kill());
 
   return new Promise((resolve, reject) => {
     server.stdout.on('data', (output: Buffer) => output.includes(READY_MESSAGE) && resolve());
