@@ -12,6 +12,10 @@ function createUrlMatcher(apiPath: ApiPath): (url: URL) => boolean {
     (typeof apiPath === 'string' ? pathname === apiPath : apiPath.test(pathname));
 }
 
+export async function waitForApiRequest(page: Page, apiPath: ApiPath): Promise<void> {
+  await page.waitForRequest((request) => createUrlMatcher(apiPath)(new URL(request.url())));
+}
+
 /** Leaves the requests to `apiPath` unanswered, which keeps a screen in its loading state. */
 export async function stallApiRequests(page: Page, apiPath: ApiPath): Promise<void> {
   await page.route(createUrlMatcher(apiPath), () => undefined);

@@ -13,6 +13,7 @@ import {
   openAppAs,
   stallApiRequests,
   test,
+  waitForApiRequest,
 } from '../../support';
 import { captureVariants, waitForScreen } from './capture';
 import { LANGUAGES } from './variants';
@@ -71,7 +72,11 @@ export function defineScenes(scenes: Scene[]): void {
         if (scene.failing) {
           await failApiRequests(page, scene.failing);
         }
-        await openAppAs(page, account, { path, propertyId, language });
+        // Until the stalled request starts, a visible skeleton is that of the start-up screen.
+        await Promise.all([
+          scene.loading && waitForApiRequest(page, scene.loading),
+          openAppAs(page, account, { path, propertyId, language }),
+        ]);
         if (!scene.loading) {
           await waitForScreen(page);
         }

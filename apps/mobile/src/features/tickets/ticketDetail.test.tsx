@@ -88,10 +88,11 @@ it('reports a status change that the phone could not store', async () => {
   expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
-it('names the property of the ticket', async () => {
-  await openTicket();
+it('names the property under "All properties"', async () => {
+  const routes = { 'GET /tickets/ticket-1': buildTicket() };
+  await renderApp({ path: '/tickets/ticket-1', selection: 'all', routes });
 
-  expect(screen.getByText('Tenant · Maple House')).toBeOnTheScreen();
+  expect(await screen.findByText('Tenant · Maple House')).toBeOnTheScreen();
 });
 
 it('returns to the saved status when a change is rejected', async () => {

@@ -99,7 +99,7 @@ it('opens an accepted visit of "All properties" while offline', async () => {
   });
   await pressOption('Accepted 1');
   await setOnline(false);
-  await pressButton(/Ritesh Saxena.*Maple House/);
+  await pressButton('Ritesh Saxena');
 
   expect(await screen.findByText('90000 00007')).toBeOnTheScreen();
 });

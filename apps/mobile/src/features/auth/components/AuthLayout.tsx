@@ -36,11 +36,7 @@ export function AuthLayout({ title, message, footer, children }: AuthLayoutProps
           <Text color="secondaryText">{message}</Text>
         </Column>
         <Column gap="lg">{children}</Column>
-        {footer ? (
-          <Column gap="xl" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null}
+        {footer ? <Column style={styles.footer}>{footer}</Column> : null}
       </KeyboardAwareScrollView>
     </SafeAreaView>
   );

@@ -35,12 +35,7 @@ export function EmailStep({
     <AuthLayout
       title={t('auth.welcomeTitle')}
       message={t('auth.welcomeMessage')}
-      footer={
-        <>
-          <StreetIllustration />
-          <LanguageControl />
-        </>
-      }
+      footer={<StreetIllustration />}
     >
       {hasExpired && (
         <Banner tone="warning" icon="time-outline" message={t('auth.sessionExpired')} />
@@ -54,6 +49,7 @@ export function EmailStep({
         onDone={form.submitForm}
       />
       <FormFooter form={form} submitLabel={t('auth.sendCode')} />
+      <LanguageControl />
     </AuthLayout>
   );
 }

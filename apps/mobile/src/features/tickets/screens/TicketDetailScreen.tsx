@@ -39,6 +39,7 @@ export function TicketDetailScreen() {
 
 function TicketDetail({ ticket, query }: { ticket: TicketView; query: QueryState<unknown> }) {
   const { t } = useTranslation();
+  const { isAllProperties, hasPermission } = useScope();
   const { closeTicket } = useTicketActions(ticket);
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const shouldScrollToEndRef = useRef(false);
@@ -46,7 +47,7 @@ function TicketDetail({ ticket, query }: { ticket: TicketView; query: QueryState
   const openAssignSheet = () => setIsAssigning(true);
 
   const isClosed = ticket.status === 'closed';
-  const canManage = useScope().hasPermission('manage_work', ticket.propertyId);
+  const canManage = hasPermission('manage_work', ticket.propertyId);
   const canAssign = canManage && !ticket.isQueued && !isClosed;
 
   function scrollToNewComment() {
@@ -59,7 +60,10 @@ function TicketDetail({ ticket, query }: { ticket: TicketView; query: QueryState
   return (
     <ScreenLayout
       title={t('tickets.detailTitle')}
-      subtitle={joinDetails(t(`tickets.kinds.${ticket.kind}`), ticket.propertyName)}
+      subtitle={joinDetails(
+        t(`tickets.kinds.${ticket.kind}`),
+        isAllProperties && ticket.propertyName,
+      )}
       actions={
         <ActionMenu
           title={ticket.title}
