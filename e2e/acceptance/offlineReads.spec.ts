@@ -24,6 +24,26 @@ const MANAGER_QUERIES = [
   'listNotices',
 ];
 
+const MANAGER_LIST_PATHS = [
+  '/',
+  '/tenants',
+  '/tenants/visits',
+  '/tenants/visits/today',
+  '/tenants/notices',
+  '/payments',
+  '/operations',
+  '/operations/rooms',
+  '/operations/assets',
+  '/operations/housekeeping',
+  '/operations/maintenance',
+  '/operations/tickets',
+  '/notifications',
+  '/more/settings',
+];
+
+/** The prefetched queries, with the properties and the unread count. */
+const PORTFOLIO_QUERY_COUNT = 22;
+
 /** A filter that selects a current record, by resource. */
 const WORK_FILTERS = { tasks: 'isCurrent=true', tickets: 'status=open&status=in_progress' };
 const MANAGER_FILTERS = {
@@ -51,6 +71,12 @@ async function prefetchAs(page: Page, role: DemoRole, queries: string[], filters
   );
 }
 
+function countStoredQueries(page: Page): Promise<number | undefined> {
+  return page.evaluate(
+    () => JSON.parse(localStorage.getItem('cache:queries') ?? '{}').clientState?.queries.length,
+  );
+}
+
 /** A screen shows the age of its data only when it has cached data. */
 async function expectCachedScreens(page: Page, paths: string[]) {
   for (const path of paths) {
@@ -68,22 +94,7 @@ test("a manager's unopened details work after a cold start offline", async ({ pa
 test("a manager's unopened lists work after a cold start offline", async ({ page }) => {
   await prefetchAs(page, 'manager', MANAGER_QUERIES, {});
 
-  await expectCachedScreens(page, [
-    '/',
-    '/tenants',
-    '/tenants/visits',
-    '/tenants/visits/today',
-    '/tenants/notices',
-    '/payments',
-    '/operations',
-    '/operations/rooms',
-    '/operations/assets',
-    '/operations/housekeeping',
-    '/operations/maintenance',
-    '/operations/tickets',
-    '/notifications',
-    '/more/settings',
-  ]);
+  await expectCachedScreens(page, MANAGER_LIST_PATHS);
 });
 
 test("a staff member's unopened screens work after a cold start offline", async ({ page }) => {
@@ -99,4 +110,12 @@ test('the prefetch requests nothing that staff may not read', async ({ page }) =
   await prefetchAs(page, 'staff', WORK_QUERIES, {});
 
   expect(refusedUrls).toEqual([]);
+});
+
+test('unopened lists of "All properties" work after a cold start offline', async ({ page }) => {
+  await openAppAs(page, getDemoAccount('owner'), { propertyId: 'all', path: '/more' });
+  await expect.poll(() => countStoredQueries(page)).toBe(PORTFOLIO_QUERY_COUNT);
+  await disconnectApp(page);
+
+  await expectCachedScreens(page, MANAGER_LIST_PATHS);
 });
