@@ -4,6 +4,7 @@ import { t } from 'i18next';
 
 import type { IconName } from '@/components/display/Icon';
 import type { Tone } from '@/design-system';
+import { formatTaskType } from '@/features/tasks/taskTypes';
 import { formatShortDate, formatTime } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
 
@@ -64,7 +65,10 @@ export function describeNotification({ kind, params }: NotificationResponse): st
     case 'booking_conflicted':
       return t('notifications.details.booking_conflicted', { tenantName, roomNumber, bedLabel });
     case 'task_assigned':
-      return t('notifications.details.task_assigned', { taskType, date: formatShortDate(dueDate) });
+      return t('notifications.details.task_assigned', {
+        taskType: formatTaskType(taskType),
+        date: formatShortDate(dueDate),
+      });
     case 'ticket_commented':
       return t('notifications.details.ticket_commented', { authorName, title });
     case 'ticket_assigned':

@@ -38,7 +38,11 @@ export const common = {
 };
 
 /** Patterns for date-fns. */
-export const datePatterns = { withYear: 'd MMM yyyy', withoutYear: 'd MMM' };
+export const datePatterns = {
+  withYear: 'd MMM yyyy',
+  monthAndYear: 'MMM yyyy',
+  withoutYear: 'd MMM',
+};
 
 export const times = {
   lateNight: '{{time}} am',

@@ -43,6 +43,7 @@ export const common: typeof en.common = {
 /** Hindi month names are short, and are rarely abbreviated in a date. */
 export const datePatterns: typeof en.datePatterns = {
   withYear: 'd MMMM yyyy',
+  monthAndYear: 'MMMM yyyy',
   withoutYear: 'd MMMM',
 };
 

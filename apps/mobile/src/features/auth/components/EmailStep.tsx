@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '@/components/display/Banner';
@@ -13,6 +14,9 @@ import { emailSchema } from '@/utils/fieldSchemas';
 import { sendSignInCode } from '../hooks/authActions';
 import { AuthLayout } from './AuthLayout';
 
+/** A shorter screen would show only part of the illustration. */
+const MIN_ILLUSTRATED_HEIGHT = 760;
+
 const emailFormSchema = z.object({ email: emailSchema });
 
 export function EmailStep({
@@ -23,6 +27,7 @@ export function EmailStep({
   onCodeSent(email: string): void;
 }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const form = useAppForm({
     schema: emailFormSchema,
@@ -35,7 +40,7 @@ export function EmailStep({
     <AuthLayout
       title={t('auth.welcomeTitle')}
       message={t('auth.welcomeMessage')}
-      footer={<StreetIllustration />}
+      footer={height >= MIN_ILLUSTRATED_HEIGHT && <StreetIllustration />}
     >
       {hasExpired && (
         <Banner tone="warning" icon="time-outline" message={t('auth.sessionExpired')} />

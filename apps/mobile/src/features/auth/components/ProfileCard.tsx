@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/display/Avatar';
 import { Badge } from '@/components/display/Badge';
+import { Icon } from '@/components/display/Icon';
+import { Text } from '@/components/display/Text';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { RowGroup } from '@/components/layout/Card';
-import { ListRow } from '@/components/lists/ListRow';
+import { Card } from '@/components/layout/Card';
+import { Column, Row } from '@/components/layout/Flex';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { useScope } from '@/session/scope';
 import { useSession } from '@/session/stores';
@@ -22,16 +24,23 @@ export function ProfileCard() {
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          title={name}
-          subtitle={user.email}
-          leading={<Avatar name={name} isLarge />}
-          trailing={property && <Badge tone="info" label={t(`common.roles.${property.role}`)} />}
-          hasChevron
-          onPress={() => setIsEditing(true)}
-        />
-      </RowGroup>
+      <Card onPress={() => setIsEditing(true)}>
+        <Row>
+          <Avatar name={name} isLarge />
+          <Column gap="none" fill>
+            <Row gap="sm">
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {name}
+              </Text>
+              {property && <Badge tone="info" label={t(`common.roles.${property.role}`)} />}
+            </Row>
+            <Text variant="small" color="secondaryText" numberOfLines={1}>
+              {user.email}
+            </Text>
+          </Column>
+          <Icon name="chevron-forward" size={18} color="secondaryText" />
+        </Row>
+      </Card>
       {isEditing && <ProfileSheet email={user.email} onClose={() => setIsEditing(false)} />}
     </>
   );

@@ -1,12 +1,18 @@
 import { router, type Href } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { IconName } from '@/components/display/Icon';
 import { IconTile } from '@/components/display/IconTile';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
-import { Column } from '@/components/layout/Flex';
+import { Column, Row } from '@/components/layout/Flex';
 import type { Tone } from '@/design-system';
+
+/** On a narrower screen the longest label does not fit beside the icon, so labels go below it. */
+const MIN_WIDE_SCREEN_WIDTH = 390;
+/** A value longer than `maxValueLength` also takes the icon's space, which keeps all tiles level. */
+const WIDE_LAYOUT = { iconSize: 40, maxValueLength: 9 };
+const NARROW_LAYOUT = { iconSize: 28, maxValueLength: 7 };
 
 interface DashboardTileProps {
   label: string;
@@ -17,32 +23,37 @@ interface DashboardTileProps {
 }
 
 export function DashboardTile({ label, value, icon, tone, href }: DashboardTileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_SCREEN_WIDTH * fontScale;
+  const { iconSize, maxValueLength } = isWide ? WIDE_LAYOUT : NARROW_LAYOUT;
+  const labelText = (
+    <Text variant="small" color="secondaryText">
+      {label}
+    </Text>
+  );
+
   return (
     <Card
       aria-label={`${label}: ${value}`}
       onPress={() => router.navigate(href)}
       style={styles.tile}
     >
-      <IconTile icon={icon} tone={tone} />
-      <Column gap="none">
-        <Text variant="title">{value}</Text>
-        <Text variant="small" color="secondaryText">
-          {label}
-        </Text>
-      </Column>
+      <Row gap={isWide ? 'sm' : 'xs'}>
+        {String(value).length <= maxValueLength && (
+          <IconTile icon={icon} tone={tone} size={iconSize} />
+        )}
+        <Column gap="none" fill>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </Text>
+          {isWide && labelText}
+        </Column>
+      </Row>
+      {!isWide && labelText}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // The text wraps below the icon when a narrow screen or a large amount leaves no room beside it.
-  tile: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 10,
-    rowGap: 4,
-    padding: 10,
-  },
+  tile: { gap: 2, padding: 10 },
 });

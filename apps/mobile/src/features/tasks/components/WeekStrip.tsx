@@ -94,7 +94,7 @@ function DateJumpButton({ selectedDay, onSelect }: DaySelectionProps) {
   const styles = useStyles();
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const month = formatWithPattern(selectedDay, 'MMM yyyy');
+  const month = formatWithPattern(selectedDay, t('datePatterns.monthAndYear'));
 
   return (
     <>
