@@ -3,11 +3,22 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, cast, exists, func, literal, literal_column, select, true
+from sqlalchemy import (
+    Date,
+    DateTime,
+    cast,
+    except_,
+    func,
+    literal,
+    literal_column,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now, get_today
+from roostdesk.core.database import inline_enum
 from roostdesk.models import Booking, BookingStatus, Due, DueKind, Property
 
 BILLABLE_STATUSES = (BookingStatus.ACTIVE, BookingStatus.ON_NOTICE)
@@ -27,32 +38,33 @@ def generate_rent_dues(session: Session, *, booking_ids: Sequence[UUID] | None =
             literal_column("interval '1 month'"),
         )
         .table_valued("first_day")
-        .render_derived()
-        .lateral("months")
+        .render_derived("months")
     )
-    period = func.to_char(months.c.first_day, "YYYY-MM")
-    due_date = cast(months.c.first_day, Date) + (Property.rent_due_day - 1)
+    all_periods = select(func.to_char(months.c.first_day, "YYYY-MM").label("period"))
+    billed_periods = select(Due.period).where(
+        Due.booking_id == Booking.id, Due.kind == inline_enum(DueKind.RENT)
+    )
+    # One EXCEPT per booking avoids sorting the months of all bookings together.
+    missing_periods = except_(
+        all_periods.correlate(Booking), billed_periods.correlate(Booking)
+    ).lateral("missing_periods")
+    period = missing_periods.c.period
+    due_date = func.to_date(period, "YYYY-MM", type_=Date) + (Property.rent_due_day - 1)
     missing_dues = (
         select(
             func.gen_random_uuid().label("id"),
             Booking.property_id,
             Booking.id.label("booking_id"),
             literal(DueKind.RENT.value).label("kind"),
-            period.label("period"),
+            period,
             due_date.label("due_date"),
             Booking.rent.label("amount"),
             literal(get_now()).label("created_at"),
         )
         .select_from(Booking)
         .join(Property, Property.id == Booking.property_id)
-        .join(months, true())
-        .where(
-            Booking.status.in_(BILLABLE_STATUSES),
-            due_date <= today,
-            ~exists().where(
-                Due.booking_id == Booking.id, Due.kind == DueKind.RENT, Due.period == period
-            ),
-        )
+        .join(missing_periods, true())
+        .where(Booking.status.in_(BILLABLE_STATUSES), due_date <= today)
         # FOR SHARE waits for a concurrent exit or rent change, and then reads its result.
         .order_by(Booking.id)
         .with_for_update(read=True, of=Booking)
