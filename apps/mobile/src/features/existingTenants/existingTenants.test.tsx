@@ -79,6 +79,14 @@ it('requires a choice of the first month to bill', async () => {
   expect(await screen.findByText('Choose one')).toBeOnTheScreen();
 });
 
+it('points to the unanswered billing question from beside the save button', async () => {
+  await fillExistingTenantForm();
+
+  await pressButton('Add tenant');
+
+  expect(await screen.findByText(/^Answer the question/)).toBeOnTheScreen();
+});
+
 it('keeps the input when switching back to a new tenant', async () => {
   await fillExistingTenantForm();
   await pressOption('New tenant');

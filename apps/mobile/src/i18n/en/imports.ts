@@ -4,6 +4,7 @@ export const existingTenants = {
   outstanding: 'Outstanding',
   balancesHint: 'No past rent is billed. The advance held does not count as money received.',
   billingQuestion: 'Does the outstanding amount already include {{month}} rent?',
+  billingUnanswered: 'Answer the question at the end of this form.',
   rentIncluded: 'Yes, or it is already paid',
   rentNotIncluded: 'No, bill {{month}} rent too',
   firstRentOn: 'The first rent is billed on {{date}}',

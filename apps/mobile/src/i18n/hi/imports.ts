@@ -6,6 +6,7 @@ export const existingTenants: typeof en.existingTenants = {
   outstanding: 'बकाया',
   balancesHint: 'पिछले किराये का बिल नहीं बनेगा। जमा एडवांस मिली रकम में नहीं गिना जाएगा।',
   billingQuestion: 'क्या बकाया में {{month}} का किराया शामिल है?',
+  billingUnanswered: 'फ़ॉर्म के आखिर में दिए सवाल का जवाब चुनें।',
   rentIncluded: 'हाँ, या वह मिल चुका है',
   rentNotIncluded: 'नहीं, {{month}} का किराया भी जोड़ें',
   firstRentOn: 'पहले किराये का बिल {{date}} को बनेगा',

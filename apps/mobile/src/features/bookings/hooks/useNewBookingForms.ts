@@ -8,6 +8,7 @@ import { showSuccessToast } from '@/components/overlays/toastStore';
 import type { TenantKind } from '@/features/existingTenants/components/TenantKindControl';
 import { existingTenantSchema } from '@/features/existingTenants/existingTenantSchemas';
 import { useAddExistingTenantMutation } from '@/features/existingTenants/hooks/existingTenantQueries';
+import { withBillingPrompt } from '@/features/existingTenants/withBillingPrompt';
 import { getToday } from '@/utils/dates';
 import { toAmountInput, toDecimal, toPaise } from '@/utils/money';
 
@@ -97,7 +98,7 @@ export function useNewBookingForms(prefill: BookingPrefill, rooms: RoomResponse[
   }
 
   const [visibleForm, hiddenForm] =
-    tenantKind === 'new' ? [newForm, existingForm] : [existingForm, newForm];
+    tenantKind === 'new' ? [newForm, existingForm] : [withBillingPrompt(existingForm), newForm];
   const { isDirty, confirmDiscard } = visibleForm.isDirty ? visibleForm : hiddenForm;
   const submission: FormSubmission = { ...visibleForm, isDirty, confirmDiscard };
 

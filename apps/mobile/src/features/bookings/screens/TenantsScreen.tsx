@@ -37,7 +37,7 @@ export function TenantsScreen() {
   return (
     <TabScreenLayout
       title={t('shell.tabs.tenants')}
-      createAction={isFiltered || bookings.length > 0 ? addAction : undefined}
+      createAction={bookings.length > 0 ? addAction : undefined}
     >
       <QueryList
         query={bookingsQuery}

@@ -12,6 +12,7 @@ import { Column } from '@/components/layout/Flex';
 import { ListRow } from '@/components/lists/ListRow';
 import { usePalette } from '@/design-system';
 import { FirstBillingField } from '@/features/existingTenants/components/FirstBillingField';
+import { withBillingPrompt } from '@/features/existingTenants/withBillingPrompt';
 
 import { fetchImportPreview, useShareTemplateMutation } from '../hooks/importRequests';
 import { importSchema, type ImportInput } from '../importSchema';
@@ -34,7 +35,7 @@ export function ImportForm({ property, initialValues, onPreview }: ImportFormPro
 
   return (
     <FormScreen
-      form={form}
+      form={withBillingPrompt(form)}
       title={t('imports.title')}
       subtitle={property.name}
       submitLabel={t('imports.check')}

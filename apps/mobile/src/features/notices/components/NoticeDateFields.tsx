@@ -24,7 +24,7 @@ export function NoticeDateFields({
 
   return (
     <>
-      <EqualColumns minWidth={136}>
+      <EqualColumns minWidth={150}>
         <DateField
           form={form}
           name="noticeDate"

@@ -73,7 +73,7 @@ function ChargeForm({ property }: { property: PropertyResponse }) {
         placeholder={t('payments.chargeExample')}
         nextField="amount"
       />
-      <EqualColumns minWidth={136}>
+      <EqualColumns minWidth={150}>
         <AmountField form={form} name="amount" label={t('common.amount')} />
         <DateField form={form} name="dueDate" label={t('payments.dueDate')} />
       </EqualColumns>

@@ -71,8 +71,12 @@ export function PaymentsScreen() {
         header={
           <>
             <MonthSummaryCard />
-            {!hasNoTenants && <CollectionShortcuts />}
-            <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+            {!hasNoTenants && (
+              <>
+                <CollectionShortcuts />
+                <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+              </>
+            )}
             {filter === 'overdue' && <OverdueTotal />}
           </>
         }
