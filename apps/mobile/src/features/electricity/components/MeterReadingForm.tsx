@@ -29,6 +29,10 @@ export function MeterReadingForm({ meter, suggestedRate }: MeterReadingFormProps
   );
   const cost = formatPaise(bill?.costPaise ?? 0);
   const hasShareMismatch = bill !== null && unsharedPaise !== 0;
+  const mismatchMessage = t(
+    unsharedPaise > 0 ? 'electricity.sharesTooLow' : 'electricity.sharesTooHigh',
+    { amount: formatPaise(Math.abs(unsharedPaise)) },
+  );
   const costLabel = bill
     ? t('electricity.calculation', {
         units: t('electricity.unitCount', { count: bill.unitCount }),
@@ -38,7 +42,7 @@ export function MeterReadingForm({ meter, suggestedRate }: MeterReadingFormProps
 
   return (
     <FormScreen
-      form={form}
+      form={hasShareMismatch ? { ...form, submitError: mismatchMessage } : form}
       title={t('electricity.billRoom')}
       subtitle={joinDetails(t('rooms.roomName', { number: meter.roomNumber }), meter.propertyName)}
       submitLabel={
@@ -93,15 +97,6 @@ export function MeterReadingForm({ meter, suggestedRate }: MeterReadingFormProps
               label={t('electricity.shareLabel', { name: tenantName, bed: bedLabel })}
             />
           ))}
-          {hasShareMismatch && (
-            <Banner
-              tone="danger"
-              message={t(
-                unsharedPaise > 0 ? 'electricity.sharesTooLow' : 'electricity.sharesTooHigh',
-                { amount: formatPaise(Math.abs(unsharedPaise)) },
-              )}
-            />
-          )}
         </Card>
       </Section>
     </FormScreen>
