@@ -12,7 +12,7 @@ import type { Tone } from '@/design-system';
 const MIN_WIDE_SCREEN_WIDTH = 390;
 /** A value longer than `maxValueLength` also takes the icon's space, which keeps all tiles level. */
 const WIDE_LAYOUT = { iconSize: 40, maxValueLength: 9 };
-const NARROW_LAYOUT = { iconSize: 28, maxValueLength: 7 };
+const NARROW_LAYOUT = { iconSize: 24, maxValueLength: 7 };
 
 interface DashboardTileProps {
   label: string;
@@ -38,7 +38,7 @@ export function DashboardTile({ label, value, icon, tone, href }: DashboardTileP
       onPress={() => router.navigate(href)}
       style={styles.tile}
     >
-      <Row gap={isWide ? 'sm' : 'xs'}>
+      <Row gap="sm">
         {String(value).length <= maxValueLength && (
           <IconTile icon={icon} tone={tone} size={iconSize} />
         )}
