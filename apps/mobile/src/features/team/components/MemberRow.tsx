@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/display/Badge';
+import { Row } from '@/components/layout/Flex';
 import { ListRow } from '@/components/lists/ListRow';
 import { useSession } from '@/session/stores';
 import { joinDetails } from '@/utils/text';
@@ -10,6 +11,8 @@ import type { Member } from '../members';
 import { MemberAvatar } from './MemberAvatar';
 
 const MAX_NAMED_PROPERTY_COUNT = 2;
+/** Aligns the badge below the text. Beside the text, it would split the e-mail address. */
+const BADGE_ROW_STYLE = { paddingLeft: 52 };
 
 export function MemberRow({ member }: { member: Member }) {
   const { t } = useTranslation();
@@ -29,9 +32,14 @@ export function MemberRow({ member }: { member: Member }) {
           : joinDetails(...propertyLabels)
       }
       leading={<MemberAvatar member={member} />}
-      trailing={member.isInvited && <Badge tone="warning" label={t('team.invited')} />}
       hasChevron={!member.isInvited}
       onPress={() => router.navigate(`/team/${member.id}`)}
-    />
+    >
+      {member.isInvited && (
+        <Row style={BADGE_ROW_STYLE}>
+          <Badge tone="warning" label={t('team.invited')} />
+        </Row>
+      )}
+    </ListRow>
   );
 }
