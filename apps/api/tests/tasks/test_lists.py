@@ -119,3 +119,13 @@ def test_property_counts_the_pending_tasks_that_the_caller_sees(
     (property_,) = list_items(request.getfixturevalue(client_name), "/properties")
 
     assert property_["openTaskCount"] == expected_count
+
+
+def test_staff_cannot_list_a_series_without_a_task_of_theirs(
+    clock, owner_client, staff_client, property_
+):
+    task = create_task(owner_client, property_, recurrence="daily")
+
+    response = staff_client.get("/tasks", params={"seriesId": task["seriesId"]})
+
+    assert response.status_code == 403

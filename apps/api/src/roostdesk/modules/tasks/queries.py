@@ -15,6 +15,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from roostdesk.core.database import RowSelect, fetch_rows
+from roostdesk.core.errors import ForbiddenError
 from roostdesk.core.pagination import PageParams, fetch_page
 from roostdesk.models import Asset, Property, Room, Task, TaskStatus
 from roostdesk.models.task import TaskTemplate
@@ -62,6 +63,15 @@ TASK_SELECT = select_related_names(Task).add_columns(
     and_(Task.is_open, Task.due_date < TODAY).label("is_overdue"),
     select_photo_url(Task.photo_id),
 )
+
+
+def require_visible_series(
+    session: Session, *, series_id: UUID, visibility: ColumnElement[bool]
+) -> None:
+    """Raise ForbiddenError if the series has tasks and none of them matches `visibility`."""
+    statement = select(func.bool_or(visibility.is_(True))).where(Task.series_id == series_id)
+    if session.scalar(statement) is False:
+        raise ForbiddenError
 
 
 def list_tasks(

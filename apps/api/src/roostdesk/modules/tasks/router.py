@@ -48,9 +48,12 @@ def list_tasks(
     `isCurrent` keeps the open tasks and those due or finished today or later, open ones first.
     Staff get only the tasks that they created or are assigned to.
     """
+    visibility = build_visibility_condition(Task, actor, property_id)
+    if series_id:
+        queries.require_visible_series(session, series_id=series_id, visibility=visibility)
     return queries.list_tasks(
         session,
-        visibility=build_visibility_condition(Task, actor, property_id),
+        visibility=visibility,
         filters=filters,
         series_id=series_id,
         statuses=statuses,
