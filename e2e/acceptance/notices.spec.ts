@@ -7,7 +7,6 @@ import {
   getButton,
   getIndiaDate,
   getVisibleText,
-  listItems,
   openAppAs,
   pickDate,
   pressButton,

@@ -2,7 +2,7 @@ import type { Topic } from '@roostdesk/contracts';
 
 import type { Services } from '@/services/types';
 
-import { createFakeEvents } from './fakeEvents';
+import type { createFakeEvents } from './fakeEvents';
 
 /** Sends the event that follows another user's write to `topic`. */
 export function emitChange({ events }: Services, topic: Topic): void {

@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { Column } from '@/components/layout/Flex';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { VirtualList } from '@/components/lists/VirtualList';
-import { StaleDataBanner } from '@/components/states/StaleDataBanner';
+import { StaleDataBanner, useIsDataStale } from '@/components/states/StaleDataBanner';
 import { useRefreshControl } from '@/components/states/useRefreshControl';
 import { spacing } from '@/design-system';
 import { SwitchAccountCard } from '@/features/auth/components/SwitchAccountCard';
@@ -25,6 +25,7 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
   const propertiesQuery = usePropertiesQuery();
   const selectProperty = useSelectProperty();
   const refreshControl = useRefreshControl();
+  const isDataStale = useIsDataStale(propertiesQuery);
   const bedCount = properties.reduce((total, property) => total + property.bedCount, 0);
 
   function openSelection(selection: string) {
@@ -54,7 +55,7 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
           />
         )}
         ListHeaderComponent={
-          <Column style={{ paddingBottom: spacing.md }}>
+          <Column style={{ paddingBottom: canSelectAllProperties || isDataStale ? spacing.md : 0 }}>
             <StaleDataBanner query={propertiesQuery} />
             {canSelectAllProperties && (
               <PortfolioCard
