@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from roostdesk.core.database import discard_cached_plans
 from roostdesk.core.money import add_amounts
 from roostdesk.models import Bed, Booking, BookingStatus, Property, Room
 from roostdesk.modules.access.actor import Actor
@@ -49,6 +50,7 @@ def import_register(
         return _build_response(register, ImportPlan())
 
     if not is_dry_run:
+        discard_cached_plans(session)
         add_rooms_and_beds(session, rooms=plan.new_rooms, beds=plan.new_beds)
         add_existing_tenants(
             session,
