@@ -7,7 +7,6 @@ import signal
 import subprocess
 import sys
 from contextlib import closing
-from pathlib import Path
 from typing import Any
 
 from dev.config import API_DIRECTORY, REPOSITORY_DIRECTORY
@@ -36,7 +35,9 @@ def run_schemathesis(
     document_path.write_text(json.dumps(document))
     return subprocess.call(
         [
-            Path(sys.executable).with_name("schemathesis"),
+            sys.executable,
+            "-m",
+            "schemathesis.cli",
             "run",
             document_path,
             "--checks=not_a_server_error",
