@@ -6,7 +6,7 @@ from roostdesk.models import IdempotencyKey
 from roostdesk.modules.idempotency.jobs import delete_expired_idempotency_keys
 from tests.support.billing import build_payment_payload, get_due
 from tests.support.database import count_records
-from tests.support.http import assert_error, call_concurrently
+from tests.support.http import assert_error, call_concurrently, get_json
 
 HEADERS = {"Idempotency-Key": "key-1"}
 
@@ -21,6 +21,20 @@ def test_repeat_returns_the_first_response(owner_client, rent_due):
     response = post_keyed_payment(owner_client, rent_due)
 
     assert (response.status_code, response.json()) == (201, first_response.json())
+
+
+def test_first_response_equals_the_record(owner_client, rent_due):
+    payment = post_keyed_payment(owner_client, rent_due).json()
+
+    assert payment == get_json(owner_client, f"/payments/{payment['id']}")
+
+
+def test_repeated_action_keeps_status_200(owner_client, bed):
+    options = {"json": {"reason": "Painting"}, "headers": HEADERS}
+
+    responses = [owner_client.post(f"/beds/{bed['id']}/block", **options) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [200, 200]
 
 
 def test_simultaneous_repeats_write_once(owner_client, rent_due):

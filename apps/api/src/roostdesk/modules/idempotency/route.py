@@ -1,72 +1,77 @@
 """Idempotency-Key support for the POST routes of an authenticated router."""
 
 import hashlib
-from collections.abc import Callable, Coroutine
+from collections.abc import Callable
+from functools import wraps
+from inspect import Parameter, signature
 from typing import Annotated, Any
 
 from fastapi import Depends, Header, Request, Response
-from fastapi.concurrency import run_in_threadpool
+from pydantic import BaseModel
+from sqlalchemy.orm import Session
 
 from roostdesk.core.routing import SingleDispatchRoute
-from roostdesk.dependencies import SessionDep
-from roostdesk.models import IdempotencyKey
-from roostdesk.modules.access.dependencies import ActorDep
-from roostdesk.modules.idempotency.service import claim_key
+from roostdesk.modules.access.actor import Actor
+from roostdesk.modules.idempotency.service import (
+    RequestKey,
+    StoredResponse,
+    claim_key,
+    store_response,
+)
 
 FORM_CONTENT_TYPES = ("multipart/form-data", "application/x-www-form-urlencoded")
 
 
-class RepeatedRequestError(Exception):
-    """Skips the endpoint function and carries the stored response to the route handler."""
-
-    def __init__(self, *, status_code: int, body: bytes | None) -> None:
-        self.response = Response(body, status_code, media_type="application/json")
-
-
-async def claim_request_key(
+async def read_request_key(
     request: Request,
-    actor: ActorDep,
-    session: SessionDep,
     key: Annotated[str | None, Header(alias="Idempotency-Key", max_length=255)] = None,
-) -> None:
+) -> RequestKey | None:
     if not key or request.headers.get("content-type", "").lower().startswith(FORM_CONTENT_TYPES):
-        return
+        return None
     target = f"{request.url.path}?{request.url.query}\n".encode()
-    request_hash = hashlib.sha256(target + await request.body()).hexdigest()
-    record = await run_in_threadpool(
-        claim_key, session, user_id=actor.user_id, key=key, request_hash=request_hash
-    )
-    if record.response_status_code is not None:
-        raise RepeatedRequestError(
-            status_code=record.response_status_code, body=record.response_body
-        )
-    request.state.idempotency_record = record
+    return RequestKey(key, request_hash=hashlib.sha256(target + await request.body()).hexdigest())
+
+
+REQUEST_KEY_PARAMETER = Parameter(
+    "request_key",
+    Parameter.KEYWORD_ONLY,
+    annotation=Annotated[RequestKey | None, Depends(read_request_key)],
+)
 
 
 class IdempotentRoute(SingleDispatchRoute):
     """Stores the response to a POST in the request's transaction, and replays it for a repeat.
 
+    A POST endpoint is synchronous, takes `actor` and `session`, and returns a pydantic model.
     A failed request rolls its key back, so the client can correct the input and keep the key.
     """
 
     def __init__(self, path: str, endpoint: Callable[..., Any], **options: Any) -> None:
         if "POST" in options["methods"]:
-            options["dependencies"] = [Depends(claim_request_key), *options["dependencies"]]
+            endpoint = _make_idempotent(endpoint, status_code=options["status_code"] or 200)
         super().__init__(path, endpoint, **options)
 
-    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
-        call_endpoint = super().get_route_handler()
 
-        async def handle_request(request: Request) -> Response:
-            try:
-                response = await call_endpoint(request)
-            except RepeatedRequestError as repeat:
-                return repeat.response
-            record: IdempotencyKey | None = getattr(request.state, "idempotency_record", None)
-            if record is not None:
-                # The session commits after this handler returns, which flushes both columns.
-                record.response_status_code = response.status_code
-                record.response_body = bytes(response.body)
-            return response
+def _make_idempotent(
+    endpoint: Callable[..., BaseModel], *, status_code: int
+) -> Callable[..., BaseModel | Response]:
+    # A wrapper shares the endpoint's thread-pool dispatch. A dependency would need its own.
+    @wraps(endpoint)
+    def call_endpoint(
+        *, request_key: RequestKey | None, actor: Actor, session: Session, **arguments: Any
+    ) -> BaseModel | Response:
+        if request_key is None:
+            return endpoint(actor=actor, session=session, **arguments)
+        response = claim_key(session, user_id=actor.user_id, request_key=request_key)
+        if response is None:
+            result = endpoint(actor=actor, session=session, **arguments)
+            response = StoredResponse(status_code, result.model_dump_json(by_alias=True).encode())
+            store_response(session, user_id=actor.user_id, key=request_key.key, response=response)
+        return Response(response.body, response.status_code, media_type="application/json")
 
-        return handle_request
+    # FastAPI reads the parameters to supply from this signature.
+    endpoint_signature = signature(endpoint)
+    call_endpoint.__signature__ = endpoint_signature.replace(  # type: ignore[attr-defined]
+        parameters=[*endpoint_signature.parameters.values(), REQUEST_KEY_PARAMETER]
+    )
+    return call_endpoint
