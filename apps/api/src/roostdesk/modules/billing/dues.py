@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, bindparam, insert, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import format_period, get_now
@@ -22,6 +22,7 @@ LOCKING_DUE_SELECT = (
     .execution_options(populate_existing=True)
 )
 LOCK_DUES_BY_ID_STATEMENT = LOCKING_DUE_SELECT.where(Due.id.in_(bindparam("due_ids")))
+INSERT_DUES_STATEMENT = insert(Due)
 
 
 def lock_dues(session: Session, *conditions: ColumnElement[bool]) -> list[Due]:
@@ -50,8 +51,11 @@ def create_check_in_dues(session: Session, *, booking: Booking, first_rent_amoun
         "due_date": booking.check_in_date,
     }
     period = booking.first_billing_period
-    session.add(Due(kind=DueKind.ADVANCE, amount=booking.advance, **shared_values))
-    session.add(Due(kind=DueKind.RENT, period=period, amount=first_rent_amount, **shared_values))
+    advance_due = {"kind": DueKind.ADVANCE, "period": None, "amount": booking.advance}
+    rent_due = {"kind": DueKind.RENT, "period": period, "amount": first_rent_amount}
+    session.connection().execute(
+        INSERT_DUES_STATEMENT, [shared_values | advance_due, shared_values | rent_due]
+    )
 
 
 def update_check_in_dues(
