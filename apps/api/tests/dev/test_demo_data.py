@@ -1,33 +1,12 @@
-from contextlib import closing
 from datetime import datetime
 
 import pytest
 import time_machine
 from sqlalchemy import text
 
-from dev.config import DevSecrets, DevSettings
-from dev.databases import create_temporary_database, migrate_database
 from dev.demo_data import load_demo_data_once
 from roostdesk.core.clock import get_now, get_today
-from roostdesk.core.settings import Settings
 from roostdesk.models import User
-from roostdesk.resources import Resources
-
-
-@pytest.fixture
-def empty_resources(tmp_path):
-    with create_temporary_database(DevSettings().database_url, purpose="test") as database_url:
-        migrate_database(database_url)
-        settings = Settings(
-            database_url=database_url,
-            smtp_host="mail.invalid",
-            mail_from="roostdesk@example.com",
-            marketplace_url="http://marketplace.invalid",
-            photo_directory=tmp_path,
-            **DevSecrets().model_dump(),
-        )
-        with closing(Resources(settings)) as resources:
-            yield resources
 
 
 def count_rows(resources, from_clause):

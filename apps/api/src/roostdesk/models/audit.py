@@ -11,7 +11,15 @@ class AuditEvent(PropertyRecord):
     """One change to money, a booking or a membership. Rows are only appended."""
 
     __tablename__ = "audit_events"
-    __table_args__ = (Index(None, "booking_id", "sequence_number"),)
+    __table_args__ = (
+        Index(None, "booking_id", "sequence_number"),
+        Index(
+            "ix_audit_events_bed_transfers",
+            "booking_id",
+            "sequence_number",
+            postgresql_where="action = 'bed_transferred'",
+        ),
+    )
 
     # Orders events that share a created_at.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Date, and_, bindparam, func, select
+from sqlalchemy import Date, and_, bindparam, func, literal_column, select
 from sqlalchemy.orm import Session, aliased
 
 from roostdesk.core.clock import get_today
@@ -31,7 +31,8 @@ PREVIOUS_BED = (
     )
     .where(
         AuditEvent.booking_id == Payment.booking_id,
-        AuditEvent.action == "bed_transferred",
+        # Not a parameter, so that a prepared plan can use the partial index.
+        AuditEvent.action == literal_column("'bed_transferred'"),
         AuditEvent.created_at > Payment.created_at,
     )
     .order_by(AuditEvent.sequence_number)
