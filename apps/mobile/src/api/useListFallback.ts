@@ -9,11 +9,9 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import type { QueryState } from './queryState';
 
-type ListState = Query['state'];
-
-function findRecord<TRecord extends { id: string }>(listState: ListState, id: string) {
-  const { pages = [] } = (listState.data ?? {}) as Partial<InfiniteData<{ items: TRecord[] }>>;
-  return pages.flatMap((page) => page.items).find((record) => record.id === id);
+function getPageItems<TRecord>(listData: unknown): TRecord[] {
+  const { pages = [] } = listData as Partial<InfiniteData<{ items: TRecord[] }>>;
+  return pages.flatMap((page) => page.items);
 }
 
 /**
@@ -24,6 +22,7 @@ export function useListFallback<TRecord extends { id: string }>(
   query: QueryState<TRecord>,
   listQueryKey: QueryKey,
   id: string,
+  getRecords: (listData: unknown) => TRecord[] = getPageItems,
 ): QueryState<TRecord> {
   const { data, dataUpdatedAt, error, isPaused, refetch } = query;
   const cache = useQueryClient().getQueryCache();
@@ -31,17 +30,19 @@ export function useListFallback<TRecord extends { id: string }>(
     (onChange: () => void) => cache.subscribe(notifyManager.batchCalls(onChange)),
     [cache],
   );
+  const findRecord = (state: Query['state']) =>
+    getRecords(state.data).find((record) => record.id === id);
   const listState = useSyncExternalStore(subscribe, () =>
     cache
       .findAll({ queryKey: listQueryKey })
       .map(({ state }) => state)
       .filter((state) => state.dataUpdatedAt > dataUpdatedAt)
       .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)
-      .find((state) => findRecord(state, id)),
+      .find(findRecord),
   );
 
   return {
-    data: listState ? findRecord<TRecord>(listState, id) : data,
+    data: listState ? findRecord(listState) : data,
     dataUpdatedAt: listState?.dataUpdatedAt ?? dataUpdatedAt,
     error,
     isPaused,

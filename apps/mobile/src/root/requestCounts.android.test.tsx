@@ -5,7 +5,13 @@ import { createPage, type RouteStubs } from '@/testing/fakeApi';
 import { buildUser } from '@/testing/fixtures/account';
 import { buildBooking } from '@/testing/fixtures/bookings';
 import { buildDashboard } from '@/testing/fixtures/dashboard';
-import { buildBalance, buildDue, buildDueSummary, buildPayment } from '@/testing/fixtures/ledger';
+import {
+  buildBalance,
+  buildDue,
+  buildDueSummary,
+  buildLedger,
+  buildPayment,
+} from '@/testing/fixtures/ledger';
 import { buildNotice, buildSettlement } from '@/testing/fixtures/notices';
 import { buildMonthReport, buildOverviewReport } from '@/testing/fixtures/reports';
 import { buildRoom } from '@/testing/fixtures/rooms';
@@ -23,6 +29,7 @@ const ROUTES: RouteStubs = {
   'GET /balances': createPage([buildBalance()]),
   'GET /bookings': createPage([buildBooking()]),
   'GET /bookings/booking-1': buildBooking(),
+  'GET /bookings/booking-1/ledger': buildLedger(),
   'GET /dashboard': buildDashboard(),
   'GET /dues': createPage([buildDue()]),
   'GET /dues/summary': buildDueSummary(),
@@ -66,6 +73,7 @@ const LIST_PATHS = [
 const OTHER_PATHS = [
   '/assets/asset-1',
   '/bookings/new',
+  '/bookings/booking-1',
   '/bookings/booking-1/cancel',
   '/more/team',
   '/notices/notice-1',
@@ -92,8 +100,13 @@ async function settleRequests() {
 }
 
 /** Returns the requests that opening `path` makes once all cached data has become stale. */
-async function recordRequests(path: string, selection?: string): Promise<string[]> {
-  const { api } = await renderApp({ path: '/more', routes: ROUTES, selection });
+async function recordRequests(
+  path: string,
+  selection: string,
+  overrides: RouteStubs = {},
+): Promise<string[]> {
+  const routes = { ...ROUTES, ...overrides };
+  const { api } = await renderApp({ path: '/more', routes, selection });
   await settleRequests();
   jest.setSystemTime(Date.now() + 5 * 60_000);
   const launchRequestCount = api.getRequestedRoutes().length;
@@ -116,13 +129,16 @@ it.each([
   expect(routes).toEqual(routes.slice(0, MAX_REQUEST_COUNT));
 });
 
-it('loads nothing for a booking but its record, dues, payments and history', async () => {
-  const routes = await recordRequests('/bookings/booking-1');
+it('opens the booking of a former tenant with three requests', async () => {
+  const routes = await recordRequests('/bookings/booking-1', 'property-1', {
+    'GET /bookings': createPage([]),
+    'GET /bookings/booking-1': buildBooking({ status: 'exited', exitedOn: '2027-01-07' }),
+    'GET /bookings/booking-1/ledger': buildLedger({ exitNoticeId: 'notice-1' }),
+  });
 
   expect(routes.sort()).toEqual([
     'GET /bookings/booking-1',
     'GET /bookings/booking-1/history',
-    'GET /dues',
-    'GET /payments',
+    'GET /bookings/booking-1/ledger',
   ]);
 });

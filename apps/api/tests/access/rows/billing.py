@@ -13,6 +13,7 @@ ROWS = [
     AccessRow("list_balances", Role.MANAGER, build_property_query),
     AccessRow("list_dues", Role.MANAGER, build_property_query),
     AccessRow("list_dues", Role.MANAGER, lambda booking: {"params": {"bookingId": booking["id"]}}),
+    AccessRow("get_booking_ledger", Role.MANAGER, lambda booking: {"id": booking["id"]}),
     AccessRow("create_charge", Role.MANAGER, build_charge_creation),
     AccessRow("get_due_summary", Role.MANAGER, build_property_query),
     AccessRow("get_due", Role.MANAGER, lambda rent_due: {"id": rent_due["id"]}),

@@ -5,7 +5,7 @@ import { setTestClock } from '@/testing/clock';
 import { createPage } from '@/testing/fakeApi';
 import { buildProperty } from '@/testing/fixtures/account';
 import { buildBooking } from '@/testing/fixtures/bookings';
-import { buildDue, buildPayment } from '@/testing/fixtures/ledger';
+import { buildLedger, buildPayment } from '@/testing/fixtures/ledger';
 import { buildBed, buildRoom } from '@/testing/fixtures/rooms';
 import { renderApp } from '@/testing/renderApp';
 import { fillField, pressButton, selectOption } from '@/testing/userActions';
@@ -57,12 +57,13 @@ describe('cancelling', () => {
       properties: [buildProperty({ role })],
       routes: {
         'GET /bookings/booking-1': buildBooking(),
-        'GET /dues': createPage([buildDue()]),
-        'GET /payments': createPage([
-          buildPayment({ amount: '4000.00' }),
-          buildPayment({ voidedAt: '2027-01-08T04:00:00Z' }),
-          buildPayment({ mode: 'opening_balance' }),
-        ]),
+        'GET /bookings/booking-1/ledger': buildLedger({
+          payments: [
+            buildPayment({ amount: '4000.00' }),
+            buildPayment({ voidedAt: '2027-01-08T04:00:00Z' }),
+            buildPayment({ mode: 'opening_balance' }),
+          ],
+        }),
       },
     });
   }

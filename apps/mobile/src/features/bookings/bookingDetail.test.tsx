@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
-import { createPage } from '@/testing/fakeApi';
 import { buildBooking } from '@/testing/fixtures/bookings';
-import { buildDue, buildPayment } from '@/testing/fixtures/ledger';
+import { buildDue, buildLedger, buildPayment } from '@/testing/fixtures/ledger';
 import { renderApp, setOnline } from '@/testing/renderApp';
 import { pressButton } from '@/testing/userActions';
 
@@ -25,8 +24,10 @@ async function openSettledBooking(booking = buildBooking()) {
     path: '/bookings/booking-1',
     routes: {
       'GET /bookings/booking-1': booking,
-      'GET /dues': createPage([paidDue]),
-      'GET /payments': createPage([voidedPayment, buildPayment()]),
+      'GET /bookings/booking-1/ledger': buildLedger({
+        dues: [paidDue],
+        payments: [voidedPayment, buildPayment()],
+      }),
     },
   });
   await screen.findByText(/UPI/);
@@ -52,4 +53,19 @@ it('offers no payment for a former tenant who owes nothing', async () => {
   await openSettledBooking(buildBooking({ status: 'exited' }));
 
   expect(screen.queryByRole('button', { name: 'Record payment' })).toBeNull();
+});
+
+it('links a former tenant to their exit statement', async () => {
+  const { api } = await renderApp({
+    path: '/bookings/booking-1',
+    routes: {
+      'GET /bookings/booking-1': buildBooking({ status: 'exited', exitedOn: '2027-01-07' }),
+      'GET /bookings/booking-1/ledger': buildLedger({ exitNoticeId: 'notice-7' }),
+    },
+  });
+  await screen.findByText('Moved out on 7 Jan.');
+
+  await pressButton('View statement');
+
+  expect(api.getRequestedRoutes()).toContain('GET /notices/notice-7');
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { createPage } from '@/testing/fakeApi';
 import { buildBooking } from '@/testing/fixtures/bookings';
-import { buildBalance, buildDue } from '@/testing/fixtures/ledger';
+import { buildBalance, buildDue, buildLedger } from '@/testing/fixtures/ledger';
 import { readOutboxItems } from '@/testing/fixtures/outbox';
 import { renderApp, setOnline } from '@/testing/renderApp';
 import { fillField, pressButton } from '@/testing/userActions';
@@ -14,6 +14,7 @@ it('shows a booking offline with the balance after a payment made since it was l
     routes: {
       'GET /balances': createPage([buildBalance()]),
       'GET /bookings/booking-1': buildBooking(),
+      'GET /bookings/booking-1/ledger': buildLedger(),
       'GET /dues': createPage([buildDue()]),
       'POST /payments/batch': {},
     },

@@ -5,23 +5,22 @@ import { setTestClock } from '@/testing/clock';
 import { createPage, type RouteStubs } from '@/testing/fakeApi';
 import { buildProperty } from '@/testing/fixtures/account';
 import { buildBooking } from '@/testing/fixtures/bookings';
-import { buildDue, buildPayment } from '@/testing/fixtures/ledger';
+import { buildDue, buildLedger, buildPayment } from '@/testing/fixtures/ledger';
 import { renderApp } from '@/testing/renderApp';
 import { fillField, pressButton } from '@/testing/userActions';
 
 setTestClock('2027-01-09T04:00:00Z');
 
 function openBooking(routes: RouteStubs = {}, role: Role = 'owner') {
+  const due = buildDue({ status: 'partial', paidAmount: '4000.00', balance: '5000.00' });
   const payment = buildPayment({ amount: '4000.00' });
   return renderApp({
     path: '/bookings/booking-1',
     properties: [buildProperty({ role })],
     routes: {
       'GET /bookings/booking-1': buildBooking(),
-      'GET /dues': createPage([
-        buildDue({ status: 'partial', paidAmount: '4000.00', balance: '5000.00' }),
-      ]),
-      'GET /payments': createPage([payment]),
+      'GET /bookings/booking-1/ledger': buildLedger({ dues: [due], payments: [payment] }),
+      'GET /dues': createPage([due]),
       'GET /payments/payment-1': payment,
       ...routes,
     },
@@ -30,7 +29,11 @@ function openBooking(routes: RouteStubs = {}, role: Role = 'owner') {
 
 it('records a payment on the due that was opened', async () => {
   const decemberDue = buildDue({ id: 'december', period: '2026-12', dueDate: '2026-12-05' });
-  const { api } = await openBooking({ 'GET /dues': createPage([buildDue(), decemberDue]) });
+  const dues = [buildDue(), decemberDue];
+  const { api } = await openBooking({
+    'GET /bookings/booking-1/ledger': buildLedger({ dues }),
+    'GET /dues': createPage(dues),
+  });
   await pressButton(/January rent/);
   await pressButton('Record payment');
   await pressButton('Record ₹9,000');
@@ -102,12 +105,17 @@ it('adds the next rent for a tenant who pays early, and pays it', async () => {
   const februaryDue = buildDue({ id: 'february', period: '2027-02', isOverdue: false });
   const { api } = await openBooking({
     'GET /bookings/booking-1': buildBooking({ firstBillingPeriod: '2027-01' }),
+    'GET /bookings/booking-1/ledger': buildLedger({ dues: [januaryDue] }),
     'GET /dues': createPage([januaryDue]),
     'POST /bookings/booking-1/rent-dues': februaryDue,
   });
   await pressButton('Record payment');
   await screen.findByText('Add February rent');
-  api.stubRoutes({ 'GET /dues': createPage([februaryDue, januaryDue]) });
+  const dues = [februaryDue, januaryDue];
+  api.stubRoutes({
+    'GET /bookings/booking-1/ledger': buildLedger({ dues }),
+    'GET /dues': createPage(dues),
+  });
   await pressButton('Add February rent');
   await pressButton('Record ₹9,000');
 

@@ -16,6 +16,7 @@ IS_OVERDUE = and_(
 )
 
 DUE_SELECT = select(Due.__table__, Due.balance.label("balance"), IS_OVERDUE.label("is_overdue"))
+DUE_SORT_KEYS = (Due.due_date, Due.id)
 
 VoidingUser = aliased(User)
 
@@ -54,6 +55,7 @@ PAYMENT_SELECT = (
     .outerjoin(User, User.id == Payment.recorded_by)
     .outerjoin(VoidingUser, VoidingUser.id == Payment.voided_by)
 )
+PAYMENT_SORT_KEYS = (Payment.paid_on, Payment.created_at, Payment.id)
 PAYMENTS_BY_ID_STATEMENT = PAYMENT_SELECT.where(Payment.id.in_(bindparam("payment_ids")))
 
 
@@ -74,7 +76,7 @@ def list_dues(
         session,
         statement,
         page_params=page_params,
-        sort_keys=[Due.due_date, Due.id],
+        sort_keys=DUE_SORT_KEYS,
         is_descending=True,
     )
     return DuePage.model_validate(page)
@@ -102,7 +104,7 @@ def list_payments(
         session,
         statement,
         page_params=page_params,
-        sort_keys=[Payment.paid_on, Payment.created_at, Payment.id],
+        sort_keys=PAYMENT_SORT_KEYS,
         is_descending=True,
     )
     return PaymentPage.model_validate(page)

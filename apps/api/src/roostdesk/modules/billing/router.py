@@ -16,6 +16,7 @@ from roostdesk.modules.billing import (
     corrections,
     dues,
     early_rent,
+    ledger,
     payments,
     queries,
     totals,
@@ -28,6 +29,7 @@ from roostdesk.modules.billing.schemas import (
     DueResponse,
     DueSummaryResponse,
     DueWaive,
+    LedgerResponse,
     PaymentBatchCreate,
     PaymentBatchResponse,
     PaymentCreate,
@@ -122,6 +124,13 @@ def waive_due(
         session, actor=actor, due=due, amount=payload.amount, reason=payload.reason
     )
     return queries.get_due(session, due_id=due_id)
+
+
+@router.get("/bookings/{id}/ledger")
+def get_booking_ledger(actor: ActorDep, session: SessionDep, booking_id: IdPath) -> LedgerResponse:
+    """Return every due and payment of a booking, latest first, voided payments included."""
+    get_authorized_record(session, Booking, booking_id, actor, PERMISSION)
+    return ledger.get_ledger(session, booking_id=booking_id)
 
 
 @router.post("/bookings/{id}/rent-dues", status_code=201)

@@ -146,6 +146,14 @@ class PaymentBatchResponse(Schema):
     items: list[PaymentResponse]
 
 
+class LedgerResponse(Schema):
+    """exitNoticeId is the notice that holds the exit statement, once the exit is completed."""
+
+    dues: list[DueResponse]
+    payments: list[PaymentResponse]
+    exit_notice_id: UUID | None
+
+
 class UnpaidDueResponse(Schema):
     id: UUID
     kind: DueKind

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/overlays/ActionMenu';
-import { useBookingNotice } from '@/features/notices/hooks/noticeQueries';
+import { useOpenBookingNotice } from '@/features/notices/hooks/noticeQueries';
 import { useScope } from '@/session/scope';
 
 import { isCurrentBooking, isStaying } from '../bookingFilters';
@@ -11,7 +11,7 @@ import { isCurrentBooking, isStaying } from '../bookingFilters';
 export function BookingMenu({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
   const canCorrectLedger = useScope().hasPermission('correct_ledger', booking.propertyId);
-  const notice = useBookingNotice(booking);
+  const notice = useOpenBookingNotice(booking);
   const formParams = `propertyId=${booking.propertyId}&bookingId=${booking.id}`;
 
   return (

@@ -1,10 +1,8 @@
 import type { BookingResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { combineQueries } from '@/api/queryState';
 import { QueryGate } from '@/components/states/QueryGate';
-import { useAllBookingDuesQuery } from '@/features/payments/hooks/dueQueries';
-import { useBookingPaymentsQuery } from '@/features/payments/hooks/paymentQueries';
+import { useLedgerQuery } from '@/features/payments/hooks/ledgerQueries';
 
 import { BookingGate } from '../components/BookingGate';
 import { CancellationForm } from '../components/CancellationForm';
@@ -21,10 +19,7 @@ export function CancelBookingScreen() {
 
 function LedgerGate({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
-  const ledgerQuery = combineQueries(
-    useAllBookingDuesQuery(booking.id),
-    useBookingPaymentsQuery(booking.id),
-  );
+  const ledgerQuery = useLedgerQuery(booking.id);
 
   return (
     <QueryGate
@@ -32,7 +27,9 @@ function LedgerGate({ booking }: { booking: BookingResponse }) {
       title={t('cancellations.title')}
       errorTitle={t('payments.loadFailed')}
     >
-      {([dues, payments]) => <CancellationForm booking={booking} dues={dues} payments={payments} />}
+      {({ dues, payments }) => (
+        <CancellationForm booking={booking} dues={dues} payments={payments} />
+      )}
     </QueryGate>
   );
 }

@@ -3,32 +3,45 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/display/Banner';
+import { useLedgerQuery } from '@/features/payments/hooks/ledgerQueries';
 import { formatShortDate } from '@/utils/dateFormat';
 
-import { useBookingNotice } from '../hooks/noticeQueries';
+import { useOpenBookingNotice } from '../hooks/noticeQueries';
 import { isOpenStatus } from '../noticeFilters';
 
 /** Links a booking to its open notice, or to its exit statement. */
 export function BookingNoticeBanner({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
-  const notice = useBookingNotice(booking);
+  const notice = useOpenBookingNotice(booking);
+  const exitNoticeId = useLedgerQuery(booking.id).data?.exitNoticeId;
 
-  if (!notice) {
-    return null;
+  if (notice && isOpenStatus(notice.status)) {
+    return (
+      <Banner
+        tone="warning"
+        icon="exit-outline"
+        message={t(`notices.bookingBanners.${notice.status}`, {
+          date: formatShortDate(notice.exitDate),
+        })}
+        action={{
+          label: t('notices.viewNotice'),
+          onPress: () => router.navigate(`/notices/${notice.id}`),
+        }}
+      />
+    );
   }
-  const { id, status, exitDate, exitedOn } = notice;
-  const isOpen = isOpenStatus(status);
-  return (
-    <Banner
-      tone={isOpen ? 'warning' : 'neutral'}
-      icon="exit-outline"
-      message={t(`notices.bookingBanners.${isOpen ? status : 'exited'}`, {
-        date: formatShortDate(exitedOn ?? exitDate),
-      })}
-      action={{
-        label: t(isOpen ? 'notices.viewNotice' : 'notices.viewStatement'),
-        onPress: () => router.navigate(`/notices/${id}`),
-      }}
-    />
-  );
+  if (exitNoticeId && booking.exitedOn) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="exit-outline"
+        message={t('notices.bookingBanners.exited', { date: formatShortDate(booking.exitedOn) })}
+        action={{
+          label: t('notices.viewStatement'),
+          onPress: () => router.navigate(`/notices/${exitNoticeId}`),
+        }}
+      />
+    );
+  }
+  return null;
 }

@@ -12,7 +12,6 @@ import {
   type BookingResponse,
   type ExitComplete,
   type GetSettlementData,
-  type ListNoticesData,
   type NoticeCreate,
   type NoticeResponse,
   type NoticeUpdate,
@@ -29,22 +28,16 @@ import { useScope } from '@/session/scope';
 
 import { FILTER_STATUSES, isOpenFilter, type NoticeFilter } from '../noticeFilters';
 
-function getNoticeListOptions(query: ListNoticesData['query'], isLoadedWhole: boolean) {
+/** The open notices are one query, which the caller narrows with `filterNotices`. */
+export function getNoticesOptions(propertyId: string | undefined, filter: NoticeFilter = 'open') {
+  const isOpen = isOpenFilter(filter);
+  const query = { propertyId, status: FILTER_STATUSES[isOpen ? 'open' : filter] };
   return createListOptions({
     queryKey: listNoticesQueryKey({ query }),
     fetchPage: (page) => listNotices({ query: { ...query, ...page } }),
     topics: ['tenancy'],
-    isLoadedWhole,
+    isLoadedWhole: isOpen,
   });
-}
-
-/** The open notices are one query, which the caller narrows with `filterNotices`. */
-export function getNoticesOptions(propertyId: string | undefined, filter: NoticeFilter = 'open') {
-  const isOpen = isOpenFilter(filter);
-  return getNoticeListOptions(
-    { propertyId, status: FILTER_STATUSES[isOpen ? 'open' : filter] },
-    isOpen,
-  );
 }
 
 export function useNoticesQuery(propertyId: string | undefined, filter?: NoticeFilter) {
@@ -65,19 +58,14 @@ export function useNoticeQuery(id: string) {
   return useListFallback(noticeQuery, listNoticesQueryKey(), id);
 }
 
-/** The open notice of a staying tenant, or the notice that a former tenant exited with. */
-export function useBookingNotice(booking: BookingResponse): NoticeResponse | undefined {
+export function useOpenBookingNotice(booking: BookingResponse): NoticeResponse | undefined {
   const { isAllProperties } = useScope();
-  const hasExited = booking.status === 'exited';
-  const options = hasExited
-    ? getNoticeListOptions({ bookingId: booking.id, status: ['exited'] }, true)
-    : getNoticesOptions(isAllProperties ? undefined : booking.propertyId);
   const { data } = useInfiniteQuery({
-    ...options,
-    enabled: hasExited || isStaying(booking),
+    ...getNoticesOptions(isAllProperties ? undefined : booking.propertyId),
+    enabled: isStaying(booking),
     refetchOnMount: isInvalidated,
   });
-  return data?.find(({ bookingId }) => bookingId === booking.id && booking.status !== 'cancelled');
+  return isStaying(booking) ? data?.find(({ bookingId }) => bookingId === booking.id) : undefined;
 }
 
 export function useSettlementQuery(id: string, query?: GetSettlementData['query']) {

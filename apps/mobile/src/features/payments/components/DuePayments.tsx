@@ -10,13 +10,13 @@ import { ListRow } from '@/components/lists/ListRow';
 import { QueryContent } from '@/components/states/QueryView';
 import { formatAmount } from '@/utils/money';
 
-import { useBookingPaymentsQuery } from '../hooks/paymentQueries';
+import { useLedgerQuery } from '../hooks/ledgerQueries';
 import { formatModeAndDate } from '../paymentDisplay';
 
 export function DuePayments({ due, onNavigate }: { due: DueResponse; onNavigate(): void }) {
   const { t } = useTranslation();
-  const paymentsQuery = useBookingPaymentsQuery(due.bookingId);
-  const payments = paymentsQuery.data?.filter(({ dueId }) => dueId === due.id) ?? [];
+  const ledgerQuery = useLedgerQuery(due.bookingId);
+  const payments = ledgerQuery.data?.payments.filter(({ dueId }) => dueId === due.id) ?? [];
 
   function openPayment({ id }: PaymentResponse) {
     onNavigate();
@@ -25,7 +25,7 @@ export function DuePayments({ due, onNavigate }: { due: DueResponse; onNavigate(
 
   return (
     <Section title={t('corrections.payments')}>
-      <QueryContent query={paymentsQuery} errorTitle={t('corrections.paymentsLoadFailed')} isInline>
+      <QueryContent query={ledgerQuery} errorTitle={t('corrections.paymentsLoadFailed')} isInline>
         {() => (
           <RowGroup>
             {payments.map((payment) => (

@@ -12,7 +12,7 @@ import { QueryContent } from '@/components/states/QueryView';
 import { toPaise } from '@/utils/money';
 
 import { formatDueList } from '../dueDisplay';
-import { useBookingPaymentsQuery } from '../hooks/paymentQueries';
+import { useLedgerQuery } from '../hooks/ledgerQueries';
 import { useQueuedPayments } from '../hooks/useQueuedPayments';
 import { paymentEntity, type Payer } from '../paymentEntity';
 import { DueRow } from './DueRow';
@@ -28,7 +28,7 @@ interface DuesSectionProps {
 /** A booking's queued payments, unpaid dues and latest dues. "See all" adds the older ones. */
 export function DuesSection({ payer, duesQuery }: DuesSectionProps) {
   const { t } = useTranslation();
-  const payments = useBookingPaymentsQuery(payer.bookingId).data ?? [];
+  const payments = useLedgerQuery(payer.bookingId).data?.payments ?? [];
   const queuedItems = useQueuedPayments(payer.bookingId);
   const [isExpanded, setIsExpanded] = useState(false);
   const [openDueId, setOpenDueId] = useState<string | null>(null);

@@ -10,7 +10,8 @@ import { useBookingQuery } from '@/features/bookings/hooks/bookingQueries';
 import { getNextRentPeriod } from '@/features/bookings/rentCalculations';
 import { formatMonth } from '@/utils/dateFormat';
 
-import { useAllBookingDuesQuery, useCreateRentDueMutation } from '../hooks/dueQueries';
+import { useCreateRentDueMutation } from '../hooks/dueQueries';
+import { useLedgerDuesQuery } from '../hooks/ledgerQueries';
 
 interface EarlyRentOfferProps {
   bookingId: string;
@@ -23,7 +24,7 @@ interface EarlyRentOfferProps {
 export function EarlyRentOffer({ bookingId, isCompact, onCreated }: EarlyRentOfferProps) {
   const { t } = useTranslation();
   const { data: booking } = useBookingQuery(bookingId);
-  const { data: dues } = useAllBookingDuesQuery(bookingId);
+  const { data: dues } = useLedgerDuesQuery(bookingId);
   const createMutation = useCreateRentDueMutation(bookingId);
 
   if (!booking || !dues || !isStaying(booking)) {

@@ -11,7 +11,6 @@ import {
   type ChargeCreate,
   type DueResponse,
   type DueWaive,
-  type ListDuesData,
 } from '@roostdesk/contracts';
 import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
@@ -19,6 +18,8 @@ import { createListOptions, MAX_PAGE_SIZE } from '@/api/listOptions';
 import { withListFallback } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
 import { toPaise } from '@/utils/money';
+
+import { useLedgerDuesQuery } from './ledgerQueries';
 
 /** A property's balances are one query, which the caller narrows with `filterBalances`. */
 export function getBalancesOptions(propertyId: string | undefined, filter: BalanceFilter = 'all') {
@@ -36,7 +37,8 @@ export function useBalancesQuery(propertyId: string | undefined, filter: Balance
   return useInfiniteQuery(getBalancesOptions(propertyId, filter));
 }
 
-function getDuesOptions(query: ListDuesData['query']) {
+export function getUnpaidDuesOptions(propertyId: string) {
+  const query = { propertyId, isUnpaid: true };
   return createListOptions({
     queryKey: listDuesQueryKey({ query }),
     fetchPage: (page) => listDues({ query: { ...query, ...page } }),
@@ -45,16 +47,8 @@ function getDuesOptions(query: ListDuesData['query']) {
   });
 }
 
-export function getUnpaidDuesOptions(propertyId: string) {
-  return getDuesOptions({ propertyId, isUnpaid: true });
-}
-
 export function useUnpaidDuesQuery(propertyId: string) {
   return useInfiniteQuery(getUnpaidDuesOptions(propertyId));
-}
-
-export function useAllBookingDuesQuery(bookingId: string) {
-  return useInfiniteQuery(getDuesOptions({ bookingId }));
 }
 
 /** Leaves out a due that has been settled since, because it may have been paid or waived. */
@@ -68,7 +62,7 @@ function applyUnpaidDues(olderDues: DueResponse[], unpaidDues: DueResponse[]): D
 
 /** Every due of a booking, with its balances from the property's unpaid dues if those are newer. */
 export function useBookingDuesQuery(bookingId: string, propertyId: string) {
-  const duesQuery = useAllBookingDuesQuery(bookingId);
+  const duesQuery = useLedgerDuesQuery(bookingId);
   const unpaidQuery = useInfiniteQuery({ ...getUnpaidDuesOptions(propertyId), enabled: false });
   return withListFallback(duesQuery, unpaidQuery, (dues) =>
     applyUnpaidDues(

@@ -1,33 +1,22 @@
-import {
-  getPaymentOptions,
-  listPayments,
-  listPaymentsQueryKey,
-  voidPayment,
-} from '@roostdesk/contracts';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { getPaymentOptions, voidPayment, type LedgerResponse } from '@roostdesk/contracts';
+import { useQuery } from '@tanstack/react-query';
 
-import { createListOptions } from '@/api/listOptions';
 import { useApiMutation } from '@/api/useApiMutation';
 import { useListFallback } from '@/api/useListFallback';
 
-/** Every payment of a booking, voided ones included, latest first. */
-export function useBookingPaymentsQuery(bookingId: string) {
-  return useInfiniteQuery(
-    createListOptions({
-      queryKey: listPaymentsQueryKey({ query: { bookingId } }),
-      fetchPage: (page) => listPayments({ query: { bookingId, ...page } }),
-      topics: ['tenancy', 'ledger'],
-      isLoadedWhole: true,
-    }),
-  );
-}
+import { LEDGER_QUERY_KEY } from './ledgerQueries';
 
 export function usePaymentQuery(id: string) {
   const paymentQuery = useQuery({
     ...getPaymentOptions({ path: { id } }),
     meta: { topics: ['tenancy', 'ledger'] },
   });
-  return useListFallback(paymentQuery, listPaymentsQueryKey(), id);
+  return useListFallback(
+    paymentQuery,
+    LEDGER_QUERY_KEY,
+    id,
+    (data) => (data as LedgerResponse).payments,
+  );
 }
 
 export function useVoidPaymentMutation(id: string) {
