@@ -1,4 +1,4 @@
-/** Prints the sizes of the exported phone bundles, and fails if one contains development code. */
+/** Fails if an exported phone bundle is too large or contains development code. */
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,6 +8,8 @@ const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/dist');
 /** A source map names each module by its path from the repository's root. */
 const ENTRY_MODULE = '/apps/mobile/index.tsx';
 const DEVELOPMENT_MODULE = /^\/(dev\/|e2e\/|apps\/mobile\/(src\/testing\/|(src|app)\/.*\.test\.))/;
+const MAX_BYTECODE_MEGABYTES = 8;
+const MAX_ASSET_MEGABYTES = 3;
 
 interface PlatformExport {
   bundle: string;
@@ -18,11 +20,15 @@ function readExportedJson(filePath: string): unknown {
   return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, filePath), 'utf8'));
 }
 
-function formatTotalSize(filePaths: string[]): string {
+function checkTotalSize(name: string, filePaths: string[], maxMegabytes: number): void {
   const byteCount = [...new Set(filePaths)]
     .map((filePath) => statSync(path.join(EXPORT_DIRECTORY, filePath)).size)
     .reduce((total, size) => total + size, 0);
-  return `${(byteCount / 1e6).toFixed(2)} MB`;
+  const megabytes = byteCount / 1e6;
+  console.log(`${name}: ${megabytes.toFixed(2)} MB`);
+  if (megabytes > maxMegabytes) {
+    throw new Error(`The size of the ${name} exceeds the limit of ${maxMegabytes} MB`);
+  }
 }
 
 function checkModules(bundlePath: string): void {
@@ -42,6 +48,7 @@ const { fileMetadata } = readExportedJson('metadata.json') as {
 };
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
   checkModules(bundle);
-  const assetSize = formatTotalSize(assets.map((asset) => asset.path));
-  console.log(`${platform}: bytecode ${formatTotalSize([bundle])}, assets ${assetSize}`);
+  const assetPaths = assets.map((asset) => asset.path);
+  checkTotalSize(`${platform} bytecode`, [bundle], MAX_BYTECODE_MEGABYTES);
+  checkTotalSize(`${platform} assets`, assetPaths, MAX_ASSET_MEGABYTES);
 }
