@@ -137,9 +137,15 @@ def test_ticket_is_found_by_title(owner_client, resources, property_):
 
 @pytest.mark.parametrize(
     ("status", "query", "expected_count"),
-    [("in_progress", "ta", 1), ("closed", "ta", 0), ("closed", "tap", 1)],
+    [
+        ("in_progress", "ak", 1),
+        ("closed", "ta", 1),
+        ("closed", "LE", 1),
+        ("closed", "ak", 0),
+        ("closed", "aki", 1),
+    ],
 )
-def test_only_a_finished_ticket_needs_three_characters(
+def test_short_text_must_start_a_word_only_in_a_finished_ticket(
     owner_client, ticket, status, query, expected_count
 ):
     parse_response(post_status(owner_client, ticket, status))

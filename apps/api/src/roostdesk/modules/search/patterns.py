@@ -14,14 +14,23 @@ LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
 
 
 def has_trigram(query: str) -> bool:
-    """Return whether `query` has a word that is long enough for a trigram index to find."""
+    """Return whether `query` has a word that is long enough for an index to find anywhere."""
     return any(len(word) >= TRIGRAM_LENGTH for word in query.split())
 
 
 def build_word_patterns(query: str) -> list[str]:
-    """Return one substring pattern per word, longest first."""
-    words = sorted(re.split(r"\s+", query), key=len, reverse=True)
-    return [_build_substring_pattern(word) for word in words]
+    return [_build_substring_pattern(word) for word in _split_words(query)]
+
+
+def build_index_patterns(query: str) -> list[str]:
+    """Return alternative patterns for the longest word, each of which a trigram index can find."""
+    word = max(_split_words(query), key=len)
+    if has_trigram(word):
+        return [_build_substring_pattern(word)]
+    if not word[:1].isalnum():
+        return []
+    # pg_trgm pads the start of each word with spaces, which gives a short prefix its trigrams.
+    return [f"{_escape_text(word)}%", f"% {_escape_text(word)}%"]
 
 
 def build_room_pattern(query: str) -> str:
@@ -41,6 +50,13 @@ def build_phone_patterns(query: str) -> list[str]:
     return [f"%{digits}%", f"{national_digits}%"]
 
 
+def _split_words(query: str) -> list[str]:
+    return re.split(r"\s+", query)
+
+
 def _build_substring_pattern(text: str) -> str:
-    escaped_text = LIKE_METACHARACTER_PATTERN.sub(r"\\\g<0>", text)
-    return f"%{escaped_text}%"
+    return f"%{_escape_text(text)}%"
+
+
+def _escape_text(text: str) -> str:
+    return LIKE_METACHARACTER_PATTERN.sub(r"\\\g<0>", text)

@@ -48,8 +48,8 @@ def _match_words(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
 
 
 def _match_longest_word(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
-    """Implied by _match_words, but unlike ILIKE ALL it can use a trigram index."""
-    return column.ilike(bindparam("longest_word_pattern"))
+    """Narrows the candidates for _match_words, whose ILIKE ALL cannot use a trigram index."""
+    return column.ilike(any_(bindparam("index_patterns", type_=ARRAY(Text))))
 
 
 def _match_phone(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
@@ -102,10 +102,14 @@ ASSET_MATCHES = (
 
 @cache
 def _build_statement(*, has_trigram: bool) -> RowSelect:
-    """Without a trigram no index finds a word, so finished visits and tickets are not scanned."""
-    is_tenant_candidate = _match_longest_word(Booking.tenant_name) if has_trigram else true()
-    is_visit_candidate = _match_longest_word(Visit.visitor_name) if has_trigram else Visit.is_open
-    is_ticket_candidate = _match_longest_word(Ticket.title) if has_trigram else Ticket.is_current
+    """Without a trigram an index finds only word starts, so all but the history is also scanned."""
+    is_tenant_candidate = _match_longest_word(Booking.tenant_name)
+    is_visit_candidate = _match_longest_word(Visit.visitor_name)
+    is_ticket_candidate = _match_longest_word(Ticket.title)
+    if not has_trigram:
+        is_tenant_candidate = true()
+        is_visit_candidate |= Visit.is_open
+        is_ticket_candidate |= Ticket.is_current
     tenant_matches = TENANT_SELECT.where(
         (is_tenant_candidate & _match_words(Booking.tenant_name))
         | _match_phone(Booking.tenant_phone)
@@ -126,10 +130,9 @@ def _build_statement(*, has_trigram: bool) -> RowSelect:
 def search_records(
     session: Session, *, actor: Actor, property_ids: list[UUID], query: str
 ) -> SearchResponse:
-    word_patterns = patterns.build_word_patterns(query)
     parameters: dict[str, object] = {
-        "longest_word_pattern": word_patterns[0],
-        "word_patterns": word_patterns,
+        "index_patterns": patterns.build_index_patterns(query),
+        "word_patterns": patterns.build_word_patterns(query),
         "phone_patterns": patterns.build_phone_patterns(query),
         "room_pattern": patterns.build_room_pattern(query),
     }
