@@ -19,6 +19,16 @@ def test_correction_sets_the_advance_held(owner_client, existing_tenant, amount)
     assert_fields(get_booking(owner_client, existing_tenant), advance=amount, advanceHeld=amount)
 
 
+@pytest.mark.parametrize("changes", [{"advanceHeld": "0.00"}, {"outstandingAmount": "0.00"}])
+def test_correction_keeps_the_omitted_amount(owner_client, bed, changes):
+    amounts = {"advanceHeld": "9000.00", "outstandingAmount": "700.00"}
+    booking = add_existing_tenant(owner_client, bed, **amounts)
+
+    response = patch_opening_balances(owner_client, booking, **changes)
+
+    assert parse_response(response) == amounts | changes
+
+
 def test_correction_voids_the_earlier_opening_payment(owner_client, existing_tenant):
     patch_opening_balances(owner_client, existing_tenant, advanceHeld="9000")
 

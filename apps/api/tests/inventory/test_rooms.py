@@ -55,6 +55,15 @@ def test_update_room_accepts_its_own_number(manager_client, room):
     assert_fields(response.json(), number="101", floor=0)
 
 
+@pytest.mark.parametrize("changes", [{"number": "111"}, {"floor": 0}])
+def test_update_room_keeps_omitted_fields(manager_client, room, changes):
+    expected_fields = {"number": room["number"], "floor": room["floor"]} | changes
+
+    response = manager_client.patch(f"/rooms/{room['id']}", json=changes)
+
+    assert_fields(response.json(), **expected_fields)
+
+
 def test_update_room_rejects_the_number_of_another_room(manager_client, property_, room):
     create_room(manager_client, property_, number="102")
 

@@ -87,6 +87,15 @@ def test_changed_exit_date_reaches_the_bed(manager_client, bed, approved_notice)
     assert get_bed(manager_client, bed)["freeFrom"] == "2027-02-28"
 
 
+@pytest.mark.parametrize("changes", [{"noticeDate": "2027-01-19"}, {"exitDate": "2027-02-28"}])
+def test_update_notice_keeps_the_omitted_date(manager_client, notice, changes):
+    expected_dates = {"noticeDate": notice["noticeDate"], "exitDate": notice["exitDate"]} | changes
+
+    response = manager_client.patch(f"/notices/{notice['id']}", json=changes)
+
+    assert_fields(parse_response(response), **expected_dates)
+
+
 def test_rejection_stores_its_reason(manager_client, notice):
     response = post_notice_action(manager_client, notice, "reject", reason="Lock-in period")
 

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
+import { emitChange } from '@/testing/emitChange';
 import { createPage } from '@/testing/fakeApi';
 import { buildBooking } from '@/testing/fixtures/bookings';
 import { buildRoom } from '@/testing/fixtures/rooms';
@@ -101,7 +102,7 @@ it('asks before discarding input typed before the switch', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('corrects one opening balance and keeps the other', async () => {
+it('sends only the corrected opening balance', async () => {
   const balances = { advanceHeld: '18000.00', outstandingAmount: '4500.00' };
   const { api } = await renderApp({
     path: '/bookings/booking-1/opening-balances',
@@ -113,7 +114,21 @@ it('corrects one opening balance and keeps the other', async () => {
   await fillField('Outstanding', '500');
   await pressButton('Save changes');
 
-  expect(api.getRequests('PATCH /bookings/booking-1/opening-balances')).toMatchObject([
-    { body: { advanceHeld: '18000.00', outstandingAmount: '500.00' } },
-  ]);
+  expect(api.getRequests('PATCH /bookings/booking-1/opening-balances')[0]?.body).toEqual({
+    outstandingAmount: '500.00',
+  });
+});
+
+it('does not undo an advance that another user corrected meanwhile', async () => {
+  const path = '/bookings/booking-1/opening-balances';
+  const getBalances = jest.fn(() => ({ advanceHeld: '0.00', outstandingAmount: '4500.00' }));
+  const { api, services } = await renderApp({ path, routes: { [`GET ${path}`]: getBalances } });
+  await fillField('Outstanding', '500');
+  getBalances.mockReturnValue({ advanceHeld: '9000.00', outstandingAmount: '4500.00' });
+  emitChange(services, 'ledger');
+  await waitFor(() => expect(getBalances).toHaveBeenCalledTimes(2));
+
+  await pressButton('Save changes');
+
+  expect(api.getRequests(`PATCH ${path}`)[0]?.body).toEqual({ outstandingAmount: '500.00' });
 });

@@ -68,15 +68,13 @@ it('requires a category', async () => {
   expect(await screen.findByText('Choose one')).toBeOnTheScreen();
 });
 
-it('saves an edited amount', async () => {
+it('sends only the edited amount', async () => {
   const { api } = await renderExpenses();
   await pressButton(/Vegetables/);
   await fillField('Amount', '1250');
   await pressButton('Save changes');
 
-  expect(api.getRequests('PATCH /expenses/expense-1')).toMatchObject([
-    { body: { amount: '1250.00', category: 'food', description: 'Vegetables' } },
-  ]);
+  expect(api.getRequests('PATCH /expenses/expense-1')[0]?.body).toEqual({ amount: '1250.00' });
 });
 
 it('returns to the list after a confirmed deletion, even with unsaved edits', async () => {

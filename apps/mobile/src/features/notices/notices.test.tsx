@@ -118,16 +118,14 @@ describe('detail', () => {
     expect(api.getRequests('POST /notices/notice-1/withdraw')).toHaveLength(expectedCount);
   });
 
-  it('changes the exit date', async () => {
+  it('sends only the changed exit date', async () => {
     const { api } = await openNotice();
     await pressButton('More actions');
     await pressButton('Change dates');
     await pickDate('Exit date', '2027-02-28');
     await pressButton('Save changes');
 
-    expect(api.getRequests('PATCH /notices/notice-1')).toMatchObject([
-      { body: { exitDate: '2027-02-28' } },
-    ]);
+    expect(api.getRequests('PATCH /notices/notice-1')[0]?.body).toEqual({ exitDate: '2027-02-28' });
   });
 
   it('tells a manager who completes the exit', async () => {

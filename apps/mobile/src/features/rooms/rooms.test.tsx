@@ -51,6 +51,17 @@ it('finds a match on a later page under All properties', async () => {
   expect(await screen.findByLabelText('Room 103 A, Blocked')).toBeOnTheScreen();
 });
 
+it('sends only the edited field of a room', async () => {
+  const { api } = await renderRooms();
+  await pressButton('Actions for room 101');
+  await pressButton('Edit room');
+  await fillField('Room number', '111');
+
+  await pressButton('Save room');
+
+  expect(api.getRequests('PATCH /rooms/room-1')[0]?.body).toEqual({ number: '111' });
+});
+
 it('sends only the edited field of a bed', async () => {
   const { api } = await renderRooms();
   await pressButton('Room 101 A, Vacant');

@@ -123,6 +123,17 @@ it('keeps an assignee that a colleague set during the edit of a series', async (
   expect(request?.body).toMatchObject({ assigneeId: 'user-3' });
 });
 
+it('keeps the new assignee of a series when its live event has not arrived', async () => {
+  const { api } = await renderForm('/tasks/task-1/edit');
+  await pressOption('This and future');
+  await fillField('Task', 'Mopping');
+  api.stubRoutes({ 'GET /tasks/task-1': buildTask({ assigneeId: 'user-3' }) });
+  await pressButton('Save changes');
+
+  const [request] = api.getRequests('PATCH /task-series/series-1');
+  expect(request?.body).toMatchObject({ type: 'Mopping', assigneeId: 'user-3' });
+});
+
 it('keeps the input when an edit is refused', async () => {
   const refusal = failWithStatus(422, { reason: 'Choose a later date', fieldName: 'dueDate' });
   await renderForm('/tasks/task-1/edit', { 'PATCH /tasks/task-1': refusal });

@@ -1,5 +1,6 @@
 import type { OpeningBalancesResponse } from '@roostdesk/contracts';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/display/Banner';
@@ -12,6 +13,7 @@ import { QueryGate } from '@/components/states/QueryGate';
 import { useBookingQuery } from '@/features/bookings/hooks/bookingQueries';
 import { toAmountInput } from '@/utils/money';
 import { goBack } from '@/utils/navigation';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { openingBalancesSchema } from '../existingTenantSchemas';
 import {
@@ -44,13 +46,14 @@ function OpeningBalancesForm({ bookingId, balances }: OpeningBalancesFormProps) 
   const { t } = useTranslation();
   const booking = useBookingQuery(bookingId).data;
   const correctMutation = useCorrectOpeningBalancesMutation(bookingId);
+  const [originalBalances] = useState(balances);
   const form = useAppForm({
     schema: openingBalancesSchema,
     defaultValues: {
       advanceHeld: toAmountInput(balances.advanceHeld),
       outstandingAmount: toAmountInput(balances.outstandingAmount),
     },
-    saveValues: (values) => correctMutation.mutateAsync(values),
+    saveValues: (values) => correctMutation.mutateAsync(pickChanges(originalBalances, values)),
     onSaved: () => {
       showSuccessToast(t('existingTenants.corrected'));
       goBack();

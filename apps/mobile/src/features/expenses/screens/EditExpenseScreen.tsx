@@ -1,6 +1,6 @@
 import type { ExpenseResponse } from '@roostdesk/contracts';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -14,6 +14,7 @@ import { formatDate } from '@/utils/dateFormat';
 import { toIndiaDate } from '@/utils/dates';
 import { formatAmount, toAmountInput } from '@/utils/money';
 import { goBack } from '@/utils/navigation';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { ExpenseFields } from '../components/ExpenseFields';
 import { expenseSchema } from '../expenseSchema';
@@ -44,6 +45,7 @@ function EditExpenseForm({ expense }: { expense: ExpenseResponse }) {
   const { t } = useTranslation();
   const updateMutation = useUpdateExpenseMutation(expense.id);
   const deleteMutation = useDeleteExpenseMutation(expense.id);
+  const [originalExpense] = useState(expense);
   const form = useAppForm({
     schema: expenseSchema,
     defaultValues: {
@@ -52,7 +54,7 @@ function EditExpenseForm({ expense }: { expense: ExpenseResponse }) {
       spentOn: expense.spentOn,
       description: expense.description ?? '',
     },
-    saveValues: updateMutation.mutateAsync,
+    saveValues: (values) => updateMutation.mutateAsync(pickChanges(originalExpense, values)),
     onSaved: (savedExpense) => {
       showSuccessToast(t('expenses.updated'));
       returnToExpenses(savedExpense);

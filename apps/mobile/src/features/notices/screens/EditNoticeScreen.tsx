@@ -1,4 +1,5 @@
 import type { NoticeResponse } from '@roostdesk/contracts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -6,6 +7,7 @@ import { useAppForm } from '@/components/forms/useAppForm';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { formatTenantAndBed } from '@/features/rooms/bedDisplay';
 import { goBack } from '@/utils/navigation';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { NoticeDateFields } from '../components/NoticeDateFields';
 import { NoticeGate } from '../components/NoticeGate';
@@ -25,6 +27,7 @@ export function EditNoticeScreen() {
 function EditNoticeForm({ notice }: { notice: NoticeResponse }) {
   const { t } = useTranslation();
   const updateMutation = useUpdateNoticeMutation(notice.id);
+  const [originalNotice] = useState(notice);
   const form = useAppForm({
     schema: noticeSchema,
     defaultValues: {
@@ -32,7 +35,8 @@ function EditNoticeForm({ notice }: { notice: NoticeResponse }) {
       noticeDate: notice.noticeDate,
       exitDate: notice.exitDate,
     },
-    saveValues: ({ noticeDate, exitDate }) => updateMutation.mutateAsync({ noticeDate, exitDate }),
+    saveValues: ({ noticeDate, exitDate }) =>
+      updateMutation.mutateAsync(pickChanges(originalNotice, { noticeDate, exitDate })),
     onSaved: () => {
       showSuccessToast(t('notices.saved'));
       goBack();

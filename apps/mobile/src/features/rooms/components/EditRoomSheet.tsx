@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/forms/FormSheet';
@@ -5,6 +6,7 @@ import { TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { showSuccessToast } from '@/components/overlays/toastStore';
+import { pickChanges } from '@/utils/pickChanges';
 
 import { useUpdateRoomMutation } from '../hooks/roomQueries';
 import { roomSchema } from '../roomSchemas';
@@ -14,10 +16,11 @@ import type { RoomSheetProps } from './roomSheetTypes';
 export function EditRoomSheet({ room, onClose }: RoomSheetProps) {
   const { t } = useTranslation();
   const updateMutation = useUpdateRoomMutation(room.id);
+  const [originalRoom] = useState(room);
   const form = useAppForm({
     schema: roomSchema,
     defaultValues: { number: room.number, floor: String(room.floor) },
-    saveValues: updateMutation.mutateAsync,
+    saveValues: (values) => updateMutation.mutateAsync(pickChanges(originalRoom, values)),
     onSaved: () => {
       showSuccessToast(t('rooms.roomSaved'));
       onClose();

@@ -1,4 +1,5 @@
 import {
+  getTask,
   getTaskOptions,
   getTaskProgressOptions,
   listDayTasks,
@@ -10,6 +11,7 @@ import {
   listTasksQueryKey,
   type ListTasksData,
   type TaskModule,
+  type TaskUpdate,
 } from '@roostdesk/contracts';
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
@@ -114,6 +116,13 @@ export function useTaskQuery(id: string) {
     DAY_LISTS_QUERY_KEY,
     id,
   );
+}
+
+/** Fetches the fields that a task passes to its series. A cached task could undo a later edit. */
+export async function fetchSeriesFields(id: string): Promise<TaskUpdate> {
+  const response = await getTask({ path: { id } });
+  const { type, roomId, assetId, assigneeId } = response.data;
+  return { type, roomId, assetId, assigneeId };
 }
 
 export function useLatestSeriesTasksQuery(seriesId: string) {

@@ -16,7 +16,7 @@ import { pickChanges } from '@/utils/pickChanges';
 
 import { EditScopeField, RecurrenceField, TaskTypeField } from '../components/TaskFields';
 import { useUpdateTaskMutation } from '../hooks/taskMutations';
-import { useTaskQuery } from '../hooks/taskQueries';
+import { fetchSeriesFields, useTaskQuery } from '../hooks/taskQueries';
 import { formatTaskName } from '../taskDisplay';
 import { editSchema, type EditScope } from '../taskSchemas';
 import { formatTaskType } from '../taskTypes';
@@ -51,13 +51,12 @@ function EditTaskForm({ task }: { task: TaskResponse }) {
       dueDate: task.dueDate,
       recurrence: task.recurrence,
     },
-    saveValues: ({ scope, ...values }) => {
+    saveValues: async ({ scope, ...values }) => {
       const { recurrence, ...changes } = pickChanges(originalTask, values);
-      const { type, roomId, assetId, assigneeId } = task;
       return updateMutation.mutateAsync({
         scope,
         // The series takes the untouched fields too, since this task can differ from it.
-        ...(scope === 'series' && { type, roomId, assetId, assigneeId }),
+        ...(scope === 'series' && (await fetchSeriesFields(task.id))),
         ...changes,
         recurrence: canSetRecurrence(scope) ? recurrence : undefined,
       });
