@@ -103,13 +103,22 @@ defineScenes([
     },
   },
   {
-    name: 'tasks-rejected-draft',
+    name: 'tasks-rejected-permanently',
     role: 'staff',
     steps: async ({ page, t }) => {
       await stubApiError(page, /\/complete$/, 422, {
         code: 'task_already_done',
         reason: 'This task was already marked done',
       });
+      await completeWithPhoto({ page, t });
+      await pressButton(page, t('outbox.review'));
+    },
+  },
+  {
+    name: 'tasks-rejected-draft',
+    role: 'staff',
+    steps: async ({ page, t }) => {
+      await stubApiError(page, /\/complete$/, 403, { code: 'forbidden', reason: 'forbidden' });
       await completeWithPhoto({ page, t });
       await pressButton(page, t('outbox.review'));
       await pressButton(page, t('outbox.editAndResend'));

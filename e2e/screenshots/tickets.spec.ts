@@ -103,8 +103,8 @@ defineScenes([
     path: allKindsPath,
     steps: async ({ page, t }) => {
       await stubApiError(page, /\/status$/, 422, {
-        code: 'ticket_closed',
-        reason: 'This ticket is already closed',
+        code: 'ticket_resolved',
+        reason: 'This ticket is already resolved. Reopen it first.',
       });
       await openLiftTicket({ page, t });
       await pressButton(page, t('tickets.actions.resolved'));

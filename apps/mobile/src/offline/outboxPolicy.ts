@@ -1,6 +1,6 @@
 import { isRefusal, type ApiFailure } from '@/api/errors';
 
-import type { OutboxItem } from './outboxTypes';
+import type { OutboxEntity, OutboxItem } from './outboxTypes';
 
 const MAX_INTERNAL_ERROR_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -9,6 +9,11 @@ const MAX_RETRY_DELAY_MS = 60_000;
 /** A suspended item is not sent again until the user edits or retries it. */
 export function isSuspended(item: OutboxItem): boolean {
   return item.status !== 'pending';
+}
+
+export function isPermanentlyRejected(item: OutboxItem, entity: OutboxEntity): boolean {
+  const { permanentErrorCodes = [] } = entity;
+  return permanentErrorCodes.some((code) => code === item.lastError?.code);
 }
 
 /** Returns the pending items that share no record with an earlier item that cannot be sent. */

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@roostdesk/contracts';
 import type { Href } from 'expo-router';
 
 import type { ApiFailure } from '@/api/errors';
@@ -33,6 +34,8 @@ export interface OutboxEntity<TPayload = unknown> {
   /** Stored on disk with `TPayload`. Changing either needs a migration in `outboxStorage.ts`. */
   name: string;
   changedTopics: Topic[];
+  /** Rejections that no retry or edit can overcome, because the record is finished or deleted. */
+  permanentErrorCodes?: ErrorCode[];
   /** An item waits while an earlier item that shares one of these ids is suspended. */
   getRecordIds(payload: TPayload): string[];
   /** The photo that `payload` names. It uploads first, and its file lasts as long as the item. */
@@ -42,7 +45,13 @@ export interface OutboxEntity<TPayload = unknown> {
     options: IdempotentRequestOptions,
     services: Services,
   ): Promise<unknown>;
-  describePayload(payload: TPayload): { icon: IconName; title: string; subtitle: string };
+  describePayload(payload: TPayload): {
+    icon: IconName;
+    title: string;
+    subtitle: string;
+    /** Typed text that `title` and `subtitle` omit. */
+    note?: string | null;
+  };
   /** The route that reopens a rejected item's draft. Undefined if it has no input to edit. */
   getEditHref(item: OutboxItem<TPayload>): Href | undefined;
 }

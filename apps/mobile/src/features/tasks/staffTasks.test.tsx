@@ -12,6 +12,7 @@ setTestClock('2027-01-20T09:12:00+05:30');
 
 const COMPLETE_ROUTE = 'POST /tasks/task-1/complete';
 const REFUSAL = failWithStatus(422, { reason: 'This task was already marked done' });
+const ALREADY_SKIPPED_REFUSAL = failWithStatus(422, { code: 'task_already_skipped' });
 
 function renderAsStaff(routes: RouteStubs = {}, path = '/') {
   return renderApp({
@@ -85,6 +86,44 @@ it('leads from a task whose start was rejected to the reason', async () => {
   await pressButton('See why');
 
   expect(await screen.findByText('This task was already marked done')).toBeOnTheScreen();
+});
+
+it('offers only Discard for the start of a task that was skipped meanwhile', async () => {
+  await renderAsStaff({ 'POST /tasks/task-1/start': ALREADY_SKIPPED_REFUSAL });
+  await pressButton('Start');
+  await pressButton('Review');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Retry|Edit and resend/ })).toBeNull();
+});
+
+it('offers only Discard for the completion of a deleted task', async () => {
+  await openCompletionSheet({ [COMPLETE_ROUTE]: failWithStatus(404, { code: 'not_found' }) });
+  await pressButton('Done');
+  await pressButton('Review');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Retry|Edit and resend/ })).toBeNull();
+});
+
+it('shows the note of a completion that cannot be resent', async () => {
+  await openCompletionSheet({ [COMPLETE_ROUTE]: ALREADY_SKIPPED_REFUSAL });
+  await fillField('Note (optional)', 'Latch is loose');
+  await pressButton('Done');
+  await pressButton('Review');
+
+  expect(await screen.findByText(/Latch is loose/)).toBeOnTheScreen();
+});
+
+it('retries a forbidden start after the task is assigned back', async () => {
+  const startRoute = 'POST /tasks/task-1/start';
+  const { api } = await renderAsStaff({ [startRoute]: failWithStatus(403, { code: 'forbidden' }) });
+  await pressButton('Start');
+  await pressButton('Review');
+  api.stubRoutes({ [startRoute]: buildTask({ status: 'started' }) });
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
 });
 
 it('requires a reason to skip', async () => {

@@ -32,9 +32,21 @@ function getPhotoId(change: TaskStatusChange): string | null {
   return change.status === 'done' ? change.photoId : null;
 }
 
+function getNote(change: TaskStatusChange): string | null {
+  switch (change.status) {
+    case 'started':
+      return null;
+    case 'skipped':
+      return change.skipReason;
+    case 'done':
+      return change.note;
+  }
+}
+
 export const taskStatusEntity: OutboxEntity<TaskStatusPayload> = {
   name: 'taskStatus',
   changedTopics: ['tasks'],
+  permanentErrorCodes: ['task_already_done', 'task_already_skipped', 'not_found'],
   getRecordIds: ({ task }) => [task.id],
   getPhoto: ({ task, change }) => {
     const id = getPhotoId(change);
@@ -57,6 +69,7 @@ export const taskStatusEntity: OutboxEntity<TaskStatusPayload> = {
     icon: TASK_STATUS_STYLES[change.status].icon,
     title: t(`tasks.changeSaved.${change.status}`, { name: formatTaskHeadline(task) }),
     subtitle: joinDetails(formatTaskSubheading(task), getPhotoId(change) && t('photos.photo')),
+    note: getNote(change),
   }),
   getEditHref: ({ id, payload }) =>
     payload.change.status === 'started' ? undefined : `/unsent-changes/task?itemId=${id}`,

@@ -114,6 +114,15 @@ it('resends a rejected status change after an edit', async () => {
   expect(api.getRequests(STATUS_ROUTE).at(-1)?.body).toEqual({ status: 'closed' });
 });
 
+it('offers only Discard for a status change of a ticket that was closed meanwhile', async () => {
+  await openTicket({}, { [STATUS_ROUTE]: failWithStatus(422, { code: 'ticket_closed' }) });
+  await pressButton('Start work');
+  await pressButton('Review');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Retry|Edit and resend/ })).toBeNull();
+});
+
 it('offers no status change on a marketplace ticket', async () => {
   await openTicket({ kind: 'to_marketplace', syncState: 'synced' });
 

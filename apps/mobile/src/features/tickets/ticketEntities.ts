@@ -60,6 +60,7 @@ export const ticketEntity: OutboxEntity<TicketPayload> = {
 export const ticketStatusEntity: OutboxEntity<TicketStatusPayload> = {
   name: 'ticketStatus',
   changedTopics: ['tickets', 'assets'],
+  permanentErrorCodes: ['ticket_closed', 'marketplace_ticket_status', 'not_found'],
   getRecordIds: ({ ticket }) => [ticket.id],
   sendPayload: ({ ticket, change }, options) =>
     changeTicketStatus({ ...options, path: { id: ticket.id }, body: change }),
@@ -74,6 +75,7 @@ export const ticketStatusEntity: OutboxEntity<TicketStatusPayload> = {
 export const commentEntity: OutboxEntity<CommentPayload> = {
   name: 'comment',
   changedTopics: ['tickets'],
+  permanentErrorCodes: ['not_found'],
   getRecordIds: ({ ticket }) => [ticket.id],
   sendPayload: ({ ticket, comment }, options) =>
     createComment({ ...options, path: { id: ticket.id }, body: comment }),
