@@ -1,6 +1,5 @@
 import { makeStyles } from '@rneui/themed';
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,11 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/design-system';
 
-import { IconButton } from '../controls/IconButton';
-import { Text } from '../display/Text';
-import { Column, Row } from '../layout/Flex';
 import { Portal } from './Portal';
 import { SheetContent } from './SheetContent';
+import { SheetHeader } from './SheetHeader';
 import { useAndroidBack } from './useAndroidBack';
 
 const ENTER_DURATION_MS = 180;
@@ -41,7 +38,6 @@ export function Sheet(props: SheetProps) {
 }
 
 function SheetPanel({ title, subtitle, headerAction, footer, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
@@ -66,20 +62,12 @@ function SheetPanel({ title, subtitle, headerAction, footer, onClose, children }
         <GestureDetector gesture={swipeDown}>
           <View style={styles.header} collapsable={false}>
             <View style={styles.handle} />
-            <Row gap="sm">
-              <Column gap="none" fill>
-                <Text variant="title" role="heading">
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="small" color="secondaryText">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </Column>
-              {headerAction}
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </Row>
+            <SheetHeader
+              title={title}
+              subtitle={subtitle}
+              action={headerAction}
+              onClose={onClose}
+            />
           </View>
         </GestureDetector>
         <SheetContent>{children}</SheetContent>

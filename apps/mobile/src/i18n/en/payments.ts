@@ -15,7 +15,7 @@ export const payments = {
   totalOverdue: 'Total overdue',
   outstanding: 'Outstanding',
   received: 'Received in {{month}}: {{amount}}',
-  receivedWithAdvance: 'Received in {{month}}: {{amount}} + {{advance}} advance',
+  receivedWithAdvance: 'Received in {{month}}: {{amount}} +\u00A0{{advance}} advance',
   dues: 'Dues',
   advance: 'Advance',
   earlierDues: 'Earlier dues',

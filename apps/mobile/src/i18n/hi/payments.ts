@@ -17,7 +17,7 @@ export const payments: typeof en.payments = {
   totalOverdue: 'कुल लेट बकाया',
   outstanding: 'बकाया',
   received: '{{month}} में मिले: {{amount}}',
-  receivedWithAdvance: '{{month}} में मिले: {{amount}} + {{advance}} एडवांस',
+  receivedWithAdvance: '{{month}} में मिले: {{amount}} +\u00A0{{advance}} एडवांस',
   dues: 'बिल',
   advance: 'एडवांस',
   earlierDues: 'पुराना बकाया',

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MonthStepper } from '@/components/controls/MonthStepper';
-import { FactRow } from '@/components/display/FactRow';
 import { ProgressBar } from '@/components/display/ProgressBar';
 import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
@@ -15,6 +14,7 @@ import { getCurrentPeriod } from '@/utils/dates';
 import { formatAmount, toPaise } from '@/utils/money';
 
 import { useDueSummaryQuery } from '../hooks/dueQueries';
+import { MonthAmounts } from './MonthAmounts';
 
 const SKELETON = (
   <Skeleton>
@@ -46,7 +46,6 @@ export function MonthSummaryCard() {
 
 function MonthTotals({ summary }: { summary: DueSummaryResponse }) {
   const { t } = useTranslation();
-  const outstandingPaise = toPaise(summary.outstandingAmount);
   const hasAdvance = toPaise(summary.advanceReceivedAmount) > 0;
 
   return (
@@ -54,25 +53,10 @@ function MonthTotals({ summary }: { summary: DueSummaryResponse }) {
       <ProgressBar
         segments={[
           { value: toPaise(summary.paidAmount), color: 'successSolid' },
-          { value: outstandingPaise, color: 'dangerSolid' },
+          { value: toPaise(summary.outstandingAmount), color: 'dangerSolid' },
         ]}
       />
-      <FactRow
-        valueVariant="heading"
-        facts={[
-          { label: t('payments.billed'), value: formatAmount(summary.billedAmount) },
-          {
-            label: t('payments.statuses.paid'),
-            value: formatAmount(summary.paidAmount),
-            color: 'success',
-          },
-          {
-            label: t('payments.outstanding'),
-            value: formatAmount(summary.outstandingAmount),
-            color: outstandingPaise > 0 ? 'danger' : 'text',
-          },
-        ]}
-      />
+      <MonthAmounts summary={summary} />
       <Card variant="inset">
         <Text variant="caption" color="secondaryText">
           {t(hasAdvance ? 'payments.receivedWithAdvance' : 'payments.received', {
