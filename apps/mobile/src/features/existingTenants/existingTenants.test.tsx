@@ -132,3 +132,16 @@ it('does not undo an advance that another user corrected meanwhile', async () =>
 
   expect(api.getRequests(`PATCH ${path}`)[0]?.body).toEqual({ outstandingAmount: '500.00' });
 });
+
+it('shows the current opening balances after a restart with the form open', async () => {
+  const path = '/bookings/booking-1/opening-balances';
+  const balances = { advanceHeld: '1800.00', outstandingAmount: '0.00' };
+  const { services } = await renderApp({ path, routes: { [`GET ${path}`]: balances } });
+  await screen.findByDisplayValue('1,800');
+  await screen.unmountAsync();
+
+  const correctedBalances = { ...balances, advanceHeld: '18000.00' };
+  await renderApp({ path, services, routes: { [`GET ${path}`]: correctedBalances } });
+
+  expect(await screen.findByDisplayValue('18,000')).toBeOnTheScreen();
+});

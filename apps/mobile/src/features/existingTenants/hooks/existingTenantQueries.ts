@@ -18,9 +18,9 @@ export function useAddExistingTenantMutation() {
 export function useOpeningBalancesQuery(id: string) {
   return useQuery({
     ...getOpeningBalancesOptions({ path: { id } }),
-    meta: { topics: ['ledger'] },
-    // The result fills a form once, so it must not come from an earlier visit.
+    // The result fills a form once, so it must not come from an earlier visit or launch.
     gcTime: 0,
+    meta: { topics: ['ledger'], isMemoryOnly: true },
   });
 }
 
