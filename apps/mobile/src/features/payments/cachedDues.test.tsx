@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createPage } from '@/testing/fakeApi';
+import { emitChange } from '@/testing/emitChange';
+import { createPage, stallResponse } from '@/testing/fakeApi';
 import { buildBooking } from '@/testing/fixtures/bookings';
 import { buildBalance, buildDue, buildLedger } from '@/testing/fixtures/ledger';
 import { readOutboxItems } from '@/testing/fixtures/outbox';
@@ -34,4 +35,45 @@ it('shows a booking offline with the balance after a payment made since it was l
   await act(async () => router.navigate('/bookings/booking-1'));
 
   expect(await screen.findByText(/₹4,000 of ₹9,000 paid/)).toBeOnTheScreen();
+});
+
+describe('after another user voids a payment', () => {
+  /** The screen at `path` refetches at once, and the prefetched unpaid dues stay outdated. */
+  async function raiseBalance(path: string, outdatedText: RegExp) {
+    const due = buildDue({ paidAmount: '4000.00', balance: '5000.00', status: 'partial' });
+    const balance = buildBalance({ outstandingAmount: '5000.00', unpaidDues: [due] });
+    const { api, services } = await renderApp({
+      path,
+      routes: {
+        'GET /balances': createPage([balance]),
+        'GET /bookings/booking-1': buildBooking(),
+        'GET /bookings/booking-1/ledger': buildLedger({ dues: [due] }),
+        'GET /dues': createPage([due]),
+      },
+    });
+    await screen.findByText(outdatedText);
+    api.stubRoutes({
+      'GET /balances': createPage([buildBalance()]),
+      'GET /bookings/booking-1/ledger': buildLedger(),
+      'GET /dues': stallResponse,
+    });
+    emitChange(services, 'ledger');
+    await waitFor(() => expect(screen.queryByText(outdatedText)).toBeNull());
+  }
+
+  it("proposes the balance that the tenant's row shows", async () => {
+    await raiseBalance('/payments', /₹5,000/);
+
+    await pressButton(/Rohan Iyer/);
+
+    expect(await screen.findByRole('button', { name: 'Record ₹9,000' })).toBeOnTheScreen();
+  });
+
+  it('proposes the balance that the booking shows', async () => {
+    await raiseBalance('/bookings/booking-1', /₹4,000 of ₹9,000 paid/);
+
+    await pressButton('Record payment');
+
+    expect(await screen.findByRole('button', { name: 'Record ₹9,000' })).toBeOnTheScreen();
+  });
 });

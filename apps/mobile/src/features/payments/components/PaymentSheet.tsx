@@ -23,7 +23,7 @@ import { PaymentFields } from './PaymentFields';
 interface PaymentSheetProps extends Pick<SheetProps, 'headerAction' | 'onClose'> {
   payer: Payer;
   initialDueId?: string;
-  /** The list that shows `payer`, for a property whose dues are not prefetched. */
+  /** The list that shows `payer`, which can be newer than the property's unpaid dues. */
   balancesQuery?: QueryState<BalanceResponse[]>;
 }
 

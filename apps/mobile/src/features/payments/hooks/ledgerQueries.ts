@@ -17,6 +17,6 @@ export function useLedgerQuery(bookingId: string) {
   return useQuery(getLedgerOptions(bookingId));
 }
 
-export function useLedgerDuesQuery(bookingId: string) {
-  return useQuery({ ...getLedgerOptions(bookingId), select: ({ dues }) => dues });
+export function useLedgerDuesQuery(bookingId: string, { enabled = true } = {}) {
+  return useQuery({ ...getLedgerOptions(bookingId), enabled, select: ({ dues }) => dues });
 }

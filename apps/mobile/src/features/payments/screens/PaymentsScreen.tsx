@@ -86,7 +86,7 @@ export function PaymentsScreen() {
       {payer && (
         <PaymentSheet
           payer={payer}
-          balancesQuery={propertyId ? undefined : balancesQuery}
+          balancesQuery={balancesQuery}
           headerAction={
             <>
               <RemindButton recipient={latestPayer ?? payer} isIconOnly />
