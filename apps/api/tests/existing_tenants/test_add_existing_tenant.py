@@ -72,3 +72,13 @@ def test_simultaneous_requests_fill_a_bed_once(owner_client, bed):
     saved, refused = sorted(responses, key=lambda response: response.status_code)
     assert saved.status_code == 201
     assert_error(refused, "bed_not_available")
+
+
+def test_first_rent_is_not_dated_before_check_in(owner_client, bed):
+    booking = add_existing_tenant(
+        owner_client, bed, checkInDate="2027-01-09", firstBillingPeriod="2027-01"
+    )
+
+    [rent_due] = list_dues(owner_client, booking, kind="rent")
+
+    assert rent_due["dueDate"] == "2027-01-09"

@@ -28,7 +28,7 @@ def generate_rent_dues(session: Session, *, booking_ids: Sequence[UUID] | None =
     """Create the missing rent dues of `booking_ids`, or of all bookings, and return their count.
 
     A billable booking has one due for each month from first_billing_period whose rent_due_day is
-    today or earlier.
+    today or earlier. It is dated at that day, or at a later check_in_date.
     """
     today = get_today()
     months = (
@@ -57,7 +57,7 @@ def generate_rent_dues(session: Session, *, booking_ids: Sequence[UUID] | None =
             Booking.id.label("booking_id"),
             literal(DueKind.RENT.value).label("kind"),
             period,
-            due_date.label("due_date"),
+            func.greatest(due_date, Booking.check_in_date).label("due_date"),
             Booking.rent.label("amount"),
             literal(get_now()).label("created_at"),
         )
