@@ -2,7 +2,7 @@ export const payments = {
   title: 'Payments & dues',
   loadFailed: 'Could not load dues',
   totalsLoadFailed: 'Could not load this month’s totals',
-  emptyTitle: 'No dues yet',
+  emptyTitle: 'No tenants to collect from',
   emptyMessage: 'Rent and advance appear here once you book a bed.',
   settled: {
     unpaid: 'Everyone has paid',

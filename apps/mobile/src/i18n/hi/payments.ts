@@ -4,7 +4,7 @@ export const payments: typeof en.payments = {
   title: 'पेमेंट और बकाया',
   loadFailed: 'बकाया लोड नहीं हुआ',
   totalsLoadFailed: 'इस महीने का टोटल लोड नहीं हुआ',
-  emptyTitle: 'अभी कोई बिल नहीं',
+  emptyTitle: 'अभी कोई किरायेदार नहीं',
   emptyMessage: 'बेड बुक करते ही किराया और एडवांस यहाँ दिखेंगे।',
   settled: {
     unpaid: 'सबका पेमेंट आ गया',
