@@ -2,6 +2,7 @@ import type { AuditEventResponse, BedResponse, Role } from '@roostdesk/contracts
 import { screen } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
+import { emitChange } from '@/testing/emitChange';
 import { createPage } from '@/testing/fakeApi';
 import { buildProperty } from '@/testing/fixtures/account';
 import { buildBooking } from '@/testing/fixtures/bookings';
@@ -79,6 +80,47 @@ describe('cancelling', () => {
     });
   });
 
+  async function receiveSecondPayment({ api, services }: Awaited<ReturnType<typeof renderApp>>) {
+    await screen.findByText('₹4,000');
+    const payments = [buildPayment({ amount: '4000.00' }), buildPayment({ amount: '5000.00' })];
+    api.stubRoutes({ 'GET /bookings/booking-1/ledger': buildLedger({ payments }) });
+    emitChange(services, 'ledger');
+    await screen.findByText('₹9,000');
+  }
+
+  it('also proposes to return a payment that arrives while the form is open', async () => {
+    await receiveSecondPayment(await openCancellationForm());
+
+    expect(await screen.findByDisplayValue('9,000')).toBeOnTheScreen();
+  });
+
+  it('proposes a refund when the first payment arrives while the form is open', async () => {
+    const { api, services } = await renderApp({
+      path: '/bookings/booking-1/cancel',
+      routes: {
+        'GET /bookings/booking-1': buildBooking(),
+        'GET /bookings/booking-1/ledger': buildLedger(),
+      },
+    });
+    await fillField('Reason', 'Did not arrive');
+
+    api.stubRoutes({
+      'GET /bookings/booking-1/ledger': buildLedger({ payments: [buildPayment()] }),
+    });
+    emitChange(services, 'ledger');
+
+    expect(await screen.findByDisplayValue('9,000')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed refund when a payment arrives', async () => {
+    const app = await openCancellationForm();
+    await fillField('Amount returned', '1,000');
+
+    await receiveSecondPayment(app);
+
+    expect(screen.getByDisplayValue('1,000')).toBeOnTheScreen();
+  });
+
   it('refuses to return more than was received', async () => {
     await openCancellationForm();
     await fillField('Amount returned', '4001');
@@ -99,6 +141,16 @@ describe('history', () => {
 
   it.each<[string, AuditEventResponse['details'], RegExp]>([
     ['payment_recorded', { ...rentDetails, mode: 'cash' }, /January rent/],
+    [
+      'payment_recorded',
+      { ...rentDetails, mode: 'cash', paidOn: '2027-01-02' },
+      /January rent · Paid on 2 Jan/,
+    ],
+    [
+      'payment_recorded',
+      { ...rentDetails, mode: 'cash', paidOn: '2027-01-09' },
+      /January rent\sToday/,
+    ],
     ['payment_voided', { ...rentDetails, reason: 'Entered twice' }, /January rent · Entered twice/],
     ['due_waived', { ...rentDetails, cause: 'days_not_stayed' }, /January rent · Days not stayed/],
     [

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
+import { createPage, failWithStatus } from '@/testing/fakeApi';
 import { buildBooking } from '@/testing/fixtures/bookings';
 import { buildDue, buildLedger, buildPayment } from '@/testing/fixtures/ledger';
 import { renderApp, setOnline } from '@/testing/renderApp';
@@ -68,4 +69,21 @@ it('links a former tenant to their exit statement', async () => {
   await pressButton('View statement');
 
   expect(api.getRequestedRoutes()).toContain('GET /notices/notice-7');
+});
+
+it('offers a retry when only the dues and payments fail to load', async () => {
+  const { api } = await renderApp({
+    path: '/bookings/booking-1',
+    routes: {
+      'GET /bookings/booking-1': buildBooking({ status: 'exited', exitedOn: '2027-01-07' }),
+      'GET /bookings/booking-1/ledger': failWithStatus(503),
+      'GET /dues': createPage([]),
+    },
+  });
+  await screen.findByRole('button', { name: 'Retry' });
+  api.stubRoutes({ 'GET /bookings/booking-1/ledger': buildLedger({ exitNoticeId: 'notice-7' }) });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'View statement' })).toBeOnTheScreen();
 });

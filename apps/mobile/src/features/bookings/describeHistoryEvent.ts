@@ -7,6 +7,7 @@ import type { Tone } from '@/design-system';
 import { formatDueName } from '@/features/payments/dueDisplay';
 import { formatBedCode } from '@/features/rooms/bedDisplay';
 import { formatShortDate } from '@/utils/dateFormat';
+import { toIndiaDate } from '@/utils/dates';
 import { formatAmount, toPaise } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
@@ -22,7 +23,10 @@ interface HistoryDescription {
   tone?: Tone;
 }
 
-type DescriberByAction = Record<string, (details: Details) => HistoryDescription>;
+type DescriberByAction = Record<
+  string,
+  (details: Details, eventDate: string) => HistoryDescription
+>;
 
 function formatEventDue({ dueKind, duePeriod, dueDescription }: Details): string {
   return formatDueName({
@@ -82,11 +86,14 @@ const LEDGER_DESCRIBERS: DescriberByAction = {
     tone: 'warning',
     title: t('history.rentAdded', { amount: formatAmount(amount), due: formatEventDue(due) }),
   }),
-  payment_recorded: ({ amount = '', mode, ...due }) => ({
+  payment_recorded: ({ amount = '', mode, paidOn, ...due }, eventDate) => ({
     icon: 'cash-outline',
     tone: 'success',
     title: t(`history.payments.${mode as PaymentMode}`, { amount: formatAmount(amount) }),
-    note: formatEventDue(due),
+    note: joinDetails(
+      formatEventDue(due),
+      paidOn && paidOn !== eventDate && t('history.paidOn', { date: formatShortDate(paidOn) }),
+    ),
   }),
   payment_voided: ({ amount = '', reason, ...due }) => ({
     icon: 'ban-outline',
@@ -139,8 +146,12 @@ const NOTICE_DESCRIBERS: DescriberByAction = {
 const DESCRIBERS = { ...BOOKING_DESCRIBERS, ...LEDGER_DESCRIBERS, ...NOTICE_DESCRIBERS };
 
 /** `booking_updated`, and any action that only a newer server knows, read as an edit. */
-export function describeHistoryEvent({ action, details }: AuditEventResponse): HistoryDescription {
-  return DESCRIBERS[action]?.(details) ?? describeEdit(t('history.updated'), details);
+export function describeHistoryEvent(event: AuditEventResponse): HistoryDescription {
+  const { action, details, createdAt } = event;
+  return (
+    DESCRIBERS[action]?.(details, toIndiaDate(createdAt)) ??
+    describeEdit(t('history.updated'), details)
+  );
 }
 
 /** The screen of the payment or notice that the event is about. */

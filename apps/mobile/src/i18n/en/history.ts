@@ -17,6 +17,7 @@ export const history = {
     exitDate: 'Exit date changed from {{previous}} to {{current}}',
     amount: 'Changed from {{previous}} to {{current}}',
   },
+  paidOn: 'Paid on {{date}}',
   terms: 'Rent {{rent}}, advance {{advance}}',
   existingTenantAdded: 'Added as already staying',
   advanceHeldCorrected: 'Advance held corrected',

@@ -19,6 +19,7 @@ export const history: typeof en.history = {
     exitDate: 'जाने की तारीख {{previous}} से बदलकर {{current}} की',
     amount: '{{previous}} से बदलकर {{current}} किया',
   },
+  paidOn: '{{date}} को पेमेंट हुआ',
   terms: 'किराया {{rent}}, एडवांस {{advance}}',
   existingTenantAdded: 'पहले से रह रहे किरायेदार को जोड़ा',
   advanceHeldCorrected: 'जमा एडवांस सुधारा',

@@ -1,4 +1,5 @@
 import type { BookingResponse, DueResponse, PaymentResponse } from '@roostdesk/contracts';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -60,6 +61,14 @@ export function CancellationForm({ booking, dues, payments }: CancellationFormPr
     },
   });
   const refundPaise = parseAmount(useWatch({ control: form.control, name: 'refund' })) ?? 0;
+
+  // A queued or another user's payment can arrive while the form is open.
+  const { getFieldState, resetField } = form;
+  useEffect(() => {
+    if (!getFieldState('refund').isDirty) {
+      resetField('refund', { defaultValue: formatAmountInput(receivedPaise) });
+    }
+  }, [getFieldState, resetField, receivedPaise]);
 
   return (
     <FormScreen
