@@ -21,7 +21,16 @@ from roostdesk.resources import Resources
 
 PROPERTY_NAME = "Maple House"
 MAX_IDS_PER_TABLE = 100
-AMOUNTS = ["500.00", "0", "0.01", "₹9,000", str(MAX_AMOUNT)]
+POSITIVE_AMOUNTS = ["500.00", "0.01", "₹9,000", str(MAX_AMOUNT)]
+AMOUNTS = [*POSITIVE_AMOUNTS, "0"]
+NON_NEGATIVE_AMOUNT_NAMES = {
+    "advanceHeld",
+    "deductions",
+    "outstandingAmount",
+    "refund",
+    "rentWaiver",
+}
+METER_VALUES = ["1250.50", "1337.25", "0", "0.01", "99999999.99"]
 PHONE_NUMBERS = ["9000000001", "+91 90000-00002"]
 EMAILS = ["new@example.com", "staff@example.com", "owner@example.com"]
 DAY_OFFSETS = [0, -1, 1, -45, 45]
@@ -117,7 +126,9 @@ def _list_values(schema: dict[str, Any], name: str, record_ids: RecordIds) -> Se
         case {"format": "date-time"}:
             return [f"{day}T11:00:00+05:30" for day in dates]
         case {"examples": ["9000.00"]}:
-            return AMOUNTS
+            return AMOUNTS if name in NON_NEGATIVE_AMOUNT_NAMES else POSITIVE_AMOUNTS
+        case {"examples": ["1250.50"]}:
+            return METER_VALUES
     if name.lower().endswith(("month", "period")):
         return sorted({format_period(day) for day in dates})
     if name.endswith("Phone"):
