@@ -85,7 +85,9 @@ def test_totals_sheet_sums_the_ledger(owner_client, name, expected_totals):
 
 
 @pytest.mark.parametrize("name", EXPORT_NAMES)
-@pytest.mark.parametrize("tenant_name", ["=1+1", "<b>A & B</b>", "#N/A"])
+@pytest.mark.parametrize(
+    "tenant_name", ["=1+1", "{=1+1}", "<b>A & B</b>", "<r>A & B</r>", "#N/A", "007", "रोहन"]
+)
 def test_tenant_name_stays_text(owner_client, bed, name, tenant_name):
     booking = create_booking(owner_client, bed, tenantName=tenant_name)
     record_payment(owner_client, list_dues(owner_client, booking)[0])
@@ -95,8 +97,17 @@ def test_tenant_name_stays_text(owner_client, bed, name, tenant_name):
     assert (cell.value, cell.data_type) == (tenant_name, "s")
 
 
-def test_character_that_xml_forbids_is_dropped(owner_client, bed):
-    create_booking(owner_client, bed, tenantName="Ro\x07han")
+def test_url_is_not_a_link(owner_client, bed):
+    create_booking(owner_client, bed, tenantName="https://example.com")
+
+    cell = read_rows(owner_client, "tenants")[0]["Tenant name"]
+
+    assert (cell.value, cell.hyperlink) == ("https://example.com", None)
+
+
+@pytest.mark.parametrize("character", ["\x07", "\uffff"])
+def test_character_that_xml_forbids_is_dropped(owner_client, bed, character):
+    create_booking(owner_client, bed, tenantName=f"Ro{character}han")
 
     assert read_rows(owner_client, "tenants")[0]["Tenant name"].value == "Rohan"
 
@@ -108,6 +119,23 @@ def test_dates_and_amounts_are_typed_cells(owner_client):
     assert row["Check-in date"].value.date() == date(2027, 1, 3)
     assert row["Rent"].value == 9000
     assert row["Phone"].value == "9000000001"
+
+
+@pytest.mark.usefixtures("booking")
+def test_filter_covers_every_row(owner_client):
+    sheet = download_workbook(owner_client, "dues")["Dues"]
+
+    assert sheet.auto_filter.ref == sheet.dimensions == "A1:L3"
+
+
+@pytest.mark.usefixtures("booking")
+def test_export_leaves_no_temporary_file(owner_client, monkeypatch, tmp_path_factory):
+    temporary_directory = tmp_path_factory.mktemp("exports")
+    monkeypatch.setattr("tempfile.tempdir", str(temporary_directory))
+
+    download_workbook(owner_client, "dues")
+
+    assert list(temporary_directory.iterdir()) == []
 
 
 def test_month_range_includes_both_ends(owner_client, booking):

@@ -1,10 +1,8 @@
 """Responses that carry an .xlsx file."""
 
-from io import BytesIO
 from typing import Any
 
 from fastapi import Response
-from openpyxl import Workbook
 
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
@@ -14,9 +12,7 @@ WORKBOOK_RESPONSES: dict[int | str, dict[str, Any]] = {
 }
 
 
-def build_workbook_response(workbook: Workbook, *, file_stem: str) -> Response:
+def build_workbook_response(content: bytes, *, file_stem: str) -> Response:
     """`file_stem` is written into a header, so it must not hold text from a user."""
-    buffer = BytesIO()
-    workbook.save(buffer)
     headers = {"Content-Disposition": f'attachment; filename="{file_stem}.xlsx"'}
-    return Response(buffer.getvalue(), media_type=XLSX_MEDIA_TYPE, headers=headers)
+    return Response(content, media_type=XLSX_MEDIA_TYPE, headers=headers)

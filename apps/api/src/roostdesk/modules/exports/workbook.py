@@ -1,27 +1,31 @@
-"""Writes the rows of a statement to a workbook, in memory that does not grow with their count."""
+"""Writes the rows of a statement to a workbook, without holding them all in memory."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
 from enum import Enum
+from io import BytesIO
+from tempfile import TemporaryDirectory
 from typing import Any
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
 from sqlalchemy import SQLColumnExpression
 from sqlalchemy.orm import Session
+from xlsxwriter import Workbook
+from xlsxwriter.format import Format
+from xlsxwriter.worksheet import Worksheet
 
 from roostdesk.core.database import RowSelect
 from roostdesk.core.money import ZERO_AMOUNT
 from roostdesk.modules.exports.errors import ExportTooLargeError
 
 # The app waits 60 seconds for a file. This many rows leave time for a busy server and the download.
-MAX_ROW_COUNT = 30_000
-FETCH_ROW_COUNT = 2000
+MAX_ROW_COUNT = 120_000
+FETCH_ROW_COUNT = 1000
 XML_ILLEGAL_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 TOTALS_COLUMN_WIDTH = 22
+HEADER_STYLE = {"bold": True}
 
 
 class CellFormat(Enum):
@@ -50,37 +54,18 @@ class Export:
     statement: RowSelect
 
 
-def build_workbook(session: Session, export: Export) -> Workbook:
+def build_workbook(session: Session, export: Export) -> bytes:
     """Totals are on a second sheet, so that the first can be sorted, filtered and summed."""
     _validate_row_count(session, export.statement)
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet(export.title)
-    columns = export.columns
-    for number, column in enumerate(columns, start=1):
-        sheet.column_dimensions[get_column_letter(number)].width = column.width
-    sheet.freeze_panes = "A2"
-    sheet.append([_build_header_cell(sheet, column.header) for column in columns])
-
-    # append writes a row at once, so all rows can share one styled cell per column.
-    cells = [_build_cell(sheet, column.cell_format) for column in columns]
-    totals = {index: ZERO_AMOUNT for index, column in enumerate(columns) if column.has_total}
-    statement = export.statement.with_only_columns(*(column.expression for column in columns))
-    row_count = 0
-    for row in session.execute(statement, execution_options={"yield_per": FETCH_ROW_COUNT}):
-        sheet.append([_fill_cell(cell, value) for cell, value in zip(cells, row, strict=True)])
-        row_count += 1
-        for index in totals:
-            totals[index] += row[index]
-    sheet.auto_filter.ref = f"A1:{get_column_letter(len(columns))}{row_count + 1}"
-
-    totals_sheet = workbook.create_sheet("Totals")
-    for letter in "AB":
-        totals_sheet.column_dimensions[letter].width = TOTALS_COLUMN_WIDTH
-    total_cell = _build_cell(totals_sheet, CellFormat.AMOUNT)
-    for index, total in totals.items():
-        header_cell = _build_header_cell(totals_sheet, columns[index].header)
-        totals_sheet.append([header_cell, _fill_cell(total_cell, total)])
-    return workbook
+    output = BytesIO()
+    # In constant_memory mode, each finished row goes to a file in tmpdir.
+    with (
+        TemporaryDirectory() as row_directory,
+        Workbook(output, {"constant_memory": True, "tmpdir": row_directory}) as workbook,
+    ):
+        total_by_header = _add_row_sheet(workbook, export, _stream_rows(session, export))
+        _add_totals_sheet(workbook, total_by_header)
+    return output.getvalue()
 
 
 def _validate_row_count(session: Session, statement: RowSelect) -> None:
@@ -89,25 +74,55 @@ def _validate_row_count(session: Session, statement: RowSelect) -> None:
         raise ExportTooLargeError(maximum=f"{MAX_ROW_COUNT:,}")
 
 
-def _build_header_cell(sheet: Any, text: str) -> Cell:
-    cell = WriteOnlyCell(sheet, text)
-    cell.font = Font(bold=True)
-    return cell
+def _stream_rows(session: Session, export: Export) -> Iterable[Sequence[Any]]:
+    statement = export.statement.with_only_columns(
+        *(column.expression for column in export.columns)
+    )
+    return session.execute(statement, execution_options={"yield_per": FETCH_ROW_COUNT})
 
 
-def _build_cell(sheet: Any, cell_format: CellFormat) -> Cell:
-    cell = WriteOnlyCell(sheet)
-    cell.number_format = cell_format.value
-    return cell
+def _add_row_sheet(
+    workbook: Workbook, export: Export, rows: Iterable[Sequence[Any]]
+) -> dict[str, Decimal]:
+    """Return the sum of each column that has a total, by header."""
+    columns = export.columns
+    sheet = workbook.add_worksheet(export.title)
+    header_format = workbook.add_format(HEADER_STYLE)
+    for index, column in enumerate(columns):
+        sheet.set_column(index, index, column.width)
+        sheet.write_string(0, index, column.header, header_format)
+    sheet.freeze_panes(1, 0)
+
+    formats = [workbook.add_format({"num_format": column.cell_format.value}) for column in columns]
+    totals = {index: ZERO_AMOUNT for index, column in enumerate(columns) if column.has_total}
+    row_index = 0
+    for row_index, row in enumerate(rows, start=1):
+        _write_row(sheet, row_index, row, formats)
+        for index in totals:
+            totals[index] += row[index]
+    sheet.autofilter(0, 0, row_index, len(columns) - 1)
+    return {columns[index].header: total for index, total in totals.items()}
 
 
-def _fill_cell(cell: Cell, value: Any) -> Cell | None:
-    if value is None:
-        return None
-    if isinstance(value, str):
-        cell.value = XML_ILLEGAL_PATTERN.sub("", value)
-        # openpyxl would store "=1+1" as a formula and "#N/A" as an error.
-        cell.data_type = "s"
-    else:
-        cell.value = value
-    return cell
+def _write_row(
+    sheet: Worksheet, row_index: int, row: Sequence[Any], formats: Sequence[Format]
+) -> None:
+    for index, value in enumerate(row):
+        if isinstance(value, str):
+            # Worksheet.write would store "=1+1" as a formula and a URL as a link.
+            sheet.write_string(row_index, index, XML_ILLEGAL_PATTERN.sub("", value), formats[index])
+        elif isinstance(value, date):
+            sheet.write_datetime(row_index, index, value, formats[index])
+        elif value is not None:
+            sheet.write_number(row_index, index, value, formats[index])
+
+
+def _add_totals_sheet(workbook: Workbook, total_by_header: Mapping[str, Decimal]) -> None:
+    sheet = workbook.add_worksheet("Totals")
+    sheet.set_column(0, 1, TOTALS_COLUMN_WIDTH)
+    formats = [
+        workbook.add_format(HEADER_STYLE),
+        workbook.add_format({"num_format": CellFormat.AMOUNT.value}),
+    ]
+    for row_index, row in enumerate(total_by_header.items()):
+        _write_row(sheet, row_index, row, formats)

@@ -1,5 +1,7 @@
 """The empty register that an owner fills in."""
 
+from io import BytesIO
+
 from openpyxl import Workbook
 from openpyxl.styles import Font
 
@@ -31,7 +33,7 @@ GUIDE_ROWS = [
 ]
 
 
-def build_template() -> Workbook:
+def build_template() -> bytes:
     """The examples are on a second sheet, so that none is imported as a tenant."""
     workbook = Workbook()
     register_sheet = workbook.worksheets[0]
@@ -52,4 +54,6 @@ def build_template() -> Workbook:
 
     for cell in (*register_sheet[1], *guide_sheet[1]):
         cell.font = Font(bold=True)
-    return workbook
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
