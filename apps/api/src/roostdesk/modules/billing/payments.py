@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_today
-from roostdesk.core.database import acquire_advisory_lock
+from roostdesk.core.database import acquire_advisory_lock, fetch_rows
 from roostdesk.core.errors import NotFoundError
 from roostdesk.core.money import format_rupees
 from roostdesk.models import Due, Payment, PaymentMode
@@ -20,16 +20,18 @@ from roostdesk.modules.billing import errors
 from roostdesk.modules.billing.dues import describe_due
 from roostdesk.modules.billing.schemas import PaymentCreate
 
-EXISTING_PAYMENTS_STATEMENT = select(Payment).where(Payment.id.in_(bindparam("payment_ids")))
-LAST_RECEIPT_NUMBER_STATEMENT = select(func.max(Payment.receipt_number)).where(
+EXISTING_PAYMENTS_STATEMENT = select(
+    Payment.id, Payment.due_id, Payment.amount, Payment.mode, Payment.paid_on, Payment.reference
+).where(Payment.id.in_(bindparam("payment_ids")))
+LAST_RECEIPT_NUMBER_STATEMENT = select(func.max(Payment.receipt_number).label("last_number")).where(
     Payment.property_id == bindparam("property_id")
 )
 
 
 def record_payments(
     session: Session, *, actor: Actor, dues: Sequence[Due], payloads: Sequence[PaymentCreate]
-) -> list[Payment]:
-    """Record money received. A payload whose id exists yields that payment, if it is identical."""
+) -> list[UUID]:
+    """Record money received, and return the ids. A payload with a known id must be identical."""
     due_by_id = {due.id: due for due in dues}
     if any(payload.due_id not in due_by_id for payload in payloads):
         raise NotFoundError
@@ -37,12 +39,14 @@ def record_payments(
         raise errors.MultipleBookingsInBatchError
 
     payment_ids = [payload.id or uuid4() for payload in payloads]
-    existing_payments = session.scalars(EXISTING_PAYMENTS_STATEMENT, {"payment_ids": payment_ids})
-    payment_by_id = {payment.id: payment for payment in existing_payments}
+    existing_rows = fetch_rows(session, EXISTING_PAYMENTS_STATEMENT, {"payment_ids": payment_ids})
+    row_by_id = {row["id"]: row for row in existing_rows}
     receipt_numbers = lock_receipt_numbers(session, property_id=dues[0].property_id)
     for payment_id, payload in zip(payment_ids, payloads, strict=True):
-        if payment_id not in payment_by_id:
-            payment_by_id[payment_id] = apply_payment(
+        row = _build_row(payment_id, payload)
+        if payment_id not in row_by_id:
+            row_by_id[payment_id] = row
+            apply_payment(
                 session,
                 actor=actor,
                 due=due_by_id[payload.due_id],
@@ -53,17 +57,17 @@ def record_payments(
                 receipt_number=next(receipt_numbers),
                 payment_id=payment_id,
             )
-        elif not _is_same_payment(payment_by_id[payment_id], payload):
+        elif row != row_by_id[payment_id]:
             raise errors.PaymentIdReusedError
-    return [payment_by_id[payment_id] for payment_id in payment_ids]
+    return payment_ids
 
 
 def lock_receipt_numbers(session: Session, *, property_id: UUID) -> Iterator[int]:
     """Return the unused receipt numbers of `property_id`, in ascending order."""
     # The lock lasts until the commit, so the numbers of a property have no gaps or duplicates.
     acquire_advisory_lock(session, f"receipt_number:{property_id}")
-    last_number = session.scalar(LAST_RECEIPT_NUMBER_STATEMENT, {"property_id": property_id})
-    return count((last_number or 0) + 1)
+    [row] = fetch_rows(session, LAST_RECEIPT_NUMBER_STATEMENT, {"property_id": property_id})
+    return count((row["last_number"] or 0) + 1)
 
 
 def apply_payment(
@@ -115,11 +119,13 @@ def apply_payment(
     return payment
 
 
-def _is_same_payment(payment: Payment, payload: PaymentCreate) -> bool:
-    return (
-        payment.due_id == payload.due_id
-        and payment.amount == payload.amount
-        and payment.mode is PaymentMode(payload.mode)
-        and payment.paid_on == payload.paid_on
-        and payment.reference == (payload.reference or None)
-    )
+def _build_row(payment_id: UUID, payload: PaymentCreate) -> dict[str, object]:
+    """Return the row that EXISTING_PAYMENTS_STATEMENT yields once `payload` is recorded."""
+    return {
+        "id": payment_id,
+        "due_id": payload.due_id,
+        "amount": payload.amount,
+        "mode": payload.mode,
+        "paid_on": payload.paid_on,
+        "reference": payload.reference or None,
+    }

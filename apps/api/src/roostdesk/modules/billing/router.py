@@ -174,8 +174,8 @@ def list_payments(
 def record_payment(actor: ActorDep, session: SessionDep, payload: PaymentCreate) -> PaymentResponse:
     """Record a payment of at most the due's balance."""
     due = get_authorized_record(session, Due, payload.due_id, actor, PERMISSION, for_update=True)
-    [payment] = payments.record_payments(session, actor=actor, dues=[due], payloads=[payload])
-    return queries.get_payment(session, payment_id=payment.id)
+    [payment_id] = payments.record_payments(session, actor=actor, dues=[due], payloads=[payload])
+    return queries.get_payment(session, payment_id=payment_id)
 
 
 @router.post("/payments/batch", status_code=201)
@@ -186,10 +186,9 @@ def record_payment_batch(
     locked_dues = dues.lock_dues_by_id(session, due_ids=[item.due_id for item in payload.payments])
     for due in locked_dues:
         actor.require_permission(PERMISSION, due.property_id)
-    recorded_payments = payments.record_payments(
+    payment_ids = payments.record_payments(
         session, actor=actor, dues=locked_dues, payloads=payload.payments
     )
-    payment_ids = [payment.id for payment in recorded_payments]
     return PaymentBatchResponse(items=queries.get_payments(session, payment_ids=payment_ids))
 
 
