@@ -12,6 +12,7 @@ from roostdesk.resources import Resources
 
 
 async def get_resources(connection: HTTPConnection) -> Resources:
+    """Other dependencies call this directly, since FastAPI walks their tree again at each use."""
     resources: Resources = connection.app.state.resources
     return resources
 
@@ -20,8 +21,9 @@ ResourcesDep = Annotated[Resources, Depends(get_resources)]
 
 
 async def open_session(
-    resources: ResourcesDep, background_tasks: BackgroundTasks
+    connection: HTTPConnection, background_tasks: BackgroundTasks
 ) -> AsyncIterator[Session]:
+    resources = await get_resources(connection)
     async with resources.begin_transaction() as session:
         background_tasks.add_task(resources.run_after_commit_jobs, session)
         yield session

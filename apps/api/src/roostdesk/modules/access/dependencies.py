@@ -1,9 +1,9 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from roostdesk.dependencies import ResourcesDep, SessionDep
+from roostdesk.dependencies import SessionDep, get_resources
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.service import load_actor
 from roostdesk.modules.access.tokens import TokenClaims, decode_access_token
@@ -11,8 +11,9 @@ from roostdesk.modules.access.tokens import TokenClaims, decode_access_token
 
 async def get_token_claims(
     credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
-    resources: ResourcesDep,
+    request: Request,
 ) -> TokenClaims:
+    resources = await get_resources(request)
     return decode_access_token(credentials.credentials, secret=resources.settings.jwt_secret)
 
 

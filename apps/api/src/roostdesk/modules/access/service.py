@@ -42,7 +42,8 @@ ACTOR_STATEMENT = (
 
 def load_actor(session: Session, *, user_id: UUID, token_id: UUID | None = None) -> Actor:
     """Raises UnauthorizedError if `user_id` is unknown or `token_id` is revoked."""
-    rows = session.execute(ACTOR_STATEMENT, {"user_id": user_id, "token_id": token_id}).all()
+    parameters = {"user_id": user_id, "token_id": token_id}
+    rows = session.connection().execute(ACTOR_STATEMENT, parameters).all()
     if not rows:
         raise UnauthorizedError
     membership_rows = [row for row in rows if row.property_id is not None]

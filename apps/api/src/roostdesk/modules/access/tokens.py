@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -48,5 +49,6 @@ def decode_access_token(token: str, *, secret: SecretStr) -> TokenClaims:
     )
 
 
+@cache
 def _load_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), SIGNING_ALGORITHM)
