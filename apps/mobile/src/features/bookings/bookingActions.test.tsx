@@ -44,6 +44,21 @@ describe('moving', () => {
     });
   });
 
+  it.each<[string, Partial<BedResponse>]>([
+    ['leaves it', {}],
+    ['is replaced', { status: 'occupied', bookingId: 'booking-3' }],
+  ])('requests the chosen bed, not a swap, after its tenant %s', async (_change, updatedBed) => {
+    const { api, services } = await chooseBed({ status: 'occupied', bookingId: 'booking-2' });
+    api.stubRoutes({ 'GET /rooms': createPage([buildRoom({ beds: [buildBed(updatedBed)] })]) });
+    emitChange(services, 'tenancy');
+
+    await pressButton('Move tenant');
+
+    expect(api.getRequests('POST /bookings/booking-1/transfer-bed')[0]?.body).toEqual({
+      bedId: 'bed-a',
+    });
+  });
+
   it('refuses a blocked bed', async () => {
     await chooseBed({ status: 'blocked' });
 

@@ -49,6 +49,9 @@ function TransferForm({ booking }: { booking: BookingResponse }) {
     room.beds.map((bed) => ({ ...bed, roomNumber: room.number, bedLabel: bed.label })),
   );
   const findBed = (bedId: string) => beds.find(({ id }) => id === bedId);
+  // A swap with a tenant who has left the chosen bed would take that tenant's new bed.
+  const findSwapBookingId = (bedId: string, otherBookingId: string | null) =>
+    findBed(bedId)?.bookingId === otherBookingId ? otherBookingId : null;
 
   const form = useAppForm({
     schema: z.object({
@@ -59,10 +62,12 @@ function TransferForm({ booking }: { booking: BookingResponse }) {
       otherBookingId: z.string().nullable(),
     }),
     defaultValues: { bedId: '', otherBookingId: null },
-    saveValues: ({ bedId, otherBookingId }) =>
-      otherBookingId
-        ? swapMutation.mutateAsync(otherBookingId)
-        : transferMutation.mutateAsync(bedId),
+    saveValues: ({ bedId, otherBookingId }) => {
+      const swapBookingId = findSwapBookingId(bedId, otherBookingId);
+      return swapBookingId
+        ? swapMutation.mutateAsync(swapBookingId)
+        : transferMutation.mutateAsync(bedId);
+    },
     onSaved: (movedBooking) => {
       showSuccessToast(
         t('transfers.moved', { name: booking.tenantName, bed: formatBedName(movedBooking) }),
@@ -75,13 +80,14 @@ function TransferForm({ booking }: { booking: BookingResponse }) {
     name: ['bedId', 'otherBookingId'],
   });
   const newBed = findBed(bedId);
+  const isSwap = findSwapBookingId(bedId, otherBookingId) !== null;
 
   return (
     <FormScreen
       form={form}
       title={t('transfers.title')}
       subtitle={formatTenantAndBed(booking)}
-      submitLabel={t(otherBookingId ? 'transfers.swap' : 'transfers.move')}
+      submitLabel={t(isSwap ? 'transfers.swap' : 'transfers.move')}
     >
       <QueryContent query={roomsQuery} errorTitle={t('rooms.loadFailed')} isInline>
         {() => (
@@ -102,7 +108,7 @@ function TransferForm({ booking }: { booking: BookingResponse }) {
         <>
           <RowGroup>
             <TransferRow name={booking.tenantName} from={booking} to={newBed} />
-            {otherBookingId && newBed.tenantName ? (
+            {isSwap && newBed.tenantName ? (
               <TransferRow name={newBed.tenantName} from={newBed} to={booking} />
             ) : null}
           </RowGroup>
