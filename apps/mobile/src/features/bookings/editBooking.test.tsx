@@ -57,3 +57,12 @@ it('prorates the first rent again for a new check-in date', async () => {
     firstRentAmount: '2903.00',
   });
 });
+
+it('does not send a full first rent again for a new check-in date', async () => {
+  const { api } = await openEditForm({ ...RESERVED_BOOKING, firstRentAmount: '9000.00' });
+  await pickDate('Check-in date', '2027-01-22');
+
+  await pressButton('Save changes');
+
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ checkInDate: '2027-01-22' });
+});

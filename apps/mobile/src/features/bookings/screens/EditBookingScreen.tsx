@@ -64,8 +64,8 @@ function ReservedBookingForm({ booking }: { booking: BookingResponse }) {
     saveValues: (values) => {
       const { firstRent, ...fields } = values;
       const changes = pickChanges(booking, fields);
-      const hasSameRentTerms =
-        firstRent === savedFirstRent && !changes.rent && !changes.checkInDate;
+      const hasSameBilledDays = firstRent === 'full' || !changes.checkInDate;
+      const hasSameRentTerms = firstRent === savedFirstRent && !changes.rent && hasSameBilledDays;
       const firstRentAmount = hasSameRentTerms
         ? undefined
         : toDecimal(calculateFirstRent(toPaise(values.rent), values));
