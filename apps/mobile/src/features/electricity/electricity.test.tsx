@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
+import { emitChange } from '@/testing/emitChange';
 import { createPage, failWithStatus } from '@/testing/fakeApi';
 import { buildMeter, buildMeterReading } from '@/testing/fixtures/electricity';
 import { renderApp } from '@/testing/renderApp';
@@ -82,6 +83,31 @@ it('starts from the reading that another user has just saved', async () => {
   await pressButton('Charge ₹1,000');
 
   expect(await screen.findByRole('button', { name: 'Charge ₹40' })).toBeOnTheScreen();
+});
+
+describe('when a reading at a newer rate loads while the form is open', () => {
+  async function receiveNewerReading({ api, services }: Awaited<ReturnType<typeof renderApp>>) {
+    await screen.findByDisplayValue('1000');
+    const lastReading = buildMeterReading({ id: 'reading-2', reading: '1120.00', rate: '10.00' });
+    api.stubRoutes({ 'GET /meters': createPage([buildMeter({ lastReading })]) });
+    emitChange(services, 'ledger');
+    await screen.findByDisplayValue('1120');
+  }
+
+  it('suggests that rate', async () => {
+    await receiveNewerReading(await openReadingForm());
+
+    expect(screen.getByLabelText('Rate per unit')).toHaveDisplayValue('10');
+  });
+
+  it('keeps a typed rate', async () => {
+    const app = await openReadingForm();
+    await fillField('Rate per unit', '9');
+
+    await receiveNewerReading(app);
+
+    expect(screen.getByLabelText('Rate per unit')).toHaveDisplayValue('9');
+  });
 });
 
 it('warns when the previous reading goes back over billed units', async () => {

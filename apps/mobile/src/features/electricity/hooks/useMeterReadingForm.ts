@@ -74,12 +74,13 @@ function buildEqualShares({ tenants }: MeterResponse, costPaise: number): Record
 export function useMeterReadingForm(meter: MeterResponse, suggestedRate: string | undefined) {
   const createMutation = useCreateMeterReadingMutation();
   const savedReading = meter.lastReading ? formatReading(meter.lastReading.reading) : '';
+  const defaultRate = suggestedRate ? toAmountInput(suggestedRate) : '';
   const form = useAppForm({
     schema: meterReadingSchema,
     defaultValues: {
       previousReading: savedReading,
       reading: '',
-      rate: suggestedRate ? toAmountInput(suggestedRate) : '',
+      rate: defaultRate,
       dueDate: getToday(),
       shareByBookingId: buildEqualShares(meter, 0),
     },
@@ -91,7 +92,7 @@ export function useMeterReadingForm(meter: MeterResponse, suggestedRate: string 
       goBack();
     },
   });
-  const { control, setValue } = form;
+  const { control, getFieldState, resetField, setValue } = form;
   const [previousReading, reading, rate, shareByBookingId] = useWatch({
     control,
     name: ['previousReading', 'reading', 'rate', 'shareByBookingId'],
@@ -101,6 +102,13 @@ export function useMeterReadingForm(meter: MeterResponse, suggestedRate: string 
 
   // A reading that another user saves meanwhile becomes previousReading, so no unit is billed twice.
   useEffect(() => setValue('previousReading', savedReading), [savedReading, setValue]);
+
+  // The form can open on a cached meter, whose rate a later reading has replaced.
+  useEffect(() => {
+    if (!getFieldState('rate').isDirty) {
+      resetField('rate', { defaultValue: defaultRate });
+    }
+  }, [defaultRate, getFieldState, resetField]);
 
   const resetShares = () => setValue('shareByBookingId', buildEqualShares(meter, costPaise));
   const resetOutdatedShares = useEffectEvent(resetShares);
