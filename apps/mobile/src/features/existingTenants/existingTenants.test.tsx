@@ -47,6 +47,17 @@ it('saves a tenant who is already staying, with a blank amount as zero', async (
   });
 });
 
+it.each([
+  ['2025-06-11', '5 Jan'],
+  ['2027-01-08', '8 Jan'],
+])('for a check-in on %s, says that the first rent is due on %s', async (checkInDate, dueDate) => {
+  await openExistingTenantForm();
+
+  await pickDate('Check-in date', checkInDate);
+
+  expect(screen.getByText(`It is billed now, as due on ${dueDate}`)).toBeOnTheScreen();
+});
+
 it('keeps the opening balances through a switch and back', async () => {
   await fillExistingTenantForm();
 

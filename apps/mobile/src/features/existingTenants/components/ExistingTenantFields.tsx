@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/display/Text';
@@ -20,6 +21,7 @@ interface ExistingTenantFieldsProps {
 
 export function ExistingTenantFields({ form, rentDueDay, bedField }: ExistingTenantFieldsProps) {
   const { t } = useTranslation();
+  const checkInDate = useWatch({ control: form.control, name: 'checkInDate' });
   return (
     <>
       <ContactFields
@@ -58,7 +60,12 @@ export function ExistingTenantFields({ form, rentDueDay, bedField }: ExistingTen
           placeholder="0"
         />
       </EqualColumns>
-      <FirstBillingField form={form} name="firstBillingPeriod" rentDueDay={rentDueDay} />
+      <FirstBillingField
+        form={form}
+        name="firstBillingPeriod"
+        rentDueDay={rentDueDay}
+        checkInDate={checkInDate}
+      />
       <Text variant="small" color="secondaryText">
         {t('existingTenants.balancesHint')}
       </Text>

@@ -14,6 +14,8 @@ import { getCurrentPeriod, getToday, shiftPeriod } from '@/utils/dates';
 
 type FirstBillingFieldProps<TInput extends FieldValues> = Omit<FieldProps<TInput>, 'label'> & {
   rentDueDay: number;
+  /** A check-in after the rent day is the first rent's due date. */
+  checkInDate?: string;
 };
 
 /** Holds this month's period or the next. It has no default: a wrong one bills a month twice. */
@@ -21,6 +23,7 @@ export function FirstBillingField<TInput extends FieldValues>({
   form,
   name,
   rentDueDay,
+  checkInDate = '',
 }: FirstBillingFieldProps<TInput>) {
   const { t } = useTranslation();
   const { value, error, onChange } = useField(form, name);
@@ -32,7 +35,8 @@ export function FirstBillingField<TInput extends FieldValues>({
   ];
 
   function describeFirstRent(period: string) {
-    const dueDate = getRentDueDate(period, rentDueDay);
+    const rentDate = getRentDueDate(period, rentDueDay);
+    const dueDate = checkInDate > rentDate ? checkInDate : rentDate;
     const date = formatShortDate(dueDate);
     return dueDate <= getToday()
       ? t('existingTenants.firstRentNow', { date })
