@@ -1,9 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
+import type { DueResponse } from '@roostdesk/contracts';
 
 import {
+  callApi,
+  createBooking,
+  createOwnerWithRoom,
   expect,
   getDemoAccount,
   getDemoPropertyId,
+  getIndiaDate,
+  getVisibleText,
+  listItems,
   openAppAs,
   pressButton,
   test,
@@ -34,6 +41,22 @@ test('the occupancy legend has two aligned columns', async ({ page }) => {
   const labels = page.getByText(/^\d+ (occupied|reserved|vacant|blocked)$/);
   await expect(labels).toHaveCount(4);
   expect(await countColumns(labels)).toBe(2);
+});
+
+test("the Dashboard's paid amount takes one line", async ({ page }) => {
+  const { account, propertyId, bed } = await createOwnerWithRoom();
+  const booking = await createBooking(account, bed.id, { rent: '10000000.00' });
+  const dues = await listItems<DueResponse>(account, `/dues?bookingId=${booking.id}`);
+  await callApi(account, 'POST', '/payments', {
+    dueId: dues.find(({ kind }) => kind === 'rent')?.id,
+    amount: '9999999.50',
+    mode: 'bank',
+    paidOn: getIndiaDate(),
+  });
+
+  await openAppAs(page, account, { propertyId, language: 'hi' });
+
+  expect(await countTextLines(getVisibleText(page, '₹99,99,999.50'))).toBe(1);
 });
 
 test('the month totals are stacked', async ({ page }) => {

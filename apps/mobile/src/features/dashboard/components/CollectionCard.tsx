@@ -7,19 +7,25 @@ import { Text } from '@/components/display/Text';
 import { Card } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Flex';
 import { formatMonth } from '@/utils/dateFormat';
-import { getCurrentPeriod } from '@/utils/dates';
+import { toIndiaDate } from '@/utils/dates';
 import { formatAmount, toPaise } from '@/utils/money';
 
-export function CollectionCard({ dashboard }: { dashboard: DashboardResponse }) {
+interface CollectionCardProps {
+  dashboard: DashboardResponse;
+  /** When `dashboard` was fetched. Its figures are for that month, which offline can be past. */
+  dataUpdatedAt: number;
+}
+
+export function CollectionCard({ dashboard, dataUpdatedAt }: CollectionCardProps) {
   const { t } = useTranslation();
   const { monthPaidAmount, monthBilledAmount } = dashboard;
 
   return (
     <Card onPress={() => router.navigate('/payments?filter=unpaid')}>
-      <Row>
-        <Column gap="none" fill>
+      <Row gap="xs" justify="space-between" wrap>
+        <Column gap="none">
           <Text variant="small" color="secondaryText">
-            {t('dashboard.duesPaid', { month: formatMonth(getCurrentPeriod()) })}
+            {t('dashboard.duesPaid', { month: formatMonth(toIndiaDate(dataUpdatedAt)) })}
           </Text>
           <Text variant="title">{formatAmount(monthPaidAmount)}</Text>
         </Column>

@@ -27,7 +27,7 @@ export function ManagerDashboard() {
           <Section title={t('common.today')}>
             <DashboardTiles dashboard={dashboard} />
           </Section>
-          <CollectionCard dashboard={dashboard} />
+          <CollectionCard dashboard={dashboard} dataUpdatedAt={dashboardQuery.dataUpdatedAt} />
           <Shortcuts />
         </>
       )}

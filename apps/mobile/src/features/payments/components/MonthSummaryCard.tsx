@@ -10,7 +10,7 @@ import { QueryContent } from '@/components/states/QueryView';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useScope } from '@/session/scope';
 import { formatMonth } from '@/utils/dateFormat';
-import { getCurrentPeriod } from '@/utils/dates';
+import { toPeriod } from '@/utils/dates';
 import { formatAmount, toPaise } from '@/utils/money';
 
 import { useDueSummaryQuery } from '../hooks/dueQueries';
@@ -26,12 +26,19 @@ const SKELETON = (
 
 export function MonthSummaryCard() {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState(getCurrentPeriod);
-  const summaryQuery = useDueSummaryQuery(useScope().propertyId, period);
+  const { propertyId, today } = useScope();
+  const currentPeriod = toPeriod(today);
+  // Null follows the current month, because the tab stays mounted across a month's end.
+  const [otherPeriod, setOtherPeriod] = useState<string | null>(null);
+  const period = otherPeriod ?? currentPeriod;
+  const summaryQuery = useDueSummaryQuery(propertyId, period);
 
   return (
     <Card>
-      <MonthStepper period={period} onChange={setPeriod} />
+      <MonthStepper
+        period={period}
+        onChange={(newPeriod) => setOtherPeriod(newPeriod === currentPeriod ? null : newPeriod)}
+      />
       <QueryContent
         query={summaryQuery}
         errorTitle={t('payments.totalsLoadFailed')}
