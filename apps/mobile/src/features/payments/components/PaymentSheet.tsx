@@ -1,9 +1,7 @@
-import type { BalanceResponse } from '@roostdesk/contracts';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { QueryState } from '@/api/queryState';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Sheet, type SheetProps } from '@/components/overlays/Sheet';
 import { QueryContent } from '@/components/states/QueryView';
@@ -23,13 +21,11 @@ import { PaymentFields } from './PaymentFields';
 interface PaymentSheetProps extends Pick<SheetProps, 'headerAction' | 'onClose'> {
   payer: Payer;
   initialDueId?: string;
-  /** The list that shows `payer`, which can be newer than the property's unpaid dues. */
-  balancesQuery?: QueryState<BalanceResponse[]>;
 }
 
-export function PaymentSheet({ payer, initialDueId, balancesQuery, ...props }: PaymentSheetProps) {
+export function PaymentSheet({ payer, initialDueId, ...props }: PaymentSheetProps) {
   const { t } = useTranslation();
-  const duesQuery = usePayableDuesQuery(payer, balancesQuery);
+  const duesQuery = usePayableDuesQuery(payer);
   const payableDues = duesQuery.data ?? [];
   const sheetProps = {
     ...props,

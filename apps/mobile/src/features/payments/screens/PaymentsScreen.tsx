@@ -86,7 +86,6 @@ export function PaymentsScreen() {
       {payer && (
         <PaymentSheet
           payer={payer}
-          balancesQuery={balancesQuery}
           headerAction={
             <>
               <RemindButton recipient={latestPayer ?? payer} isIconOnly />
