@@ -18,10 +18,15 @@ interface TicketFormOptions {
   savePayload(payload: TicketPayload): void;
 }
 
+/** A draft can name a record that is no longer in `options`, which the form shows as none. */
+function getSelectedId(id: string | null, options: { id: string }[] | undefined): string | null {
+  return options && !options.some((option) => option.id === id) ? null : id;
+}
+
 export function useTicketForm(options: TicketFormOptions): AppForm<TicketFormInput> {
   const { initialTicket, propertyName, savePayload } = options;
   const { propertyId } = initialTicket;
-  const { rooms = [], assets = [], assignees = [] } = useWorkOptionsQuery(propertyId).data ?? {};
+  const { rooms, assets, assignees } = useWorkOptionsQuery(propertyId).data ?? {};
 
   return useAppForm({
     schema: ticketSchema,
@@ -43,13 +48,16 @@ export function useTicketForm(options: TicketFormOptions): AppForm<TicketFormInp
           // An edited draft keeps its id, which its queued comments refer to.
           id: initialTicket.id ?? randomUUID(),
           propertyId,
+          roomId: getSelectedId(fields.roomId, rooms),
+          assetId: getSelectedId(fields.assetId, assets),
+          assigneeId: getSelectedId(fields.assigneeId, assignees),
           photoId: photo?.id ?? null,
         },
         names: {
           propertyName,
-          roomNumber: rooms.find(({ id }) => id === fields.roomId)?.number ?? null,
-          assetName: assets.find(({ id }) => id === fields.assetId)?.name ?? null,
-          assigneeName: assignees.find(({ id }) => id === fields.assigneeId)?.name ?? null,
+          roomNumber: rooms?.find(({ id }) => id === fields.roomId)?.number ?? null,
+          assetName: assets?.find(({ id }) => id === fields.assetId)?.name ?? null,
+          assigneeName: assignees?.find(({ id }) => id === fields.assigneeId)?.name ?? null,
         },
       }),
     onSaved: () => {
