@@ -106,6 +106,24 @@ def test_reply_sets_the_status(owner_client, marketplace_client, partner_ticket)
     assert get_ticket(owner_client, partner_ticket)["status"] == "resolved"
 
 
+@pytest.mark.parametrize(
+    ("status", "expected_name"), [("open", None), ("in_progress", None), ("closed", "Suresh")]
+)
+def test_reply_clears_a_removed_assignee_only_when_it_reopens(
+    owner_client, staff_client, marketplace_client, partner_ticket, status, expected_name
+):
+    assignment = {"assigneeId": str(staff_client.user.id)}
+    owner_client.patch(f"/tickets/{partner_ticket['id']}", json=assignment)
+    send_reply(marketplace_client, partner_ticket)
+    memberships = list_items(owner_client, "/memberships")
+    [staff_membership] = [member for member in memberships if member["role"] == "staff"]
+    owner_client.delete(f"/memberships/{staff_membership['id']}")
+
+    send_reply(marketplace_client, partner_ticket, externalId="reply-2", status=status)
+
+    assert get_ticket(owner_client, partner_ticket)["assigneeName"] == expected_name
+
+
 def test_reply_notifies_the_managers(manager_client, marketplace_client, partner_ticket):
     send_reply(marketplace_client, partner_ticket)
 

@@ -9,6 +9,7 @@ from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.service import get_record
 from roostdesk.modules.notifications.service import notify_members
 from roostdesk.modules.tickets.schemas import CommentCreate, TicketReply
+from roostdesk.modules.tickets.service import find_removed_assignee_id
 
 
 def create_comment(
@@ -41,6 +42,8 @@ def create_comment(
 
 
 def record_marketplace_reply(session: Session, *, payload: TicketReply) -> Comment:
+    ticket = get_record(session, Ticket, payload.ticket_id)
+    removed_assignee_id = find_removed_assignee_id(session, ticket=ticket, status=payload.status)
     # The lock serializes repeats of external_id.
     ticket = get_record(session, Ticket, payload.ticket_id, for_update=True)
     if ticket.kind is not TicketKind.TO_MARKETPLACE:
@@ -58,6 +61,8 @@ def record_marketplace_reply(session: Session, *, payload: TicketReply) -> Comme
         external_id=payload.external_id,
     )
     ticket.status = payload.status
+    if ticket.assignee_id == removed_assignee_id:
+        ticket.assignee_id = None
     session.add(comment)
     session.flush()
     notify_members(

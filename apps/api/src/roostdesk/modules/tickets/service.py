@@ -24,6 +24,7 @@ from roostdesk.modules.marketplace.jobs import deliver_ticket
 from roostdesk.modules.notifications.service import notify_members
 from roostdesk.modules.photos.service import attach_photo
 from roostdesk.modules.tickets import errors
+from roostdesk.modules.tickets.queries import CURRENT_STATUSES
 from roostdesk.modules.tickets.schemas import TicketCreate, TicketStatusChange
 from roostdesk.modules.work.references import lock_membership, validate_references
 from roostdesk.resources import JobQueue, add_after_commit_job
@@ -76,10 +77,7 @@ def change_ticket_status(
     if payload.asset_condition is not None:
         asset = _lock_repaired_asset(session, ticket, status=payload.status)
         set_asset_condition(session, actor=actor, asset=asset, condition=payload.asset_condition)
-    # A member's removal unassigns only the tickets that are open at that time.
-    removed_assignee_id = (
-        _find_removed_assignee_id(session, ticket) if payload.status is TicketStatus.OPEN else None
-    )
+    removed_assignee_id = find_removed_assignee_id(session, ticket=ticket, status=payload.status)
     ticket = get_record(session, Ticket, ticket.id, for_update=True)
     _validate_status_change(ticket, status=payload.status)
     if ticket.assignee_id == removed_assignee_id:
@@ -98,6 +96,17 @@ def change_ticket_status(
     session.flush()
 
 
+def find_removed_assignee_id(
+    session: Session, *, ticket: Ticket, status: TicketStatus
+) -> UUID | None:
+    """Return the assignee to clear when `ticket` takes `status`. Call it before the lock."""
+    # A member's removal unassigns only the tickets that are open at that time.
+    if status not in CURRENT_STATUSES or ticket.assignee_id is None:
+        return None
+    membership_id = lock_membership(session, ticket.assignee_id, ticket.property_id)
+    return None if membership_id else ticket.assignee_id
+
+
 def _validate_status_change(ticket: Ticket, *, status: TicketStatus) -> None:
     if ticket.kind is TicketKind.TO_MARKETPLACE:
         raise errors.MarketplaceTicketStatusError
@@ -114,12 +123,6 @@ def _lock_repaired_asset(session: Session, ticket: Ticket, *, status: TicketStat
     if not is_asset_repair or status is not TicketStatus.RESOLVED:
         raise errors.AssetConditionNotAllowedError
     return session.get_one(Asset, ticket.asset_id, with_for_update={"key_share": True})
-
-
-def _find_removed_assignee_id(session: Session, ticket: Ticket) -> UUID | None:
-    if ticket.assignee_id and not lock_membership(session, ticket.assignee_id, ticket.property_id):
-        return ticket.assignee_id
-    return None
 
 
 def _notify_assignee(session: Session, actor: Actor, ticket: Ticket) -> None:
