@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createPage } from '@/testing/fakeApi';
+import { emitChange } from '@/testing/emitChange';
+import { createPage, dropConnection } from '@/testing/fakeApi';
 import { buildRoom } from '@/testing/fixtures/rooms';
 import { renderApp } from '@/testing/renderApp';
 import { fillField, pressButton, pressOption } from '@/testing/userActions';
@@ -39,6 +40,25 @@ it('saves all rooms in one request, skipping a number that is in use', async () 
   expect(api.getRequests('POST /rooms/batch')).toMatchObject([
     { body: { rooms, sharing: 2, monthlyRent: '8000.00' } },
   ]);
+});
+
+it('repeats the same request after a lost response, although its rooms now exist', async () => {
+  const { api, services } = await fillBatchForm('1', '1', '1');
+  api.stubRoutes({ 'POST /rooms/batch': dropConnection });
+  await pressButton('Save 1 room');
+  await screen.findByText(/Could not reach the server/);
+  api.stubRoutes({
+    'GET /rooms': createPage([buildRoom(), buildRoom({ id: 'room-2', number: '102' })]),
+  });
+  await emitChange(services, 'tenancy');
+  await waitFor(async () =>
+    expect(await services.cacheStorage.getItem('queries')).toContain('room-2'),
+  );
+
+  await pressButton('Save 1 room');
+
+  const [firstRequest, secondRequest] = api.getRequests('POST /rooms/batch');
+  expect(secondRequest).toEqual(firstRequest);
 });
 
 it.each([

@@ -2,6 +2,7 @@ import type { PropertyResponse } from '@roostdesk/contracts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { isRefusal, normalizeError } from '@/api/errors';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { AmountField, TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
@@ -41,6 +42,12 @@ function LoadedBatchForm({
 }: RoomFormProps & { existingNumbers: string[] }) {
   const { t } = useTranslation();
   const createMutation = useCreateRoomBatchMutation();
+  // After a lost response the sent rooms may exist. Skipping their numbers would add a second set.
+  const isRefused = isRefusal(normalizeError(createMutation.error));
+  const sentRooms = isRefused ? [] : (createMutation.variables?.rooms ?? []);
+  const skippedNumbers = existingNumbers.filter(
+    (number) => !sentRooms.some((room) => room.number === number),
+  );
   const form = useAppForm({
     schema: roomBatchSchema,
     defaultValues: {
@@ -51,7 +58,7 @@ function LoadedBatchForm({
       monthlyRent: '',
     },
     saveValues: ({ sharing, monthlyRent, ...layout }) => {
-      const rooms = listPlannedRooms(planFloors(layout, existingNumbers));
+      const rooms = listPlannedRooms(planFloors(layout, skippedNumbers));
       return createMutation.mutateAsync({ propertyId: property.id, rooms, sharing, monthlyRent });
     },
     onSaved: ({ items }) => {
@@ -62,7 +69,7 @@ function LoadedBatchForm({
 
   const input = useWatch({ control: form.control });
   const layout = floorLayoutSchema.safeParse(input).data;
-  const floors = layout ? planFloors(layout, existingNumbers) : [];
+  const floors = layout ? planFloors(layout, skippedNumbers) : [];
   const count = listPlannedRooms(floors).length;
 
   return (
