@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, type RouteStubs } from '@/testing/fakeApi';
 import { buildDashboard } from '@/testing/fixtures/dashboard';
@@ -60,6 +60,20 @@ it('sends only the edited field of a room', async () => {
   await pressButton('Save room');
 
   expect(api.getRequests('PATCH /rooms/room-1')[0]?.body).toEqual({ number: '111' });
+});
+
+it('refetches the tickets, which show room numbers, after a room is edited', async () => {
+  const { api } = await renderRooms({
+    'GET /tickets': createPage([]),
+    'PATCH /rooms/room-1': buildRoom(),
+  });
+  await pressButton('Actions for room 101');
+  await pressButton('Edit room');
+  await fillField('Room number', '111');
+
+  await pressButton('Save room');
+
+  await waitFor(() => expect(api.getRequests('GET /tickets')).toHaveLength(2));
 });
 
 it('sends only the edited field of a bed', async () => {

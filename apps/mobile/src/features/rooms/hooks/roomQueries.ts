@@ -57,7 +57,7 @@ export function useCreateRoomBatchMutation() {
 }
 
 export function useUpdateRoomMutation(id: string) {
-  return useApiMutation(['tenancy'], (_options, body: RoomUpdate) =>
+  return useApiMutation(['tenancy', 'tickets'], (_options, body: RoomUpdate) =>
     updateRoom({ path: { id }, body }),
   );
 }
