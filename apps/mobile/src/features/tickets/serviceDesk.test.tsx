@@ -89,6 +89,17 @@ it('sends a new ticket with its room and assignee', async () => {
   ]);
 });
 
+it('raises a ticket in the property that the route names, while another is selected', async () => {
+  const { api } = await renderApp({
+    path: '/tickets/new?propertyId=property-2',
+    properties: [buildProperty(), buildProperty({ id: 'property-2', name: 'Cedar Court' })],
+  });
+  await fillField('Title', 'Lift stuck');
+  await pressButton('Raise ticket');
+
+  expect(api.getRequests('POST /tickets')[0]?.body).toMatchObject({ propertyId: 'property-2' });
+});
+
 it('requires a title', async () => {
   await renderApp({ path: '/tickets/new' });
   await pressButton('Raise ticket');

@@ -18,16 +18,19 @@ interface PropertyPromptProps {
 }
 
 /**
- * Wraps a screen that needs one property. Under "All properties" it first asks which, unless the
- * route has a `propertyId` parameter.
+ * Wraps a screen that needs one property: the route's `propertyId`, or else the selected one. Under
+ * "All properties" it first asks which.
  */
 export function PropertyPrompt({ title, permission, children }: PropertyPromptProps) {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ propertyId?: string }>();
   const [propertyId, setPropertyId] = useState(params.propertyId);
-  const candidates = useScope().getPermittedProperties(permission);
+  const { getProperty, getPermittedProperties, hasPermission } = useScope();
+  const candidates = getPermittedProperties(permission);
+  const onlyCandidate = candidates.length === 1 ? candidates[0] : undefined;
+  // A record's screen stays open after a notification selects another property.
   const property =
-    candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === propertyId);
+    propertyId && hasPermission(permission, propertyId) ? getProperty(propertyId) : onlyCandidate;
 
   if (property) {
     // The key keeps input for one property from being saved to another after access changes.
