@@ -21,7 +21,8 @@ import { usePropertiesQuery } from '../hooks/propertyQueries';
 /** With `isInitial`, it replaces the tabs until a property is selected. */
 export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolean }) {
   const { t } = useTranslation();
-  const { properties, propertyId, isAllProperties, canSelectAllProperties } = useScope();
+  const { properties, propertyId, isAllProperties, canSelectAllProperties, hasPermission } =
+    useScope();
   const propertiesQuery = usePropertiesQuery();
   const selectProperty = useSelectProperty();
   const refreshControl = useRefreshControl();
@@ -59,7 +60,7 @@ export function PropertyPickerScreen({ isInitial = false }: { isInitial?: boolea
             <StaleDataBanner query={propertiesQuery} />
             {canSelectAllProperties && (
               <PortfolioCard
-                properties={properties}
+                properties={properties.filter(({ id }) => hasPermission('view_reports', id))}
                 isSelected={isAllProperties}
                 onPress={() => openSelection(ALL_PROPERTIES)}
               />

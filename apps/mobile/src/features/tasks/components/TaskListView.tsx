@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { QueryList } from '@/components/lists/QueryList';
 import { StateMessage } from '@/components/states/StateMessage';
+import { useScope } from '@/session/scope';
 import { formatRelativeWeekday } from '@/utils/dateFormat';
 import { getToday } from '@/utils/dates';
 
@@ -19,13 +20,17 @@ const TABS: TaskListTab[] = ['open', 'finished'];
 export function TaskListView(props: TaskViewProps) {
   const { scope, onAssigneeChange } = props;
   const { t } = useTranslation();
+  const { hasPermission } = useScope();
   const [tab, setTab] = useState<TaskListTab>('open');
   const query = useTaskListQuery(scope, tab);
   const isHistory = tab === 'finished';
   // The server's status picks the tab, so a task finished offline stays in view as Pending.
   const tasks = useLocalTasks(
     filterByAssignee(query.data ?? [], scope.assignee).filter(
-      (task) => task.module === scope.module && (isHistory || isTaskOpen(task)),
+      (task) =>
+        hasPermission('manage_work', task.propertyId) &&
+        task.module === scope.module &&
+        (isHistory || isTaskOpen(task)),
     ),
   );
 

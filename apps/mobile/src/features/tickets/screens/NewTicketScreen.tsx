@@ -14,9 +14,11 @@ import { ticketEntity } from '../ticketEntities';
 
 export function NewTicketScreen() {
   const { t } = useTranslation();
+  // "All properties" would not list a ticket of a property where the user is staff.
+  const permission = useScope().isAllProperties ? 'manage_work' : 'do_own_work';
 
   return (
-    <PropertyPrompt title={t('tickets.raise')} permission="do_own_work">
+    <PropertyPrompt title={t('tickets.raise')} permission={permission}>
       {(property) => <NewTicketForm property={property} />}
     </PropertyPrompt>
   );
