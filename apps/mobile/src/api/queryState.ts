@@ -5,6 +5,7 @@ export interface QueryState<TData> {
   data: TData | undefined;
   dataUpdatedAt: number;
   error: unknown;
+  errorUpdatedAt?: number;
   isPaused: boolean;
   refetch(): Promise<unknown>;
 }

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { QueryState } from './queryState';
+import { isUnavailable, type QueryState } from './queryState';
 
 function getPageItems<TRecord>(listData: unknown): TRecord[] {
   const { pages = [] } = listData as Partial<InfiniteData<{ items: TRecord[] }>>;
@@ -24,7 +24,7 @@ export function useListFallback<TRecord extends { id: string }>(
   id: string,
   getRecords: (listData: unknown) => TRecord[] = getPageItems,
 ): QueryState<TRecord> {
-  const { data, dataUpdatedAt, error, isPaused, refetch } = query;
+  const { data, dataUpdatedAt, error, errorUpdatedAt = Infinity, isPaused, refetch } = query;
   const cache = useQueryClient().getQueryCache();
   const subscribe = useCallback(
     (onChange: () => void) => cache.subscribe(notifyManager.batchCalls(onChange)),
@@ -40,11 +40,14 @@ export function useListFallback<TRecord extends { id: string }>(
       .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)
       .find(findRecord),
   );
+  // A task or ticket is listed again when it is assigned back to a staff member.
+  const isAccessRestored = isUnavailable(query) && (listState?.dataUpdatedAt ?? 0) > errorUpdatedAt;
 
   return {
     data: listState ? findRecord(listState) : data,
     dataUpdatedAt: listState?.dataUpdatedAt ?? dataUpdatedAt,
-    error,
+    error: isAccessRestored ? null : error,
+    errorUpdatedAt,
     isPaused,
     refetch,
   };

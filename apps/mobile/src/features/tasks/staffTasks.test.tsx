@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setTestClock } from '@/testing/clock';
+import { emitChange } from '@/testing/emitChange';
 import { createPage, failWithStatus, type RouteStubs } from '@/testing/fakeApi';
 import { PICKED_PHOTO_ID } from '@/testing/fakePhotos';
 import { buildProperty } from '@/testing/fixtures/account';
@@ -153,6 +154,22 @@ it('opens the detail of a listed task offline', async () => {
   await pressButton(/Room 101/);
 
   expect(await screen.findByLabelText('Assigned to: Sunita Devi')).toBeOnTheScreen();
+});
+
+it('opens a task offline after it was assigned away and back', async () => {
+  const { api, services } = await renderAsStaff({ 'GET /tasks/task-1': buildTask() });
+  await pressButton(/Room 101/);
+  api.stubRoutes({ 'GET /tasks': createPage([]), 'GET /tasks/task-1': failWithStatus(403) });
+  await emitChange(services, 'tasks');
+  await pressButton('Go back');
+  api.stubRoutes({ 'GET /tasks': createPage([buildTask()]) });
+  await emitChange(services, 'tasks');
+  await screen.findByText('Room 101');
+  await setOnline(false);
+
+  await pressButton(/Room 101/);
+
+  expect(await screen.findByRole('button', { name: 'Skip' })).toBeOnTheScreen();
 });
 
 it('hides the edit menu from staff', async () => {
