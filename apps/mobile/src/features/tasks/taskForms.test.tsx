@@ -6,7 +6,7 @@ import { emitChange } from '@/testing/emitChange';
 import { failWithStatus, type RouteStubs } from '@/testing/fakeApi';
 import { buildTask } from '@/testing/fixtures/tasks';
 import { renderApp } from '@/testing/renderApp';
-import { fillField, pressButton, pressOption, selectOption } from '@/testing/userActions';
+import { fillField, pickDate, pressButton, pressOption, selectOption } from '@/testing/userActions';
 
 setTestClock('2027-01-20T10:00:00+05:30');
 
@@ -49,6 +49,19 @@ it('schedules a floor in one request', async () => {
   expect(api.getRequests('POST /tasks/batch').map(({ body }) => body)).toMatchObject([
     { type: 'Cleaning', roomIds: ['room-1', 'room-2'], dueDate: '2027-01-20', recurrence: 'daily' },
   ]);
+});
+
+it('deselects a room that is removed while the form is open', async () => {
+  const { api, services } = await renderForm('/tasks/new');
+  await pressOption('Cleaning');
+  await pressButton('Rooms: Choose rooms');
+  await fireEventAsync.press(await screen.findByRole('checkbox', { name: 'First floor' }));
+  await pressButton('Done');
+  api.stubRoutes({ 'GET /work-options': { ...WORK_OPTIONS, rooms: WORK_OPTIONS.rooms.slice(1) } });
+  await emitChange(services, 'tenancy');
+  await pressButton('Schedule task');
+
+  expect(api.getRequests('POST /tasks/batch')[0]?.body).toMatchObject({ roomIds: ['room-2'] });
 });
 
 it('schedules a typed task for the asset that the route names', async () => {
@@ -101,6 +114,31 @@ it('changes the recurrence of a series', async () => {
 
   const [request] = api.getRequests('PATCH /task-series/series-1');
   expect(request?.body).toMatchObject({ recurrence: 'weekly' });
+});
+
+it('names no weekday for a series whose date and recurrence are unchanged', async () => {
+  await renderForm('/tasks/task-1/edit', {
+    'GET /tasks/task-1': buildTask({ recurrence: 'weekly' }),
+  });
+  await pressOption('This and future');
+
+  expect(screen.getByText('Repeats on the same days as before')).toBeOnTheScreen();
+});
+
+it('names the weekday of the new date of a series', async () => {
+  await renderForm('/tasks/task-1/edit', {
+    'GET /tasks/task-1': buildTask({ recurrence: 'weekly' }),
+  });
+  await pressOption('This and future');
+  await pickDate('Date', '2027-01-22');
+
+  expect(screen.getByText('Repeats every Friday')).toBeOnTheScreen();
+});
+
+it('does not show an assigned task as unassigned when the options fail to load', async () => {
+  await renderForm('/tasks/task-1/edit', { 'GET /work-options': failWithStatus(503) });
+
+  expect(await screen.findByRole('button', { name: 'Assign to: Not loaded' })).toBeOnTheScreen();
 });
 
 it('sends only the edited fields of a task', async () => {

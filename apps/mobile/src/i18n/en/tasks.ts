@@ -100,6 +100,7 @@ export const tasks = {
   saved: 'Task saved',
   reassign: 'Reassign',
   reassigned: 'Task reassigned',
+  scheduleUnchanged: 'Repeats on the same days as before',
   applyTo: 'Apply to',
   editScopes: { task: 'Only this task', series: 'This and future' },
   delete: 'Delete task',

@@ -5,5 +5,6 @@ export const work = {
   assignedTo: 'Assigned to',
   unassigned: 'Unassigned',
   none: 'None',
+  notLoaded: 'Not loaded',
   optionsLoadFailed: 'Could not load this list.',
 };

@@ -102,6 +102,7 @@ export const tasks: typeof en.tasks = {
   saved: 'काम सेव हो गया',
   reassign: 'किसी और को सौंपें',
   reassigned: 'काम सौंप दिया',
+  scheduleUnchanged: 'पहले वाले दिनों पर ही होगा',
   applyTo: 'किस पर लागू करें',
   editScopes: { task: 'सिर्फ़ यह काम', series: 'यह और आगे के' },
   delete: 'काम हटाएँ',

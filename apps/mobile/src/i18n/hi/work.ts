@@ -7,5 +7,6 @@ export const work: typeof en.work = {
   assignedTo: 'किसे सौंपा',
   unassigned: 'किसी को नहीं',
   none: 'कोई नहीं',
+  notLoaded: 'लोड नहीं हुआ',
   optionsLoadFailed: 'यह लिस्ट लोड नहीं हुई।',
 };

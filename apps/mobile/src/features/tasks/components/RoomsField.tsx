@@ -1,5 +1,5 @@
 import type { RoomOption } from '@roostdesk/contracts';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +32,15 @@ export function RoomsField<TInput extends FieldValues>({
   const boxStyle = useInputBoxStyle({ isFocused: isOpen, hasError: Boolean(error) });
   const closeSheet = () => setIsOpen(false);
   const roomCountText = t('tasks.roomCount', { count: roomIds.length });
+
+  // A removed room has no checkbox, so the user could not deselect it.
+  useEffect(() => {
+    const rooms = optionsQuery.data?.rooms;
+    const currentIds = rooms && roomIds.filter((id) => rooms.some((room) => room.id === id));
+    if (currentIds && currentIds.length < roomIds.length) {
+      onChange(currentIds);
+    }
+  }, [onChange, optionsQuery.data, roomIds]);
 
   function formatSelection(rooms: RoomOption[] = []): string {
     if (roomIds.length > MAX_LISTED_ROOM_COUNT) {

@@ -33,8 +33,9 @@ export function TaskTypeField<TInput extends FieldValues>({
 
 export function RecurrenceField<TInput extends FieldValues>({
   startDate,
+  hint,
   ...field
-}: TaskFieldProps<TInput> & { startDate: string }) {
+}: TaskFieldProps<TInput> & { startDate: string; hint?: string }) {
   const { t } = useTranslation();
   const { value: recurrence } = useField<TInput, Recurrence>(field.form, field.name);
 
@@ -42,10 +43,13 @@ export function RecurrenceField<TInput extends FieldValues>({
     <SegmentedField
       {...field}
       label={t('tasks.howOften')}
-      hint={t(`tasks.recurrenceHints.${recurrence}`, {
-        weekday: formatWithPattern(startDate, 'EEEE'),
-        dayOfMonth: formatWithPattern(startDate, 'd'),
-      })}
+      hint={
+        hint ??
+        t(`tasks.recurrenceHints.${recurrence}`, {
+          weekday: formatWithPattern(startDate, 'EEEE'),
+          dayOfMonth: formatWithPattern(startDate, 'd'),
+        })
+      }
       options={RECURRENCES.map((value) => ({ value, label: t(`tasks.recurrences.${value}`) }))}
     />
   );

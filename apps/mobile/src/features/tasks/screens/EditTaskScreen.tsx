@@ -66,7 +66,13 @@ function EditTaskForm({ task }: { task: TaskResponse }) {
       goBack();
     },
   });
-  const [scope, dueDate] = useWatch({ control: form.control, name: ['scope', 'dueDate'] });
+  const [scope, dueDate, recurrence] = useWatch({
+    control: form.control,
+    name: ['scope', 'dueDate', 'recurrence'],
+  });
+  // The series then keeps its own days, which differ from dueDate if this task was moved alone.
+  const isScheduleUnchanged =
+    isRepeating && dueDate === originalTask.dueDate && recurrence === originalTask.recurrence;
 
   return (
     <FormScreen
@@ -84,7 +90,12 @@ function EditTaskForm({ task }: { task: TaskResponse }) {
       <AssigneeField form={form} name="assigneeId" propertyId={propertyId} />
       <DateField form={form} name="dueDate" label={t('common.date')} />
       {canSetRecurrence(scope) && (
-        <RecurrenceField form={form} name="recurrence" startDate={dueDate} />
+        <RecurrenceField
+          form={form}
+          name="recurrence"
+          startDate={dueDate}
+          hint={isScheduleUnchanged ? t('tasks.scheduleUnchanged') : undefined}
+        />
       )}
     </FormScreen>
   );

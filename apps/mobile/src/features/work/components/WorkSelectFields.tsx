@@ -27,7 +27,8 @@ function WorkSelectField<TInput extends FieldValues>(props: WorkSelectFieldProps
     <SelectField
       {...fieldProps}
       options={[{ value: '', label: emptyLabel }, ...(data ? getOptions(data) : [])]}
-      placeholder={emptyLabel}
+      // It shows for an id that is not among the options.
+      placeholder={data ? emptyLabel : t('work.notLoaded')}
       hint={!data && (isError || isPaused) ? t('work.optionsLoadFailed') : hint}
     />
   );
