@@ -1,5 +1,4 @@
 import type { BookingResponse, DueResponse, PaymentResponse } from '@roostdesk/contracts';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,6 +8,7 @@ import { SummaryLine } from '@/components/display/SummaryLine';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { AmountField, TextField } from '@/components/forms/TextField';
 import { useAppForm } from '@/components/forms/useAppForm';
+import { useFieldDefault } from '@/components/forms/useFieldDefault';
 import { Card } from '@/components/layout/Card';
 import { Divider } from '@/components/layout/Divider';
 import { showSuccessToast } from '@/components/overlays/toastStore';
@@ -63,12 +63,7 @@ export function CancellationForm({ booking, dues, payments }: CancellationFormPr
   const refundPaise = parseAmount(useWatch({ control: form.control, name: 'refund' })) ?? 0;
 
   // A queued or another user's payment can arrive while the form is open.
-  const { getFieldState, resetField } = form;
-  useEffect(() => {
-    if (!getFieldState('refund').isDirty) {
-      resetField('refund', { defaultValue: formatAmountInput(receivedPaise) });
-    }
-  }, [getFieldState, resetField, receivedPaise]);
+  useFieldDefault(form, 'refund', formatAmountInput(receivedPaise));
 
   return (
     <FormScreen

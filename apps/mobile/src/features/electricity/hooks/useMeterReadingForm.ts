@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useAppForm } from '@/components/forms/useAppForm';
+import { useFieldDefault } from '@/components/forms/useFieldDefault';
 import { showSuccessToast } from '@/components/overlays/toastStore';
 import { getToday } from '@/utils/dates';
 import { amountOrZeroSchema, amountSchema } from '@/utils/fieldSchemas';
@@ -92,7 +93,7 @@ export function useMeterReadingForm(meter: MeterResponse, suggestedRate: string 
       goBack();
     },
   });
-  const { control, getFieldState, resetField, setValue } = form;
+  const { control, setValue } = form;
   const [previousReading, reading, rate, shareByBookingId] = useWatch({
     control,
     name: ['previousReading', 'reading', 'rate', 'shareByBookingId'],
@@ -104,11 +105,7 @@ export function useMeterReadingForm(meter: MeterResponse, suggestedRate: string 
   useEffect(() => setValue('previousReading', savedReading), [savedReading, setValue]);
 
   // The form can open on a cached meter, whose rate a later reading has replaced.
-  useEffect(() => {
-    if (!getFieldState('rate').isDirty) {
-      resetField('rate', { defaultValue: defaultRate });
-    }
-  }, [defaultRate, getFieldState, resetField]);
+  useFieldDefault(form, 'rate', defaultRate);
 
   const resetShares = () => setValue('shareByBookingId', buildEqualShares(meter, costPaise));
   const resetOutdatedShares = useEffectEvent(resetShares);
