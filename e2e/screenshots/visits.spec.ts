@@ -38,6 +38,11 @@ async function convertVisit({ page, t }: StepContext) {
   await page.getByText(t('visits.bookTitle')).waitFor();
 }
 
+async function openConvertedVisit({ page, t }: StepContext) {
+  await pressOption(page, t('visits.statuses.closed'));
+  await pressButton(page, /^Vivek Chandra/);
+}
+
 defineScenes([
   { name: 'visits', role: 'manager', path },
   { name: 'visits-today', role: 'manager', path: todayPath },
@@ -59,13 +64,15 @@ defineScenes([
     path,
     steps: ({ page }) => pressButton(page, /^Karan Malhotra/),
   },
+  { name: 'visits-detail-converted', role: 'manager', path, steps: openConvertedVisit },
   {
-    name: 'visits-detail-converted',
+    name: 'visits-detail-bookings-failed',
     role: 'manager',
     path,
+    failing: '/bookings',
     steps: async ({ page, t }) => {
-      await pressOption(page, t('visits.statuses.closed'));
-      await pressButton(page, /^Vivek Chandra/);
+      await openConvertedVisit({ page, t });
+      await page.getByText(t('bookings.loadFailed')).waitFor();
     },
   },
   {

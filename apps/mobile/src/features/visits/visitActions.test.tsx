@@ -86,6 +86,17 @@ it('offers the prefilled booking form for a converted visit', async () => {
   expect(screen.getByLabelText('Phone')).toHaveDisplayValue('9000000007');
 });
 
+it('offers no second booking for a converted visit when the bookings fail to load', async () => {
+  await renderVisit(
+    { status: 'closed', outcome: 'converted' },
+    { 'GET /bookings': failWithStatus(503) },
+  );
+
+  await screen.findByRole('button', { name: 'Try again' });
+
+  expect(screen.queryByText('Book a bed')).toBeNull();
+});
+
 it('links a converted visit to the booking that has its phone number', async () => {
   await renderVisit(
     { status: 'closed', outcome: 'converted' },

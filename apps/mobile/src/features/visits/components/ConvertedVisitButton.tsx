@@ -3,14 +3,20 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import { useBookingsQuery } from '@/features/bookings/hooks/bookingQueries';
 
 /** Opens the current booking that has the visitor's phone number, or else the booking form. */
 export function ConvertedVisitButton({ visit }: { visit: VisitResponse }) {
   const { t } = useTranslation();
-  const booking = useBookingsQuery(visit.propertyId).data?.find(
-    ({ tenantPhone }) => tenantPhone === visit.visitorPhone,
-  );
+  const bookingsQuery = useBookingsQuery(visit.propertyId);
+
+  if (!bookingsQuery.data && (bookingsQuery.isError || bookingsQuery.isPaused)) {
+    return (
+      <QueryPlaceholder query={bookingsQuery} errorTitle={t('bookings.loadFailed')} isInline />
+    );
+  }
+  const booking = bookingsQuery.data?.find(({ tenantPhone }) => tenantPhone === visit.visitorPhone);
 
   return booking ? (
     <Button
@@ -20,6 +26,7 @@ export function ConvertedVisitButton({ visit }: { visit: VisitResponse }) {
   ) : (
     <Button
       label={t('visits.bookBed')}
+      isLoading={bookingsQuery.isPending}
       onPress={() => router.navigate(`/visits/${visit.id}/booking`)}
     />
   );
