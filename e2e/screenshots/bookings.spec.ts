@@ -43,6 +43,12 @@ defineScenes([
   },
   { name: 'booking-detail-extreme', arrange: arrangeExtremeBooking },
   {
+    name: 'booking-ledger-failed',
+    arrange: () => createTenantWithRentDue(),
+    failing: /\/ledger$/,
+    steps: ({ page, t }) => page.getByText(t('common.retry')).waitFor(),
+  },
+  {
     name: 'booking-bed-picker',
     role: 'owner',
     path: '/bookings/new',

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/design-system';
 
 import { LinkButton } from '../controls/LinkButton';
 import { Text } from '../display/Text';
-import { Row } from './Flex';
+import { Column, Row } from './Flex';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
@@ -22,7 +22,7 @@ export function Section({ title, action, children }: SectionProps) {
         </Text>
         {action && <LinkButton {...action} />}
       </Row>
-      {children}
+      <Column>{children}</Column>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '../display/Text';
 import { Column } from '../layout/Flex';
 import { QueryPlaceholder } from '../states/QueryPlaceholder';
 import { ListSkeleton } from '../states/Skeleton';
-import { StaleDataBanner, useIsDataStale } from '../states/StaleDataBanner';
+import { ScreenStaleDataBanner, useIsDataStale } from '../states/StaleDataBanner';
 import { useRefreshControl } from '../states/useRefreshControl';
 import { VirtualList, type ListRowsProps } from './VirtualList';
 
@@ -54,8 +54,7 @@ export function QueryList<TItem>(props: QueryListProps<TItem>) {
       layout={layout}
       ListHeaderComponent={
         <Column style={{ paddingBottom: header || isDataStale ? spacing.md : 0 }}>
-          <StaleDataBanner query={query} />
-          {header}
+          <ScreenStaleDataBanner query={query}>{header}</ScreenStaleDataBanner>
         </Column>
       }
       ListEmptyComponent={

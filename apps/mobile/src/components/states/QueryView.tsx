@@ -4,7 +4,7 @@ import { isUnavailable, type QueryState } from '@/api/queryState';
 
 import { ScrollContent } from '../layout/ScrollContent';
 import { QueryPlaceholder, type QueryPlaceholderProps } from './QueryPlaceholder';
-import { StaleDataBanner } from './StaleDataBanner';
+import { ScreenStaleDataBanner, SectionStaleDataBanner } from './StaleDataBanner';
 import { useRefreshControl } from './useRefreshControl';
 
 interface QueryViewProps<TData> extends QueryPlaceholderProps {
@@ -18,7 +18,10 @@ export function QueryContent<TData>({ children, ...props }: QueryViewProps<TData
   return data === undefined || isUnavailable(props.query) ? (
     <QueryPlaceholder {...props} />
   ) : (
-    children(data)
+    <>
+      <SectionStaleDataBanner query={props.query} />
+      {children(data)}
+    </>
   );
 }
 
@@ -29,8 +32,7 @@ export function RefreshableContent({
 }: PropsWithChildren<{ query: QueryState<unknown> }>) {
   return (
     <ScrollContent refreshControl={useRefreshControl()}>
-      <StaleDataBanner query={query} />
-      {children}
+      <ScreenStaleDataBanner query={query}>{children}</ScreenStaleDataBanner>
     </ScrollContent>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { createContext, use, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
@@ -9,13 +10,36 @@ import { formatRecentTime } from '@/utils/dateFormat';
 
 import { Banner } from '../display/Banner';
 
+/** True below a screen's main query that has current data, and therefore shows no banner. */
+const IsScreenCurrentContext = createContext(false);
+
+interface BannerProps {
+  query: QueryState<unknown>;
+}
+
 /** True when `query` shows cached data that could not be refreshed. */
 export function useIsDataStale(query: QueryState<unknown>): boolean {
   const isOnline = useIsOnline();
   return query.data !== undefined && !isUnavailable(query) && (!isOnline || Boolean(query.error));
 }
 
-export function StaleDataBanner({ query }: { query: QueryState<unknown> }) {
+/** The banner of a screen's main `query`, above the sections in `children`. */
+export function ScreenStaleDataBanner({ query, children }: PropsWithChildren<BannerProps>) {
+  const isDataStale = useIsDataStale(query);
+  return (
+    <IsScreenCurrentContext value={query.data !== undefined && !isDataStale}>
+      <StaleDataBanner query={query} />
+      {children}
+    </IsScreenCurrentContext>
+  );
+}
+
+/** The banner of one section's `query`, unless its screen already reports a failure. */
+export function SectionStaleDataBanner({ query }: BannerProps) {
+  return use(IsScreenCurrentContext) && <StaleDataBanner query={query} />;
+}
+
+export function StaleDataBanner({ query }: BannerProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isDataStale = useIsDataStale(query);

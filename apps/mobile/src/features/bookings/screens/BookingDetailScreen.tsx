@@ -1,7 +1,7 @@
 import type { BookingResponse } from '@roostdesk/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { combineQueries, type QueryState } from '@/api/queryState';
+import type { QueryState } from '@/api/queryState';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { RefreshableContent } from '@/components/states/QueryView';
 import { BookingNoticeBanner } from '@/features/notices/components/BookingNoticeBanner';
@@ -36,8 +36,6 @@ function BookingDetail({ booking, query }: BookingDetailProps) {
   const duesQuery = useBookingDuesQuery(booking.id, booking.propertyId);
   const hasBalance = duesQuery.data?.some(({ balance }) => toPaise(balance) > 0) ?? false;
   const canTakePayment = hasBalance || isCurrentBooking(booking);
-  // Without any dues to show, their section reports its own error.
-  const bannerQuery = duesQuery.data ? combineQueries(query, duesQuery) : query;
 
   return (
     <ScreenLayout
@@ -46,7 +44,7 @@ function BookingDetail({ booking, query }: BookingDetailProps) {
       actions={<BookingMenu booking={booking} />}
       footer={canTakePayment && <BookingFooter booking={booking} hasBalance={hasBalance} />}
     >
-      <RefreshableContent query={bannerQuery}>
+      <RefreshableContent query={query}>
         <TenantCard booking={booking} />
         <BookingNoticeBanner booking={booking} />
         <CancellationBanner booking={booking} />
