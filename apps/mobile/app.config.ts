@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   name: 'Roostdesk',
   slug: 'roostdesk',
   scheme: 'roostdesk',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
