@@ -56,7 +56,9 @@ class Resources:
             session = self.session_factory()
             try:
                 yield session
-                await to_thread.run_sync(session.commit)
+                # An idempotent route has already committed, in its endpoint's thread.
+                if session.in_transaction():
+                    await to_thread.run_sync(session.commit)
             except BaseException:
                 with CancelScope(shield=True):
                     await to_thread.run_sync(session.close)

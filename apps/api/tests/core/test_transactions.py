@@ -46,6 +46,17 @@ def uvicorn_client(settings, owner_client):
 
 
 @pytest.mark.usefixtures("failing_room_commit")
+def test_failed_commit_of_a_keyed_request_is_not_answered_with_success(owner_client, property_):
+    room = {"number": "101", "floor": 1, "sharing": 2, "monthlyRent": "9000.00"}
+
+    response = owner_client.post(
+        "/rooms", json={"propertyId": property_["id"], **room}, headers={"Idempotency-Key": "key-1"}
+    )
+
+    assert response.status_code == 503
+
+
+@pytest.mark.usefixtures("failing_room_commit")
 def test_failed_commit_is_not_answered_with_success(owner_client, property_):
     response = post_room(owner_client, property_)
 

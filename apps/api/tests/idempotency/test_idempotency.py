@@ -1,12 +1,17 @@
 from datetime import timedelta
+from inspect import iscoroutinefunction, signature, unwrap
 
 import pytest
+from pydantic import BaseModel
 
 from roostdesk.models import IdempotencyKey
 from roostdesk.modules.idempotency.jobs import delete_expired_idempotency_keys
+from roostdesk.modules.idempotency.route import IdempotentRoute
+from roostdesk.routers import ROUTERS
 from tests.support.billing import build_payment_payload, get_due
 from tests.support.database import count_records
-from tests.support.http import assert_error, call_concurrently, get_json
+from tests.support.http import assert_error, assert_fields, call_concurrently, get_json
+from tests.support.inventory import get_bed
 
 HEADERS = {"Idempotency-Key": "key-1"}
 
@@ -35,6 +40,12 @@ def test_repeated_action_keeps_status_200(owner_client, bed):
     responses = [owner_client.post(f"/beds/{bed['id']}/block", **options) for _ in range(2)]
 
     assert [response.status_code for response in responses] == [200, 200]
+
+
+def test_keyed_request_runs_its_after_commit_job(owner_client, bed):
+    owner_client.post(f"/beds/{bed['id']}/block", json={"reason": "Painting"}, headers=HEADERS)
+
+    assert_fields(get_bed(owner_client, bed), status="blocked", syncState="synced")
 
 
 def test_simultaneous_repeats_write_once(owner_client, rent_due):
@@ -84,3 +95,18 @@ def test_key_is_kept_for_ninety_days(
     delete_expired_idempotency_keys(resources)
 
     assert count_records(resources, IdempotencyKey) == expected_count
+
+
+def test_every_post_endpoint_fits_the_wrapper():
+    routes = [route for router in ROUTERS for route in router.routes]
+    endpoints = [
+        unwrap(route.endpoint)
+        for route in routes
+        if isinstance(route, IdempotentRoute) and "POST" in route.methods
+    ]
+
+    assert endpoints
+    for endpoint in endpoints:
+        assert not iscoroutinefunction(endpoint), endpoint
+        assert {"actor", "session"} <= signature(endpoint).parameters.keys(), endpoint
+        assert issubclass(signature(endpoint).return_annotation, BaseModel), endpoint

@@ -55,7 +55,7 @@ class IdempotentRoute(SingleDispatchRoute):
 def _make_idempotent(
     endpoint: Callable[..., BaseModel], *, status_code: int
 ) -> Callable[..., BaseModel | Response]:
-    # A wrapper shares the endpoint's thread-pool dispatch. A dependency would need its own.
+    # The claim and the commit share the endpoint's thread-pool dispatch, which saves two others.
     @wraps(endpoint)
     def call_endpoint(
         *, request_key: RequestKey | None, actor: Actor, session: Session, **arguments: Any
@@ -67,6 +67,7 @@ def _make_idempotent(
             result = endpoint(actor=actor, session=session, **arguments)
             response = StoredResponse(status_code, result.model_dump_json(by_alias=True).encode())
             store_response(session, user_id=actor.user_id, key=request_key.key, response=response)
+        session.commit()
         return Response(response.body, response.status_code, media_type="application/json")
 
     # FastAPI reads the parameters to supply from this signature.
