@@ -20,6 +20,8 @@ class AuditEvent(PropertyRecord):
             postgresql_where="action = 'bed_transferred'",
         ),
     )
+    # No caller reads the sequence_number of an event that it has just added.
+    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
 
     # Orders events that share a created_at.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())

@@ -5,6 +5,7 @@ is stored as a string under its camelCase name; None values are omitted.
 """
 
 from collections.abc import Mapping
+from functools import cache
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import Session
@@ -12,6 +13,8 @@ from sqlalchemy.orm import Session
 from roostdesk.models import AuditEvent, Booking
 from roostdesk.models.base import PropertyRecord
 from roostdesk.modules.access.actor import Actor
+
+_convert_to_camel = cache(to_camel)
 
 
 def record_audit_event(
@@ -36,7 +39,7 @@ def record_audit_event(
             actor_id=actor.user_id if actor else None,
             action=action,
             details={
-                to_camel(name): str(value)
+                _convert_to_camel(name): str(value)
                 for name, value in (details or {}).items()
                 if value is not None
             },
