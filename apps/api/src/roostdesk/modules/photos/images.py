@@ -52,7 +52,8 @@ def _encode_pixels(content: bytes) -> bytes:
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
         # With reducing_gap=1, the JPEG decoder scales a large image down while reading it.
         image.thumbnail(MAX_STORED_SIZE, reducing_gap=1)
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        ImageOps.exif_transpose(image, in_place=True)
+        upright_image = image.convert("RGB")
     upright_image.info.clear()
     output = BytesIO()
     upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
