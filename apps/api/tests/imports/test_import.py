@@ -50,6 +50,12 @@ def test_import_creates_missing_rooms_and_beds(owner_client, property_):
     assert summarize_beds(owner_client) == ["G1 A occupied", "101 A occupied", "101 B vacant"]
 
 
+def test_import_without_tenants_creates_vacant_beds(owner_client, property_):
+    import_rows(owner_client, property_, [build_vacant_row()])
+
+    assert summarize_beds(owner_client) == ["101 A vacant"]
+
+
 def test_import_syncs_every_bed(owner_client, property_):
     import_rows(owner_client, property_, ROWS)
 

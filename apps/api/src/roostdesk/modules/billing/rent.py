@@ -18,7 +18,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from roostdesk.core.clock import get_now, get_today
-from roostdesk.core.database import inline_enum
+from roostdesk.core.database import inline_enum, match_ids
 from roostdesk.models import Booking, BookingStatus, Due, DueKind, Property
 
 BILLABLE_STATUSES = (BookingStatus.ACTIVE, BookingStatus.ON_NOTICE)
@@ -70,7 +70,7 @@ def generate_rent_dues(session: Session, *, booking_ids: Sequence[UUID] | None =
         .with_for_update(read=True, of=Booking)
     )
     if booking_ids is not None:
-        missing_dues = missing_dues.where(Booking.id.in_(booking_ids))
+        missing_dues = missing_dues.where(match_ids(Booking.id, booking_ids))
 
     inserted_dues = (
         insert(Due)

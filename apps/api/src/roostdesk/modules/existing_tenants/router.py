@@ -14,7 +14,7 @@ from roostdesk.modules.existing_tenants.schemas import (
     OpeningBalancesResponse,
     OpeningBalancesUpdate,
 )
-from roostdesk.modules.existing_tenants.service import add_existing_tenants
+from roostdesk.modules.existing_tenants.service import add_existing_tenants, occupy_beds
 from roostdesk.modules.idempotency.route import IdempotentRoute
 
 router = APIRouter(tags=["bookings"], route_class=IdempotentRoute)
@@ -36,6 +36,7 @@ def add_existing_tenant(
         advance_held=payload.advance_held,
         outstanding_amount=payload.outstanding_amount,
     )
+    occupy_beds(session, beds=[bed])
     [booking_id] = add_existing_tenants(
         session,
         actor=actor,

@@ -1,6 +1,7 @@
 """The database rows that represent an existing tenant."""
 
-from dataclasses import dataclass
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 from uuid import UUID, uuid4
@@ -9,18 +10,9 @@ from dateutil.relativedelta import relativedelta
 
 from roostdesk.core.clock import get_period_bounds, get_today
 from roostdesk.core.money import ZERO_AMOUNT
-from roostdesk.models import (
-    AuditEvent,
-    Base,
-    Booking,
-    BookingSource,
-    BookingStatus,
-    Due,
-    DueKind,
-    Payment,
-    PaymentMode,
-    Property,
-)
+from roostdesk.models import BookingSource, BookingStatus, DueKind, PaymentMode, Property
+
+Row = dict[str, object]
 
 
 @dataclass(frozen=True, slots=True)
@@ -45,89 +37,101 @@ def calculate_opening_due_date(
     return min(max(previous_rent_date, check_in_date), get_today())
 
 
+@dataclass(frozen=True, slots=True)
+class Stay:
+    """A tenant in a bed, with the ids by which their rows refer to each other."""
+
+    tenant: ExistingTenant
+    bed_id: UUID
+    booking_id: UUID = field(default_factory=uuid4)
+    advance_due_id: UUID = field(default_factory=uuid4)
+
+
+@dataclass(frozen=True)
 class TenantRows:
-    """Collects the rows of many tenants. `rows_by_model` is in foreign key order."""
+    """Yields rows one at a time, which bounds an import's memory. A balance of 0 gets no due."""
 
-    def __init__(self, property_: Property, *, user_id: UUID, first_billing_period: str) -> None:
-        self._property = property_
-        self._user_id = user_id
-        self._first_billing_period = first_billing_period
-        self.rows_by_model: dict[type[Base], list[dict[str, object]]] = {
-            Booking: [],
-            Due: [],
-            Payment: [],
-            AuditEvent: [],
-        }
+    stays: Sequence[Stay]
+    property_: Property
+    user_id: UUID
+    first_billing_period: str
 
-    def add_tenant(self, tenant: ExistingTenant, *, bed_id: UUID) -> UUID:
-        """Return the id of the booking. A balance of 0 gets no due."""
-        booking_id = self._add_row(
-            Booking,
-            bed_id=bed_id,
-            source=BookingSource.OFFLINE,
-            status=BookingStatus.ACTIVE,
-            tenant_name=tenant.name,
-            tenant_phone=tenant.phone,
-            check_in_date=tenant.check_in_date,
-            rent=tenant.rent,
-            advance=tenant.advance_held,
-            first_billing_period=self._first_billing_period,
-            is_existing_tenant=True,
-        )
-        if tenant.advance_held:
-            self._add_advance(booking_id, tenant)
-        if tenant.outstanding_amount:
-            self._add_opening_due(booking_id, tenant)
-        self._add_row(
-            AuditEvent,
-            booking_id=booking_id,
-            actor_id=self._user_id,
-            action="existing_tenant_added",
-            details={
-                "rent": str(tenant.rent),
-                "advanceHeld": str(tenant.advance_held),
-                "outstandingAmount": str(tenant.outstanding_amount),
-                "firstBillingPeriod": self._first_billing_period,
-            },
-        )
-        return booking_id
+    def iterate_bookings(self) -> Iterator[Row]:
+        for stay in self.stays:
+            yield self._build_row(
+                id=stay.booking_id,
+                bed_id=stay.bed_id,
+                source=BookingSource.OFFLINE,
+                status=BookingStatus.ACTIVE,
+                tenant_name=stay.tenant.name,
+                tenant_phone=stay.tenant.phone,
+                check_in_date=stay.tenant.check_in_date,
+                rent=stay.tenant.rent,
+                advance=stay.tenant.advance_held,
+                first_billing_period=self.first_billing_period,
+                is_existing_tenant=True,
+            )
 
-    def _add_advance(self, booking_id: UUID, tenant: ExistingTenant) -> None:
-        due_id = self._add_row(
-            Due,
-            booking_id=booking_id,
+    def iterate_dues(self) -> Iterator[Row]:
+        for stay in self.stays:
+            if stay.tenant.advance_held:
+                yield self._build_advance_due(stay)
+            if stay.tenant.outstanding_amount:
+                yield self._build_opening_due(stay)
+
+    def iterate_payments(self) -> Iterator[Row]:
+        for stay in self.stays:
+            if stay.tenant.advance_held:
+                yield self._build_row(
+                    id=uuid4(),
+                    booking_id=stay.booking_id,
+                    due_id=stay.advance_due_id,
+                    due_kind=DueKind.ADVANCE,
+                    amount=stay.tenant.advance_held,
+                    mode=PaymentMode.OPENING_BALANCE,
+                    paid_on=stay.tenant.check_in_date,
+                    recorded_by=self.user_id,
+                )
+
+    def iterate_audit_events(self) -> Iterator[Row]:
+        for stay in self.stays:
+            yield self._build_row(
+                id=uuid4(),
+                booking_id=stay.booking_id,
+                actor_id=self.user_id,
+                action="existing_tenant_added",
+                details={
+                    "rent": str(stay.tenant.rent),
+                    "advanceHeld": str(stay.tenant.advance_held),
+                    "outstandingAmount": str(stay.tenant.outstanding_amount),
+                    "firstBillingPeriod": self.first_billing_period,
+                },
+            )
+
+    def _build_advance_due(self, stay: Stay) -> Row:
+        return self._build_row(
+            id=stay.advance_due_id,
+            booking_id=stay.booking_id,
             kind=DueKind.ADVANCE,
-            due_date=tenant.check_in_date,
-            amount=tenant.advance_held,
-            paid_amount=tenant.advance_held,
-        )
-        self._add_row(
-            Payment,
-            booking_id=booking_id,
-            due_id=due_id,
-            due_kind=DueKind.ADVANCE,
-            amount=tenant.advance_held,
-            mode=PaymentMode.OPENING_BALANCE,
-            paid_on=tenant.check_in_date,
-            recorded_by=self._user_id,
+            due_date=stay.tenant.check_in_date,
+            amount=stay.tenant.advance_held,
+            paid_amount=stay.tenant.advance_held,
         )
 
-    def _add_opening_due(self, booking_id: UUID, tenant: ExistingTenant) -> None:
+    def _build_opening_due(self, stay: Stay) -> Row:
         due_date = calculate_opening_due_date(
-            check_in_date=tenant.check_in_date,
-            first_billing_period=self._first_billing_period,
-            rent_due_day=self._property.rent_due_day,
+            check_in_date=stay.tenant.check_in_date,
+            first_billing_period=self.first_billing_period,
+            rent_due_day=self.property_.rent_due_day,
         )
-        self._add_row(
-            Due,
-            booking_id=booking_id,
+        return self._build_row(
+            id=uuid4(),
+            booking_id=stay.booking_id,
             kind=DueKind.OTHER,
             due_date=due_date,
-            amount=tenant.outstanding_amount,
+            amount=stay.tenant.outstanding_amount,
             paid_amount=ZERO_AMOUNT,
         )
 
-    def _add_row(self, model: type[Base], **values: object) -> UUID:
-        row_id = uuid4()
-        self.rows_by_model[model].append({"id": row_id, "property_id": self._property.id, **values})
-        return row_id
+    def _build_row(self, **values: object) -> Row:
+        return {"property_id": self.property_.id, **values}

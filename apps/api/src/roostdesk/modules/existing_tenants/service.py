@@ -1,6 +1,6 @@
 """Adds tenants who already live in a property, with their balances and no past rent dues."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import date
 from uuid import UUID
 
@@ -9,17 +9,21 @@ from sqlalchemy.orm import Session
 
 from roostdesk.core.bulk_insert import insert_rows
 from roostdesk.core.clock import format_period, get_today
-from roostdesk.models import (
-    Bed,
-    BedStatus,
-    Property,
-)
+from roostdesk.models import AuditEvent, Bed, BedStatus, Booking, Due, Payment, Property
 from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.billing.rent import generate_rent_dues
 from roostdesk.modules.bookings.errors import BedNotAvailableError
 from roostdesk.modules.existing_tenants import errors
-from roostdesk.modules.existing_tenants.rows import ExistingTenant, TenantRows
+from roostdesk.modules.existing_tenants.rows import ExistingTenant, Stay, TenantRows
 from roostdesk.modules.inventory.beds import set_bed_status
+
+
+def occupy_beds(session: Session, *, beds: Iterable[Bed]) -> None:
+    """Each of `beds` is locked by the caller, or is not inserted yet."""
+    for bed in beds:
+        if bed.status is not BedStatus.VACANT:
+            raise BedNotAvailableError
+        set_bed_status(session, bed=bed, status=BedStatus.OCCUPIED)
 
 
 def add_existing_tenants(
@@ -32,20 +36,20 @@ def add_existing_tenants(
 ) -> list[UUID]:
     """Create one active booking per bed, with one statement per table, and return their ids.
 
-    The caller has locked or has just added each bed.
+    The caller has passed each bed to occupy_beds.
     """
     validate_first_billing_period(first_billing_period)
-    for bed, tenant in tenant_by_bed.items():
+    for tenant in tenant_by_bed.values():
         validate_check_in_date(tenant.check_in_date)
-        if bed.status is not BedStatus.VACANT:
-            raise BedNotAvailableError
-        set_bed_status(session, bed=bed, status=BedStatus.OCCUPIED)
-    session.flush()
 
-    rows = TenantRows(property_, user_id=actor.user_id, first_billing_period=first_billing_period)
-    booking_ids = [rows.add_tenant(tenant, bed_id=bed.id) for bed, tenant in tenant_by_bed.items()]
-    for model, model_rows in rows.rows_by_model.items():
-        insert_rows(session, model, model_rows)
+    stays = [Stay(tenant, bed_id=bed.id) for bed, tenant in tenant_by_bed.items()]
+    rows = TenantRows(stays, property_, actor.user_id, first_billing_period)
+    insert_rows(session, Booking, rows.iterate_bookings())
+    insert_rows(session, Due, rows.iterate_dues())
+    insert_rows(session, Payment, rows.iterate_payments())
+    insert_rows(session, AuditEvent, rows.iterate_audit_events())
+
+    booking_ids = [stay.booking_id for stay in stays]
     generate_rent_dues(session, booking_ids=booking_ids)
     return booking_ids
 

@@ -13,6 +13,7 @@ from roostdesk.modules.access.actor import Actor
 from roostdesk.modules.access.service import get_record
 from roostdesk.modules.existing_tenants.service import (
     add_existing_tenants,
+    occupy_beds,
     validate_first_billing_period,
 )
 from roostdesk.modules.imports.conflicts import remove_conflicting_rows
@@ -24,7 +25,7 @@ from roostdesk.modules.imports.schemas import (
     TenantImportResponse,
 )
 from roostdesk.modules.imports.tables import read_table
-from roostdesk.modules.inventory.batch import add_rooms_and_beds
+from roostdesk.modules.inventory.batch import insert_rooms_and_beds
 
 MAX_REPORTED_ERROR_COUNT = 200
 SAMPLE_TENANT_COUNT = 3
@@ -51,7 +52,8 @@ def import_register(
 
     if not is_dry_run:
         discard_cached_plans(session)
-        add_rooms_and_beds(session, rooms=plan.new_rooms, beds=plan.new_beds)
+        occupy_beds(session, beds=plan.tenant_by_bed.keys())
+        insert_rooms_and_beds(session, rooms=plan.new_rooms, beds=plan.new_beds)
         add_existing_tenants(
             session,
             actor=actor,

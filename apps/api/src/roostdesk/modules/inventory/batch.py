@@ -1,17 +1,32 @@
 """Creates many rooms and beds with a few statements."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from string import ascii_uppercase
 from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from roostdesk.core.bulk_insert import insert_rows
 from roostdesk.models import Bed, Property, Room
 from roostdesk.modules.access.service import get_record
-from roostdesk.modules.inventory.beds import add_beds, build_bed
+from roostdesk.modules.inventory.beds import build_bed
 from roostdesk.modules.inventory.errors import DuplicateRoomNumberError
 from roostdesk.modules.inventory.schemas import RoomBatchCreate
+from roostdesk.modules.marketplace.service import queue_bed_sync
+
+ROOM_COLUMN_NAMES = ("id", "property_id", "number", "floor")
+BED_COLUMN_NAMES = (
+    "id",
+    "property_id",
+    "room_id",
+    "label",
+    "status",
+    "monthly_rent",
+    "updated_at",
+    "sync_state",
+    "next_attempt_at",
+)
 
 
 def create_room_batch(session: Session, *, payload: RoomBatchCreate) -> list[Room]:
@@ -35,12 +50,19 @@ def create_room_batch(session: Session, *, payload: RoomBatchCreate) -> list[Roo
         for room in rooms
         for label in ascii_uppercase[: payload.sharing]
     ]
-    add_rooms_and_beds(session, rooms=rooms, beds=beds)
+    insert_rooms_and_beds(session, rooms=rooms, beds=beds)
     return rooms
 
 
-def add_rooms_and_beds(session: Session, *, rooms: Sequence[Room], beds: Sequence[Bed]) -> None:
-    """Leave `beds` unflushed, so that a status which the caller sets next costs no UPDATE."""
-    session.add_all(rooms)
-    session.flush()
-    add_beds(session, beds=beds)
+def insert_rooms_and_beds(session: Session, *, rooms: Sequence[Room], beds: Sequence[Bed]) -> None:
+    """`rooms` and `beds` stay outside the session, so a later change to them is not saved."""
+    for bed in beds:
+        queue_bed_sync(session, bed=bed)
+    insert_rows(session, Room, _iterate_rows(rooms, ROOM_COLUMN_NAMES))
+    insert_rows(session, Bed, _iterate_rows(beds, BED_COLUMN_NAMES))
+
+
+def _iterate_rows(
+    records: Sequence[object], column_names: Sequence[str]
+) -> Iterator[dict[str, object]]:
+    return ({name: getattr(record, name) for name in column_names} for record in records)

@@ -38,12 +38,6 @@ def build_bed(room: Room, *, label: str, monthly_rent: Decimal) -> Bed:
     )
 
 
-def add_beds(session: Session, *, beds: Sequence[Bed]) -> None:
-    session.add_all(beds)
-    for bed in beds:
-        queue_bed_sync(session, bed=bed)
-
-
 def lock_beds(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Bed]:
     """Load and lock the unarchived beds that match `conditions`, in order of id."""
     statement = select(Bed).where(Bed.archived_at.is_(None), *conditions).order_by(Bed.id)
@@ -64,7 +58,8 @@ def choose_bed_label(requested_label: str | None, *, used_labels: Collection[str
 def create_bed(session: Session, *, room: Room, payload: BedCreate) -> Bed:
     label = choose_bed_label(payload.label, used_labels=_list_labels(session, room_id=room.id))
     bed = build_bed(room, label=label, monthly_rent=payload.monthly_rent)
-    add_beds(session, beds=[bed])
+    session.add(bed)
+    queue_bed_sync(session, bed=bed)
     return bed
 
 
