@@ -5,7 +5,7 @@ from sqlalchemy import MetaData, select
 from dev.databases import build_alembic_config
 from dev.demo_data import load_demo_data_once
 
-REVISION_BY_RELEASE = {"1.0.0": "0010"}
+REVISION_BY_RELEASE = {"1.0.0": "0010", "1.1.0": "0011"}
 
 
 def fetch_rows_by_table(engine, metadata):
